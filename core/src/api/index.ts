@@ -1,0 +1,5 @@
+export * from './auth.ts';
+export * from './changes.ts';
+export * from './collections.ts';
+export * from './errors.ts';
+export * from './requests.ts';

@@ -1,0 +1,5 @@
+export * from './amounts.ts';
+export * from './archive-path.ts';
+export * from './build-receipt.ts';
+export * from './issue.ts';
+export * from './receipt.ts';

@@ -1,0 +1,29 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits.ts';
+import { paymentSplitSchema } from '../receipts/amounts.ts';
+import { moneySchema } from '../values/money.ts';
+import { isWellFormedNcf } from '../values/ncf.ts';
+import { periodRecordSchema } from './period-record.ts';
+
+const ncfSchema = z.string().refine(isWellFormedNcf, 'Expected a well-formed NCF');
+
+/** Consumer sales of a month that have no receipt of their own. It uses no quota. */
+export const consumerTotalSchema = periodRecordSchema.extend({
+  /** Typed from the cash register's report, or added up from an imported spreadsheet. */
+  source: z.enum(['typed', 'import']),
+  invoiceCount: z.int().min(0).max(100_000_000),
+  /** Before taxes. */
+  amount: moneySchema,
+  itbis: moneySchema,
+  isc: moneySchema,
+  otherTaxes: moneySchema,
+  tip: moneySchema,
+  payments: paymentSplitSchema,
+  /** The NCFs that an import added up, so that none of them is counted again. */
+  ncfRanges: z.array(z.object({ first: ncfSchema, last: ncfSchema })).max(LIMITS.rowsPerImport),
+});
+export type ConsumerTotal = z.infer<typeof consumerTotalSchema>;
+
+export const consumerTotalPatchSchema = consumerTotalSchema
+  .omit({ id: true, businessId: true, period: true, source: true, createdAt: true })
+  .partial();

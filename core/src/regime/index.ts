@@ -1,0 +1,3 @@
+export * from './codes.ts';
+export * from './forms.ts';
+export * from './ncf-types.ts';
