@@ -1,3 +1,4 @@
+import { keepAlphanumeric } from '../values/text.ts';
 import type { Receipt } from './receipt.ts';
 
 export type ArchiveExtension = 'jpg' | 'pdf' | 'xml';
@@ -5,10 +6,7 @@ type ArchivedFields = Pick<Receipt, 'businessId' | 'period' | 'form' | 'ncf' | '
 
 // Upper case, because two names that differ only by case collide on some file systems.
 function sanitizeNamePart(text: string | null): string {
-  return (text ?? '')
-    .normalize('NFD')
-    .replace(/[^A-Za-z0-9]/g, '')
-    .toUpperCase();
+  return keepAlphanumeric(text ?? '').toUpperCase();
 }
 
 /** `copyNumber` starts at 1; a later copy of the same name gets the suffix `_2`, `_3` and so on. */

@@ -22,3 +22,15 @@ export function addMonths(period: Period, monthCount: number): Period {
   const firstDay = new UTCDateMini(getFirstDay(period));
   return getPeriod(addMonthsToDate(firstDay, monthCount).toISOString());
 }
+
+/** The result is negative when `end` is before `start`. */
+export function countMonthsBetween(start: Period, end: Period): number {
+  const getMonthIndex = (period: Period): number =>
+    Number(period.slice(0, 4)) * 12 + Number(period.slice(4));
+  return getMonthIndex(end) - getMonthIndex(start);
+}
+
+/** Formats "202701" as "01/2027". */
+export function formatNumericPeriod(period: Period): string {
+  return `${period.slice(4)}/${period.slice(0, 4)}`;
+}

@@ -24,3 +24,23 @@ export function createTextSchema(maxLength: number): z.ZodString {
 export function sanitizeText(text: string, maxLength: number): string {
   return text.trim().slice(0, maxLength).replace(UNSTORABLE_CHARACTERS, '');
 }
+
+/** Keeps ASCII letters and digits, with accents removed: "Nº 12-é" becomes "N12e". */
+export function keepAlphanumeric(text: string): string {
+  return text.normalize('NFD').replace(/[^A-Za-z0-9]/g, '');
+}
+
+/** Reduces text to printable ASCII on one line, without the field separator of DGII's files. */
+export function foldToFileText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\s|]/g, ' ')
+    .replace(/[^ -~]/g, '')
+    .replace(/ +/g, ' ')
+    .trim();
+}
+
+/** Compares by code unit, so that the order is the same in every locale. */
+export function compareText(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}

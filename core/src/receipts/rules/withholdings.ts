@@ -1,0 +1,50 @@
+import { getNcfKind } from '../../regime/ncf-types.ts';
+import { compareMoney, formatMoney, ZERO } from '../../values/money.ts';
+import { getTaxIdType } from '../../values/tax-id.ts';
+import { getNetAmount } from '../amounts.ts';
+import { isConsumerPurchase } from '../classification.ts';
+import { createError, createWarning } from '../describe-issue.ts';
+import type { IssueCode } from '../messages/es.ts';
+import { isPaidInMonthOfIssue, isPaymentDateReported } from '../payment.ts';
+import type { Receipt } from '../receipt.ts';
+import type { Rule } from './rule.ts';
+
+export const checkItbisWithheldLimit: Rule = ({ itbisWithheld, itbis }) =>
+  itbisWithheld !== ZERO && compareMoney(itbisWithheld, itbis) > 0
+    ? createError('itbisWithheldAboveBilled', 'itbisWithheld', { itbis: formatMoney(itbis) })
+    : null;
+
+export const checkIsrWithheldLimit: Rule = (receipt) => {
+  if (receipt.isrWithheld === ZERO) return null;
+  const amount = getNetAmount(receipt);
+  if (amount === ZERO || compareMoney(receipt.isrWithheld, amount) <= 0) return null;
+  return createError('isrWithheldAboveAmount', 'isrWithheld', { amount: formatMoney(amount) });
+};
+
+export const checkIsrWithholdingType: Rule = ({ isrWithheld, isrWithholdingType }) => {
+  if (isrWithholdingType === null) {
+    return isrWithheld === ZERO ? null : createError('isrTypeMissing', 'isrWithholdingType');
+  }
+  return isrWithheld === ZERO ? createError('isrAmountMissing', 'isrWithheld') : null;
+};
+
+function findWithholdingRequirement(receipt: Receipt): IssueCode | null {
+  if (getNcfKind(receipt.ncf) === 'informalPurchase') return 'itbisWithholdingForInformalPurchase';
+  if (receipt.amountServices === ZERO) return null;
+  if (getTaxIdType(receipt.counterpartyTaxId ?? '') === 'cedula')
+    return 'itbisWithholdingForPerson';
+  return isPaymentDateReported(receipt) && !isPaidInMonthOfIssue(receipt)
+    ? 'itbisWithholdingForEarlierServices'
+    : null;
+}
+
+/** The portal raises these alerts only on a row with a payment date; otherwise they only warn. */
+export const checkRequiredItbisWithholding: Rule = (receipt) => {
+  const { paymentDate, itbis, itbisWithheld } = receipt;
+  if (paymentDate === null || itbis === ZERO || itbisWithheld !== ZERO) return null;
+  const code = isConsumerPurchase(receipt) ? null : findWithholdingRequirement(receipt);
+  if (code === null) return null;
+  return isPaymentDateReported(receipt)
+    ? createError(code, 'itbisWithheld')
+    : createWarning(code, 'itbisWithheld');
+};
