@@ -1,0 +1,1 @@
+module.exports = require('@cuadre/mobile/babel.config.js');

@@ -1,0 +1,1 @@
+module.exports = require('@cuadre/mobile/create-metro-config.js')(__dirname);

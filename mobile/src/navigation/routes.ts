@@ -1,0 +1,38 @@
+import type { FilingForm, ReceiptForm } from '@cuadre/core';
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+/** Parameters are strings, because they are also the parts of a browser address. */
+export type RouteParams = {
+  SignIn: undefined;
+  BusinessSetup: undefined;
+  Home: undefined;
+  Capture: { form?: ReceiptForm } | undefined;
+  Camera: { form: ReceiptForm };
+  Review: { receiptId: string; from?: 'queue' };
+  ReviewQueue: undefined;
+  FormList: { form: ReceiptForm; filter?: 'error' | 'warning' | 'draft' };
+  Export: { form: FilingForm };
+  VoidedNcfs: undefined;
+  ConsumerTotal: undefined;
+  AnnexA: undefined;
+  Import: { form?: ReceiptForm } | undefined;
+  MonthPackage: undefined;
+  Board: undefined;
+  Clients: undefined;
+  /** Without `businessId`, the screen adds a client. */
+  BusinessDetails: { businessId?: string } | undefined;
+  Paywall: { reason?: 'quota' | 'clients' } | undefined;
+  Settings: undefined;
+  SyncStatus: undefined;
+};
+
+export type RouteName = keyof RouteParams;
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
+  return useNavigation<NativeStackNavigationProp<RouteParams>>();
+}

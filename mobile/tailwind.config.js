@@ -1,0 +1,47 @@
+const path = require('node:path');
+const {
+  CONTENT_WIDTHS,
+  FONT_FAMILIES,
+  FONT_SIZES,
+  PALETTES,
+  RADII,
+} = require('./src/theme/tokens.ts');
+
+function mapValues(object, transform) {
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, transform(value, key)]),
+  );
+}
+
+function createColorVariables(palette) {
+  return Object.fromEntries(
+    Object.entries(palette).map(([name, color]) => [`--color-${name}`, color]),
+  );
+}
+
+const formatPixels = (length) => `${length}px`;
+
+module.exports = {
+  // Absolute, because the dev entry loads this file from another directory.
+  content: [path.join(__dirname, 'App.tsx'), path.join(__dirname, 'src/**/*.{ts,tsx}')],
+  presets: [require('nativewind/preset')],
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...mapValues(PALETTES.light, (_color, name) => `var(--color-${name})`),
+    },
+    fontSize: mapValues(FONT_SIZES, (lengths) => lengths.map(formatPixels)),
+    extend: {
+      fontFamily: FONT_FAMILIES,
+      borderRadius: mapValues(RADII, formatPixels),
+      maxWidth: mapValues(CONTENT_WIDTHS, formatPixels),
+    },
+  },
+  plugins: [
+    ({ addBase }) =>
+      addBase({
+        ':root': createColorVariables(PALETTES.light),
+        '@media (prefers-color-scheme: dark)': { ':root': createColorVariables(PALETTES.dark) },
+      }),
+  ],
+};
