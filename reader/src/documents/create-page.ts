@@ -1,0 +1,46 @@
+import type { OcrModels } from '../ocr/load-models.ts';
+import { recognizeLine } from '../ocr/recognize-line.ts';
+import {
+  detectLayout,
+  type PageLayout,
+  recognizePage,
+  refineLayout,
+} from '../ocr/recognize-page.ts';
+import { toTextBox } from '../ocr/text-box.ts';
+import type { PageSource } from '../page-source.ts';
+import { toSharp } from '../raster.ts';
+import type { DocumentPage } from './document.ts';
+import { readQrCodes } from './qr-codes.ts';
+
+const JPEG_QUALITY = 75;
+
+export function createPage(models: OcrModels, source: PageSource): DocumentPage {
+  let cachedLayout: PageLayout | undefined;
+
+  async function getLayout(): Promise<PageLayout> {
+    cachedLayout ??= await detectLayout(models, source.renderRaster());
+    return cachedLayout;
+  }
+
+  return {
+    readTextLayer: source.readTextLayer,
+    async recognizeText(detail = 'standard') {
+      const layout = await getLayout();
+      return recognizePage(
+        models,
+        detail === 'close' ? await refineLayout(models, layout) : layout,
+      );
+    },
+    async rereadSegment({ corners }, crop) {
+      const { raster } = await getLayout();
+      return { ...(await recognizeLine(models, raster, toTextBox(corners), crop)), corners };
+    },
+    async readQrCodes(effort) {
+      const raster = effort === 'quick' ? source.renderPreview() : source.renderRaster();
+      return readQrCodes(raster, effort);
+    },
+    async renderJpeg() {
+      return toSharp(source.renderPreview()).jpeg({ quality: JPEG_QUALITY }).toBuffer();
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type { CropName } from '../ocr/recognize-line.ts';
+import type { OrientedPageText, TextSegment } from '../page-text.ts';
+
+export type QrEffort = 'quick' | 'thorough';
+
+/** Nothing is computed until it is asked for. Await each call before making the next. */
+export interface DocumentPage {
+  /** A PDF page's embedded text. Undefined for a photo, and for a page that has none. */
+  readTextLayer(): OrientedPageText | undefined;
+  /** OCR. "close" detects at a higher resolution; both share one coordinate system. */
+  recognizeText(detail?: 'standard' | 'close'): Promise<OrientedPageText>;
+  /** Recognizes a rectangle, in the coordinates of `recognizeText`, under another crop. */
+  rereadSegment(segment: Pick<TextSegment, 'corners'>, crop: CropName): Promise<TextSegment>;
+  /** "thorough" makes only the attempts that "quick" leaves out. */
+  readQrCodes(effort: QrEffort): Promise<string[]>;
+  /** The page before `rotation` is applied. */
+  renderJpeg(): Promise<Buffer>;
+}
+
+export interface PagedDocument {
+  kind: 'image' | 'pdf';
+  pages: DocumentPage[];
+  close(): void;
+}
+
+export type OpenedDocument = PagedDocument | { kind: 'xml' };
+
+export interface DocumentOpener {
+  /** Identifies the file by its content. Rejects with a `ReadError`, as a page's methods may. */
+  openDocument(file: Uint8Array): Promise<OpenedDocument>;
+}

@@ -1,0 +1,97 @@
+import onnxProto, { type onnx } from 'onnx-proto';
+
+const { ModelProto, TensorProto } = onnxProto.onnx;
+
+export interface GraphNode {
+  opType: string;
+  input: string[];
+  output: string[];
+  attribute: onnx.IAttributeProto[];
+}
+
+export interface Weights {
+  values: Float32Array;
+  dimensions: number[];
+}
+
+/** An editable ONNX model whose weights are Constant nodes, as Paddle2ONNX exports them. */
+export class ModelGraph {
+  /** In topological order, without the constants. */
+  nodes: GraphNode[] = [];
+  private readonly model: onnx.ModelProto;
+  private readonly constants = new Map<string, onnx.ITensorProto>();
+
+  constructor(bytes: Uint8Array) {
+    this.model = ModelProto.decode(bytes);
+    for (const { opType, input, output, attribute } of this.model.graph?.node ?? []) {
+      const node = {
+        opType: opType ?? '',
+        input: input ?? [],
+        output: output ?? [],
+        attribute: attribute ?? [],
+      };
+      const tensor = opType === 'Constant' && node.attribute[0]?.t;
+      if (tensor) this.constants.set(getOutputName(node), tensor);
+      else this.nodes.push(node);
+    }
+  }
+
+  isConstant(name: string): boolean {
+    return this.constants.has(name);
+  }
+
+  getWeights(name: string | undefined): Weights {
+    const tensor = this.constants.get(name ?? '');
+    if (!tensor) throw new Error(`The model has no constant named "${name}".`);
+    const values = tensor.rawData?.length
+      ? new Float32Array(new Uint8Array(tensor.rawData).buffer)
+      : new Float32Array(tensor.floatData ?? []);
+    return { values, dimensions: (tensor.dims ?? []).map(Number) };
+  }
+
+  /** Returns the name of the new constant. */
+  addWeights(values: Float32Array, dimensions = [values.length]): string {
+    const name = `weights_${this.constants.size}`;
+    this.constants.set(name, {
+      dataType: TensorProto.DataType.FLOAT,
+      dims: dimensions,
+      rawData: new Uint8Array(values.buffer, values.byteOffset, values.byteLength),
+    });
+    return name;
+  }
+
+  getConsumers(node: GraphNode): GraphNode[] {
+    return this.nodes.filter(({ input }) => input.includes(getOutputName(node)));
+  }
+
+  /** Every run of consecutive nodes that has these operator types. */
+  findSequences<const OpTypes extends string[]>(
+    opTypes: OpTypes,
+  ): { [Index in keyof OpTypes]: GraphNode }[] {
+    const sequences = this.nodes
+      .map((_, index) => this.nodes.slice(index, index + opTypes.length))
+      .filter((nodes) => opTypes.every((opType, index) => nodes[index]?.opType === opType));
+    return sequences as { [Index in keyof OpTypes]: GraphNode }[];
+  }
+
+  /** Puts `replacements` where the last of `originals` was. */
+  replaceNodes(originals: GraphNode[], replacements: GraphNode[]): void {
+    this.nodes = this.nodes.flatMap((node) => {
+      if (node === originals.at(-1)) return replacements;
+      return originals.includes(node) ? [] : [node];
+    });
+  }
+
+  encode(): Uint8Array {
+    const usedNames = new Set(this.nodes.flatMap(({ input }) => input));
+    const initializer = [...this.constants]
+      .filter(([name]) => usedNames.has(name))
+      .map(([name, tensor]) => ({ ...tensor, name }));
+    const graph = { ...this.model.graph, node: this.nodes, initializer };
+    return ModelProto.encode({ ...this.model, graph }).finish();
+  }
+}
+
+export function getOutputName(node: GraphNode): string {
+  return node.output[0] ?? '';
+}

@@ -1,0 +1,44 @@
+import type { Raster } from '../raster.ts';
+import { decodeText, type RecognizedText } from './alphabet.ts';
+import type { OcrModels } from './load-models.ts';
+import { sampleStrip, STRIP_HEIGHT } from './sample-strip.ts';
+import type { TextBox } from './text-box.ts';
+
+/** How a line is cropped for the recognizer. Margins are in line heights, on each side. */
+interface Crop {
+  /** Widening gives each character more time steps, so that repeated digits stay apart. */
+  stretch: number;
+  marginX: number;
+  marginY: number;
+}
+
+const CROPS = {
+  standard: { stretch: 1.3, marginX: 0, marginY: 0 },
+  wide: { stretch: 1.7, marginX: 0.3, marginY: 0 },
+  tight: { stretch: 1.2, marginX: 0.15, marginY: -0.08 },
+  padded: { stretch: 1.5, marginX: 0.5, marginY: 0.12 },
+} satisfies Record<string, Crop>;
+
+export type CropName = keyof typeof CROPS;
+
+const MIN_STRIP_WIDTH = 16;
+const MAX_STRIP_WIDTH = 3200;
+const TIME_STEP_WIDTH = 8;
+
+export async function recognizeLine(
+  { recognizer, classes }: OcrModels,
+  raster: Raster,
+  box: TextBox,
+  cropName: CropName,
+): Promise<RecognizedText> {
+  const { stretch, marginX, marginY } = CROPS[cropName];
+  const width = box.width + 2 * marginX * box.height;
+  const height = box.height * (1 + 2 * marginY);
+  const timeStepCount = Math.round((stretch * STRIP_HEIGHT * width) / height / TIME_STEP_WIDTH);
+  const stripWidth = Math.min(
+    Math.max(timeStepCount * TIME_STEP_WIDTH, MIN_STRIP_WIDTH),
+    MAX_STRIP_WIDTH,
+  );
+  const strip = sampleStrip(raster, { ...box, width, height }, stripWidth);
+  return decodeText(await recognizer(strip), classes);
+}

@@ -1,0 +1,26 @@
+import sharp, { type Sharp } from 'sharp';
+import type { Size } from './page-geometry.ts';
+
+// The pool runs one process per core, and no image is decoded twice.
+sharp.concurrency(1);
+sharp.cache(false);
+
+export const CHANNEL_COUNT = 3;
+
+/** An image as interleaved 8-bit RGB. */
+export interface Raster extends Size {
+  pixels: Uint8Array;
+}
+
+export function toSharp({ pixels, width, height }: Raster): Sharp {
+  return sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } });
+}
+
+export async function toRaster(image: Sharp): Promise<Raster> {
+  const { data, info } = await image
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return { pixels: data, width: info.width, height: info.height };
+}
