@@ -1,1 +1,2 @@
 export * from './invoice-reader.ts';
+export { createReaderPool, type ReaderPoolOptions } from './pool/reader-pool.ts';

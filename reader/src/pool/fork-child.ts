@@ -1,0 +1,33 @@
+import { type ChildProcess, fork } from 'node:child_process';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+const modulePath = fileURLToPath(import.meta.url);
+
+/** reader-child.ts beside this source file, or reader-child.js beside the bundle that holds it. */
+export const CHILD_ENTRY_PATH = path.join(
+  path.dirname(modulePath),
+  `reader-child${path.extname(modulePath)}`,
+);
+
+/** The child's whole environment: it parses untrusted files, so it inherits no secret. */
+const CHILD_ENVIRONMENT = {
+  ORT_DISABLE_TELEMETRY: '1',
+  // With one glibc arena per thread, freed image buffers are not reused and memory keeps growing.
+  MALLOC_ARENA_MAX: '1',
+};
+
+function getLoaderArguments(entryPath: string): string[] {
+  if (path.extname(entryPath) !== '.ts') return [];
+  return ['--import', pathToFileURL(createRequire(modulePath).resolve('tsx')).href];
+}
+
+export function forkChild(entryPath: string): ChildProcess {
+  return fork(entryPath, {
+    env: CHILD_ENVIRONMENT,
+    execArgv: getLoaderArguments(entryPath),
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
+}
