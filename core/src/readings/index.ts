@@ -1,1 +1,6 @@
 export * from './reading.ts';
+export * from './apply-reading.ts';
+export * from './counterparty-memory.ts';
+export * from './receipt-rate.ts';
+export * from './suggest-move.ts';
+export * from './suggest-withholdings.ts';

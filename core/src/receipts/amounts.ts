@@ -46,3 +46,10 @@ export function getNetAmount(amounts: InvoiceAmounts): Money {
 export function getTotalAmount(amounts: InvoiceAmounts): Money {
   return sumMoney(INVOICE_AMOUNT_FIELDS.map((field) => amounts[field]));
 }
+
+/** The amounts as the invoice states them, before any conversion to pesos. */
+export function getStatedAmounts(
+  receipt: InvoiceAmounts & { currency: string; foreignAmounts: InvoiceAmounts | null },
+): InvoiceAmounts {
+  return receipt.currency === 'DOP' ? receipt : (receipt.foreignAmounts ?? receipt);
+}

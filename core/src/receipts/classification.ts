@@ -1,7 +1,7 @@
 import { getNcfKind, type NcfKind } from '../regime/ncf-types.ts';
 import { CONSUMER_ROW_THRESHOLD } from '../regime/thresholds.ts';
 import { compareMoney, ZERO } from '../values/money.ts';
-import { getNetAmount, getTotalAmount } from './amounts.ts';
+import { getNetAmount, getStatedAmounts, getTotalAmount } from './amounts.ts';
 import type { Receipt } from './receipt.ts';
 
 type NcfFields = Pick<Receipt, 'ncf' | 'modifiedNcf'>;
@@ -51,7 +51,6 @@ export function isSmallConsumerSale(receipt: Receipt): boolean {
 export function isTextCorrection(receipt: Receipt): boolean {
   return (
     (receipt.ncfType === 'E33' || receipt.ncfType === 'E34') &&
-    getTotalAmount(receipt.foreignAmounts ?? receipt) === ZERO &&
-    getTotalAmount(receipt) === ZERO
+    getTotalAmount(getStatedAmounts(receipt)) === ZERO
   );
 }

@@ -13,3 +13,7 @@ export function isWellFormedNcf(ncf: string): boolean {
 export function getNcfType(ncf: string | null): string | null {
   return ncf !== null && isWellFormedNcf(ncf) ? ncf.slice(0, 3) : null;
 }
+
+export function isElectronicNcf(ncf: string | null): boolean {
+  return getNcfType(ncf)?.startsWith('E') ?? false;
+}
