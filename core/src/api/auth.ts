@@ -9,6 +9,7 @@ export const PHONE_REDIRECT_URI = `${APP_SCHEME}://sesion`;
 export const BROWSER_REDIRECT_PATH = '/sesion';
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const signInCodeSchema = z.string().regex(/^\d{6}$/);
 const redirectUriSchema = createTextSchema(500);
 
 /** `POST /auth/code` */
@@ -25,10 +26,11 @@ export const authorizeQuerySchema = z.object({
   state: z.string().regex(/^[\w.~-]{1,128}$/),
   language: languageSchema.default('es'),
 });
+export type AuthorizeQuery = z.infer<typeof authorizeQuerySchema>;
 
 /** `POST /auth/session`: the mailed code, or the sign-in page's code with its PKCE verifier. */
 export const sessionRequestSchema = z.union([
-  z.object({ email: emailSchema, code: z.string().regex(/^\d{6}$/) }),
+  z.object({ email: emailSchema, code: signInCodeSchema }),
   z.object({
     code: z.string().regex(/^[\w-]{20,128}$/),
     codeVerifier: z.string().regex(/^[\w.~-]{43,128}$/),

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@cuadre/core';
+import compress from '@fastify/compress';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Context } from './context.ts';
+import { accountRoutes } from './routes/account.ts';
+import { changeRoutes } from './routes/changes.ts';
+import { collectionRoutes } from './routes/collections.ts';
+import { healthRoutes } from './routes/health.ts';
+import { pageAssetRoutes } from './routes/pages/assets.ts';
+import { signInPageRoutes } from './routes/pages/sign-in.ts';
+import { requireAuthentication } from './routes/plugins/authentication.ts';
+import { handleError } from './routes/plugins/error-handler.ts';
+import { registerOpenApi } from './routes/plugins/openapi.ts';
+import { registerSecurityHeaders } from './routes/plugins/security-headers.ts';
+import { sessionRoutes } from './routes/session.ts';
+import { signInRoutes } from './routes/sign-in.ts';
+import { usageRoutes } from './routes/usage.ts';
+import { registerWebApp } from './routes/web-app.ts';
+
+const PUBLIC_ROUTES = [healthRoutes, signInRoutes, signInPageRoutes, pageAssetRoutes];
+
+const AUTHENTICATED_ROUTES = [
+  sessionRoutes,
+  accountRoutes,
+  collectionRoutes,
+  changeRoutes,
+  usageRoutes,
+];
+
+// Allows the largest file to upload at about 1 Mbit/s.
+const REQUEST_TIMEOUT_MS = 180_000;
+
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const { config } = context;
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = Fastify({
+    loggerInstance,
+    genReqId: () => randomUUID(),
+    trustProxy: config.trustedProxies,
+    bodyLimit: LIMITS.jsonBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+
+  await registerSecurityHeaders(app, config);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await registerOpenApi(app);
+
+  for (const routes of PUBLIC_ROUTES) await app.register(routes, { context });
+  await app.register(async (scope) => {
+    requireAuthentication(scope, context);
+    for (const routes of AUTHENTICATED_ROUTES) await scope.register(routes, { context });
+  });
+  await app.register((scope) => registerWebApp(scope, config.webRoot));
+  return app;
+}

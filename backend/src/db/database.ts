@@ -1,0 +1,56 @@
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { ConnectionError, isTransientDatabaseError } from '../lib/database-errors.ts';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+/** The database, or a transaction on it. */
+export type Executor = PgDatabase<NodePgQueryResultHKT>;
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    application_name: 'cuadre',
+    keepAlive: true,
+    connectionTimeoutMillis: 15_000,
+    statement_timeout: 30_000,
+    query_timeout: 35_000,
+    // Releases the row locks of a server that froze in the middle of a transaction.
+    idle_in_transaction_session_timeout: 30_000,
+  });
+  const logConnectionError = (error: Error): void => {
+    logger.warn({ err: error }, 'Database connection lost');
+  };
+  // An "error" event with no listener ends the process. The pool listens on idle clients only.
+  pool.on('error', logConnectionError);
+  pool.on('acquire', (client) => client.on('error', logConnectionError));
+  pool.on('release', (_error, client) => client.off('error', logConnectionError));
+  return drizzle(pool);
+}
+
+/** Use this, not `database.transaction`, which never releases its client when BEGIN fails. */
+export async function runTransaction<Result>(
+  database: Database,
+  operation: (transaction: Executor) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
+  const client = await database.$client.connect().catch((cause: unknown) => {
+    throw new ConnectionError('Could not connect to the database', { cause });
+  });
+  try {
+    const result = await drizzle(client).transaction(operation, config);
+    client.release();
+    return result;
+  } catch (error) {
+    const shouldDestroyClient = isTransientDatabaseError(error);
+    client.release(shouldDestroyClient);
+    throw error;
+  }
+}
+
+/** For a statement that always returns a row, such as an aggregate or an upsert. */
+export function getFirstRow<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('The statement returned no row');
+  return row;
+}

@@ -1,0 +1,17 @@
+import { changesQuerySchema, changesSchema } from '@cuadre/core';
+import { getChanges } from '../services/records/changes.ts';
+import type { RoutePlugin } from './route-plugin.ts';
+
+export const changeRoutes: RoutePlugin = async (app, { context }) => {
+  app.get(
+    '/changes',
+    {
+      schema: {
+        summary: 'List the records that changed after a cursor',
+        querystring: changesQuerySchema,
+        response: { 200: changesSchema },
+      },
+    },
+    ({ principal, query }) => getChanges(context, principal.user.id, query.cursor),
+  );
+};

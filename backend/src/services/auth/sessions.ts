@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import type { Session, User } from '@cuadre/core';
+import { addDays } from 'date-fns/addDays';
+import { min } from 'date-fns/min';
+import { and, eq, gt } from 'drizzle-orm';
+import { jwtVerify, SignJWT } from 'jose';
+import type { Context } from '../../context.ts';
+import { sessions, type SessionRow } from '../../db/schema/sessions.ts';
+import { users } from '../../db/schema/users.ts';
+import { ApiError } from '../../lib/api-error.ts';
+import { serializeUser } from '../users.ts';
+
+const IDLE_TIMEOUT_DAYS = 60;
+const MAX_LIFETIME_DAYS = 365;
+const JWT_ALGORITHM = 'HS256';
+
+/** The authenticated user of a request, and the session that the token names. */
+export interface Principal {
+  user: User;
+  session: SessionRow;
+}
+
+function signToken(context: Context, { user, session }: Principal): Promise<string> {
+  return new SignJWT({ sid: session.id })
+    .setProtectedHeader({ alg: JWT_ALGORITHM })
+    .setSubject(user.authSubject)
+    .setIssuedAt(context.getNow())
+    .setExpirationTime(session.expiresAt)
+    .sign(Buffer.from(context.config.jwtSecret));
+}
+
+export async function createSession(context: Context, user: User): Promise<Session> {
+  const createdAt = context.getNow();
+  const expiresAt = addDays(createdAt, IDLE_TIMEOUT_DAYS);
+  const session = { id: randomUUID(), userId: user.id, createdAt, expiresAt };
+  await context.database.insert(sessions).values(session);
+  return { token: await signToken(context, { user, session }), user };
+}
+
+/** Earlier tokens of the session stay valid until they expire, so a lost response is harmless. */
+export async function renewSession(
+  context: Context,
+  { user, session }: Principal,
+): Promise<Session> {
+  const expiresAt = min([
+    addDays(context.getNow(), IDLE_TIMEOUT_DAYS),
+    addDays(session.createdAt, MAX_LIFETIME_DAYS),
+  ]);
+  await context.database.update(sessions).set({ expiresAt }).where(eq(sessions.id, session.id));
+  return { token: await signToken(context, { user, session: { ...session, expiresAt } }), user };
+}
+
+export async function revokeSession(context: Context, sessionId: string): Promise<void> {
+  await context.database.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export async function authenticateToken(context: Context, token: string): Promise<Principal> {
+  const now = context.getNow();
+  const { payload } = await jwtVerify<{ sid: string }>(
+    token,
+    Buffer.from(context.config.jwtSecret),
+    { algorithms: [JWT_ALGORITHM], requiredClaims: ['sid', 'exp'], currentDate: now },
+  ).catch(() => {
+    throw new ApiError('unauthorized', 'The bearer token is invalid or expired');
+  });
+
+  const [row] = await context.database
+    .select({ session: sessions, user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.id, payload.sid), gt(sessions.expiresAt, now)));
+  if (!row) throw new ApiError('unauthorized', 'The session was revoked');
+  return { user: serializeUser(row.user), session: row.session };
+}

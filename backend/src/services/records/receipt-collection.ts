@@ -1,0 +1,88 @@
+import {
+  applyReceiptPatch,
+  buildReceipt,
+  createValidationContext,
+  getToday,
+  receiptSchema,
+  validateReceipt,
+  type Receipt,
+  type Resource,
+} from '@cuadre/core';
+import { and, eq, inArray, isNull, notInArray, or } from 'drizzle-orm';
+import { findRecord, selectRecords, type RecordRow } from '../../db/records.ts';
+import { receipts } from '../../db/schema/receipts.ts';
+import { parseRequestData } from '../../lib/parse-request.ts';
+import type { AccountScope } from '../account-scope.ts';
+import { getActiveBusiness } from '../businesses.ts';
+import { claimQuota, moveClaims } from '../quota/claims.ts';
+import { getServerFields, type Collection } from './collection.ts';
+
+// Valid input can derive an invalid field: a foreign amount times its rate may exceed the maximum.
+function parseDerivedReceipt(receipt: Receipt): Receipt {
+  return parseRequestData(receiptSchema, receipt);
+}
+
+/** Returns the other receipts that the rules compare with `subjects`. */
+async function findRelatedReceipts(
+  { executor, userId }: AccountScope,
+  businessId: string,
+  subjects: Receipt[],
+): Promise<Receipt[]> {
+  const ncfs = subjects
+    .flatMap(({ ncf, modifiedNcf }) => [ncf, modifiedNcf])
+    .filter((ncf) => ncf !== null);
+  const documentNumbers = subjects.flatMap((receipt) => receipt.documentNumber ?? []);
+  const subjectIds = subjects.map((receipt) => receipt.id);
+  const where = and(
+    eq(receipts.businessId, businessId),
+    isNull(receipts.deletedAt),
+    notInArray(receipts.id, subjectIds),
+    or(inArray(receipts.ncf, ncfs), inArray(receipts.documentNumber, documentNumbers)),
+  );
+  const rows = await selectRecords(executor, 'receipts', { userId, where });
+  return rows.map((row) => row.fields);
+}
+
+/** Derives `status` and `issues`. All of `rows` must belong to one business. */
+async function buildReceiptResources(
+  scope: AccountScope,
+  rows: RecordRow<'receipts'>[],
+): Promise<Resource<'receipts'>[]> {
+  const subjects = rows.map((row) => row.fields);
+  const businessId = subjects[0]?.businessId;
+  if (!businessId) return [];
+  const business = await findRecord(scope.executor, 'businesses', {
+    userId: scope.userId,
+    id: businessId,
+  });
+  if (!business) return [];
+
+  const validationContext = createValidationContext({
+    business: business.fields,
+    receipts: [...subjects, ...(await findRelatedReceipts(scope, businessId, subjects))],
+    today: getToday(scope.now),
+  });
+  return rows.map((row) => ({
+    ...validateReceipt(row.fields, validationContext),
+    ...getServerFields(row),
+  }));
+}
+
+export const receiptCollection: Collection<'receipts'> = {
+  pageSize: 300,
+  buildFields: (input, now) =>
+    parseDerivedReceipt(buildReceipt({ createdAt: now.toISOString(), ...input })),
+  applyPatch: (fields, patch) => parseDerivedReceipt(applyReceiptPatch(fields, patch)),
+  async authorizeWrite(scope, next, previous) {
+    const business = await getActiveBusiness(scope, next.fields.businessId);
+    if (previous?.fields.businessId === business.id) return;
+
+    if (previous) await getActiveBusiness(scope, previous.fields.businessId);
+    // A new receipt has claims too, when it was read under another business before being saved.
+    await moveClaims(scope, business, next.id);
+    if (!previous) {
+      await claimQuota(scope, business, { receiptId: next.id, filesHash: null, expiresAt: null });
+    }
+  },
+  buildResources: buildReceiptResources,
+};

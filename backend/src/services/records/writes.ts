@@ -1,0 +1,98 @@
+import type { CollectionName, Resource, ResourceInput, ResourcePatch } from '@cuadre/core';
+import { addDays } from 'date-fns/addDays';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { findRecord, upsertRecord, type RecordRow } from '../../db/records.ts';
+import { idempotencyKeys } from '../../db/schema/idempotency-keys.ts';
+import { users } from '../../db/schema/users.ts';
+import { runWithAccountLock, type AccountScope } from '../account-scope.ts';
+import { SERVER_COLLECTIONS } from './collections.ts';
+import { buildResource, createNotFoundError } from './reads.ts';
+
+// Long enough for a device that retries after months offline.
+const IDEMPOTENCY_KEY_LIFETIME_DAYS = 180;
+
+export interface WriteTarget<Name extends CollectionName> {
+  userId: string;
+  name: Name;
+  id: string;
+  idempotencyKey?: string;
+}
+
+type RecordState<Name extends CollectionName> = Pick<RecordRow<Name>, 'fields' | 'deletedAt'>;
+
+/** Returns the record's next state, or null to leave it unchanged. */
+type Transition<Name extends CollectionName> = (
+  previous: RecordRow<Name> | undefined,
+  now: Date,
+) => RecordState<Name> | null;
+
+/** Returns false when `key` was already used. A refused write rolls its key back. */
+async function registerIdempotencyKey(scope: AccountScope, key: string): Promise<boolean> {
+  const expiresAt = addDays(scope.now, IDEMPOTENCY_KEY_LIFETIME_DAYS);
+  const result = await scope.executor
+    .insert(idempotencyKeys)
+    .values({ userId: scope.userId, key, expiresAt })
+    .onConflictDoNothing();
+  return result.rowCount === 1;
+}
+
+// Revisions are assigned under the account lock, so they commit in order and no cursor skips one.
+function writeRecord<Name extends CollectionName>(
+  context: Context,
+  { userId, name, id, idempotencyKey }: WriteTarget<Name>,
+  getNextState: Transition<Name>,
+): Promise<Resource<Name>> {
+  return runWithAccountLock(context, userId, async (scope, user) => {
+    const isFirstAttempt = !idempotencyKey || (await registerIdempotencyKey(scope, idempotencyKey));
+    const previous = await findRecord(scope.executor, name, { userId, id });
+    const nextState = isFirstAttempt ? getNextState(previous, scope.now) : null;
+    if (!nextState) {
+      if (!previous) throw createNotFoundError(name);
+      return buildResource(scope, name, previous);
+    }
+
+    const revision = user.revision + 1;
+    const next = { ...nextState, id, userId, revision, updatedAt: scope.now };
+    await SERVER_COLLECTIONS[name].authorizeWrite(scope, next, previous);
+    if (!(await upsertRecord(scope.executor, name, next))) throw createNotFoundError(name);
+    await scope.executor.update(users).set({ revision }).where(eq(users.id, userId));
+    return buildResource(scope, name, next);
+  });
+}
+
+/** Leaves a record that already exists unchanged, even a deleted one. */
+export function createRecord<Name extends CollectionName>(
+  context: Context,
+  target: WriteTarget<Name>,
+  input: ResourceInput<Name>,
+): Promise<Resource<Name>> {
+  const { buildFields } = SERVER_COLLECTIONS[target.name];
+  return writeRecord(context, target, (previous, now) =>
+    previous ? null : { fields: buildFields(input, now), deletedAt: null },
+  );
+}
+
+/** Restores a deleted record. */
+export function updateRecord<Name extends CollectionName>(
+  context: Context,
+  target: WriteTarget<Name>,
+  patch: ResourcePatch<Name>,
+): Promise<Resource<Name>> {
+  const { applyPatch } = SERVER_COLLECTIONS[target.name];
+  return writeRecord(context, target, (previous) =>
+    previous ? { fields: applyPatch(previous.fields, patch), deletedAt: null } : null,
+  );
+}
+
+/** Keeps a record that changed after `seenRevision`. */
+export function deleteRecord<Name extends CollectionName>(
+  context: Context,
+  target: WriteTarget<Name>,
+  seenRevision = Infinity,
+): Promise<Resource<Name>> {
+  return writeRecord(context, target, (previous, now) => {
+    if (!previous || previous.deletedAt || previous.revision > seenRevision) return null;
+    return { fields: previous.fields, deletedAt: now };
+  });
+}
