@@ -1,5 +1,7 @@
 export * from './api.ts';
 export * from './app-error.ts';
+export type * from './billing.ts';
+export type * from './crash-reporter.ts';
 export type * from './desktop-input.ts';
 export type * from './device.ts';
 export * from './files.ts';
@@ -7,3 +9,4 @@ export * from './services-context.ts';
 export type * from './services.ts';
 export type * from './sign-in-flow.ts';
 export type * from './storage.ts';
+export * from './system-dialogs.ts';

@@ -1,4 +1,6 @@
 import type { Api } from './api.ts';
+import type { Billing } from './billing.ts';
+import type { CrashReporter } from './crash-reporter.ts';
 import type { AppVisibility, BiometricLock, Clock, Connectivity } from './device.ts';
 import type { FileDrop, KeyboardShortcuts } from './desktop-input.ts';
 import type { FileArchive, PickedFiles, Sharing } from './files.ts';
@@ -22,6 +24,10 @@ export interface Services {
   clock: Clock;
   /** Returns a random UUID. */
   createId: () => string;
+  /** Null when the build has no Bugsnag key. */
+  crashReporter: CrashReporter | null;
+  /** Null in a browser, which shows the plans and sells none. */
+  billing: Billing | null;
   /** Null in a browser. */
   biometricLock: BiometricLock | null;
   /** Null on a phone. */

@@ -1,0 +1,1 @@
+export * from './scrub-crash-report.ts';
