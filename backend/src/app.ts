@@ -11,11 +11,13 @@ import { healthRoutes } from './routes/health.ts';
 import { pageAssetRoutes } from './routes/pages/assets.ts';
 import { signInPageRoutes } from './routes/pages/sign-in.ts';
 import { requireAuthentication } from './routes/plugins/authentication.ts';
+import { enableConnectionDraining } from './routes/plugins/connection-draining.ts';
 import { handleError } from './routes/plugins/error-handler.ts';
 import { registerOpenApi } from './routes/plugins/openapi.ts';
 import { registerSecurityHeaders } from './routes/plugins/security-headers.ts';
 import { sessionRoutes } from './routes/session.ts';
 import { signInRoutes } from './routes/sign-in.ts';
+import { uploadRoutes } from './routes/uploads/index.ts';
 import { usageRoutes } from './routes/usage.ts';
 import { registerWebApp } from './routes/web-app.ts';
 
@@ -27,6 +29,7 @@ const AUTHENTICATED_ROUTES = [
   collectionRoutes,
   changeRoutes,
   usageRoutes,
+  uploadRoutes,
 ];
 
 // Allows the largest file to upload at about 1 Mbit/s.
@@ -41,10 +44,13 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     trustProxy: config.trustedProxies,
     bodyLimit: LIMITS.jsonBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+    return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
+  enableConnectionDraining(app);
 
   await registerSecurityHeaders(app, config);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });

@@ -1,3 +1,4 @@
+import type { InvoiceReader } from '@cuadre/reader';
 import type { Logger } from 'pino';
 import type { Database } from './db/database.ts';
 import type { Mailer } from './integrations/mailer.ts';
@@ -25,6 +26,7 @@ export interface ServerDependencies {
   config: ServerConfig;
   logger: Logger;
   mailer: Mailer;
+  reader: InvoiceReader;
   getNow(): Date;
 }
 

@@ -12,7 +12,7 @@ export interface RunningServer {
 
 /** Migrates the database, listens and starts the scheduled jobs. */
 export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
-  const { config, logger } = dependencies;
+  const { config, logger, reader } = dependencies;
   await migrateDatabase(config.databaseUrl);
 
   const database = createDatabase(config.databaseUrl, logger);
@@ -25,7 +25,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
     context,
     async close() {
       await Promise.all([app.close(), stopJobs()]);
-      await database.$client.end();
+      await Promise.all([reader.close(), database.$client.end()]);
     },
   };
 }

@@ -7,10 +7,13 @@
 
 /* The values of mobile/src/theme/tokens.ts, which the server does not import. */
 :root {
+  color-scheme: light dark;
   --brand: #0b5fff;
   --brand-pressed: #0952cc;
   --brand-tint: #ebf4ff;
-  --navy: #052b52;
+  --link: #0952cc;
+  --inverse: #ffffff;
+  --wordmark: #052b52;
   --page: #f8fafc;
   --card: #ffffff;
   --hairline: #e4e7ec;
@@ -22,6 +25,25 @@
   --valid-fill: #d1fae5;
   --error: #991b1b;
   --error-fill: #fee2e2;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --brand-tint: #14284a;
+    --link: #8ab8ff;
+    --wordmark: #f2f5fa;
+    --page: #0a101c;
+    --card: #141c2b;
+    --hairline: #263145;
+    --input-border: #3d4a61;
+    --text: #f2f5fa;
+    --text-secondary: #cbd3e0;
+    --text-muted: #98a4b8;
+    --valid: #86efc0;
+    --valid-fill: #0b3528;
+    --error: #fca5a5;
+    --error-fill: #451717;
+  }
 }
 
 * {
@@ -59,7 +81,7 @@ header {
   align-items: center;
   gap: 12px;
   margin-bottom: 20px;
-  color: var(--navy);
+  color: var(--wordmark);
   font-size: 1.25rem;
   font-weight: 800;
 }
@@ -69,7 +91,7 @@ main {
   border: 1px solid var(--hairline);
   border-radius: 24px;
   background: var(--card);
-  box-shadow: 0 4px 16px -8px var(--input-border);
+  box-shadow: 0 4px 16px rgb(16 24 40 / 6%);
 }
 
 footer {
@@ -98,16 +120,21 @@ h2 {
 }
 
 p,
-ul {
+ul,
+ol {
   margin: 0 0 16px;
 }
 
+li + li {
+  margin-top: 8px;
+}
+
 a {
-  color: var(--brand);
+  color: var(--link);
 }
 
 :focus-visible {
-  outline: 2px solid var(--brand);
+  outline: 2px solid var(--link);
   outline-offset: 2px;
 }
 
@@ -164,7 +191,7 @@ input[aria-invalid] {
   min-height: 52px;
   margin: 16px 0;
   background: var(--brand);
-  color: var(--card);
+  color: var(--inverse);
 }
 
 .primary:hover,
@@ -176,7 +203,7 @@ input[aria-invalid] {
   min-height: 44px;
   padding: 0 8px;
   background: none;
-  color: var(--brand);
+  color: var(--link);
   font-size: 0.875rem;
 }
 

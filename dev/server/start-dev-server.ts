@@ -12,6 +12,7 @@ import {
 import type { PlanId } from '@cuadre/core';
 import getPort from 'get-port';
 import { dropDatabase, ensureDatabase } from './database.ts';
+import { createLazyReader } from './lazy-reader.ts';
 import { startMailCatcher, type MailCatcher, type MailCatcherOptions } from './mail-catcher.ts';
 import { setUserPlan } from './set-user-plan.ts';
 
@@ -65,6 +66,7 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
     },
     logger: createLogger('error'),
     mailer: createSmtpMailer(mailCatcher.smtpUrl, 'Cuadre <acceso@cuadre.test>'),
+    reader: createLazyReader(),
     getNow: () => new Date(),
     ...dependencies,
   });

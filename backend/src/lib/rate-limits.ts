@@ -10,7 +10,7 @@ export const DEFAULT_RATE_LIMITS = {
   codesPerEmail: { maxRequests: 60, windowMinutes: MINUTES_PER_DAY },
   // An office or a carrier NAT puts many people behind one address.
   codesPerCaller: { maxRequests: 300, windowMinutes: 60 },
-  extractionsPerUser: { maxRequests: 3_000, windowMinutes: 60 },
+  uploadsPerUser: { maxRequests: 5_000, windowMinutes: 60 },
   dataExportsPerUser: { maxRequests: 10, windowMinutes: 60 },
 };
 

@@ -84,13 +84,13 @@ export async function moveClaims(
   }
 }
 
-/** Makes a reservation permanent. Returns false when it has already expired. */
-export async function confirmClaim(scope: AccountScope, claimId: string): Promise<boolean> {
+/** Makes a reservation permanent. One that has expired may have been replaced, so it fails. */
+export async function confirmClaim(scope: AccountScope, claimId: string): Promise<void> {
   const result = await scope.executor
     .update(quotaClaims)
     .set({ expiresAt: null })
     .where(and(buildLiveClaimFilter(scope), eq(quotaClaims.id, claimId)));
-  return result.rowCount === 1;
+  if (result.rowCount === 0) throw new ApiError('extraction_failed', 'The reservation expired');
 }
 
 export async function releaseClaim(scope: AccountScope, claimId: string): Promise<void> {
