@@ -1,6 +1,7 @@
 export * from './limits.ts';
 export * from './api/index.ts';
 export * from './crash-reports/index.ts';
+export * from './filings/index.ts';
 export * from './plans/index.ts';
 export * from './readings/index.ts';
 export * from './receipts/index.ts';

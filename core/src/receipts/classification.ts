@@ -27,6 +27,11 @@ export function isIssuedByBuyer(receipt: NcfFields): boolean {
   return kind === 'informalPurchase' || kind === 'minorExpense' || kind === 'paymentAbroad';
 }
 
+/** Whether the NCF comes from one of the filer's own sequences. */
+export function isIssuedByFiler(receipt: Receipt): boolean {
+  return receipt.form !== '606' || isIssuedByBuyer(receipt);
+}
+
 /** Whether the 606 or 607 row carries the filer's tax id in place of the counterparty's. */
 export function isReportedUnderFiler(receipt: NcfFields): boolean {
   const kind = getInvoiceKind(receipt);

@@ -2,7 +2,7 @@ import type { Filer } from '../records/business.ts';
 import { CREDIT_NOTE_ITBIS_DAYS } from '../regime/thresholds.ts';
 import { countDaysBetween, type Day } from '../values/day.ts';
 import { compareText, keepAlphanumeric } from '../values/text.ts';
-import { isCreditNote, isIssuedByBuyer, isNote } from './classification.ts';
+import { isCreditNote, isIssuedByFiler, isNote } from './classification.ts';
 import type { Receipt } from './receipt.ts';
 
 export interface ValidationInput {
@@ -22,8 +22,7 @@ export interface ValidationContext {
 type KeyFunction = (receipt: Receipt, business: Filer) => string | null;
 
 function createIssuedKey(receipt: Receipt, business: Filer, ncf: string | null): string | null {
-  const isOwnNcf = receipt.form !== '606' || isIssuedByBuyer(receipt);
-  const issuer = isOwnNcf ? business.taxId : receipt.counterpartyTaxId;
+  const issuer = isIssuedByFiler(receipt) ? business.taxId : receipt.counterpartyTaxId;
   const side = receipt.form === '607' ? 'sale' : 'purchase';
   return ncf === null || issuer === null ? null : `${side}|${receipt.businessId}|${issuer}|${ncf}`;
 }

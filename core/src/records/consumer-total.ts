@@ -7,10 +7,8 @@ import { periodRecordSchema } from './period-record.ts';
 
 const ncfSchema = z.string().refine(isWellFormedNcf, 'Expected a well-formed NCF');
 
-/** Consumer sales of a month that have no receipt of their own. It uses no quota. */
-export const consumerTotalSchema = periodRecordSchema.extend({
-  /** Typed from the cash register's report, or added up from an imported spreadsheet. */
-  source: z.enum(['typed', 'import']),
+/** The figures of the portal's "Resumen General de Facturas de Consumo". */
+export const consumerSummarySchema = z.object({
   invoiceCount: z.int().min(0).max(100_000_000),
   /** Before taxes. */
   amount: moneySchema,
@@ -19,6 +17,14 @@ export const consumerTotalSchema = periodRecordSchema.extend({
   otherTaxes: moneySchema,
   tip: moneySchema,
   payments: paymentSplitSchema,
+});
+export type ConsumerSummary = z.infer<typeof consumerSummarySchema>;
+
+/** Consumer sales of a month that have no receipt of their own. It uses no quota. */
+export const consumerTotalSchema = periodRecordSchema.extend({
+  /** Typed from the cash register's report, or added up from an imported spreadsheet. */
+  source: z.enum(['typed', 'import']),
+  ...consumerSummarySchema.shape,
   /** The NCFs that an import added up, so that none of them is counted again. */
   ncfRanges: z.array(z.object({ first: ncfSchema, last: ncfSchema })).max(LIMITS.rowsPerImport),
 });

@@ -3,6 +3,7 @@ import { LIMITS } from '../limits.ts';
 import { filingFormSchema } from '../regime/forms.ts';
 import { timestampSchema } from '../values/day.ts';
 import { createTextSchema } from '../values/text.ts';
+import { consumerSummarySchema } from './consumer-total.ts';
 import { periodRecordSchema } from './period-record.ts';
 
 /** A file as it was exported, kept so that it can be shared again and compared with later changes. */
@@ -14,6 +15,8 @@ export const exportJobSchema = periodRecordSchema.extend({
   layoutVersion: createTextSchema(LIMITS.identifierLength),
   /** Empty for a month that was declared "en cero". */
   content: createTextSchema(LIMITS.jsonBytes),
+  /** 607: the figures to type on the portal beside the file. */
+  consumerSummary: consumerSummarySchema.nullable().default(null),
   /** When the user marked it as filed on DGII's portal. */
   filedAt: timestampSchema.nullable(),
 });

@@ -5,3 +5,5 @@ export * from './countries.ts';
 export * from './currencies.ts';
 export * from './labels.ts';
 export * from './thresholds.ts';
+export { ANNEX_A_LABELS, type AnnexABox } from './annex-a-map.ts';
+export * from './layouts.ts';

@@ -1,0 +1,11 @@
+import type { Receipt } from '../receipts/receipt.ts';
+import { findModifiedReceipt, type ValidationContext } from '../receipts/validation-context.ts';
+import { ANNEX_A_MAP, type BoxRoute } from '../regime/annex-a-map.ts';
+
+/** A note with no use of its own follows the invoice that it modifies. */
+export function getBoxRoute(purchase: Receipt, context: ValidationContext): BoxRoute {
+  const use = purchase.itbisUse ?? findModifiedReceipt(purchase, context)?.itbisUse;
+  return use
+    ? ANNEX_A_MAP.routeByUse[use]
+    : ANNEX_A_MAP.routeByActivity[context.business.sells ?? 'both'];
+}

@@ -1,0 +1,11 @@
+export { annexA, type AnnexA, type AnnexAEntry, type BoxAmounts } from './annex-a.ts';
+export { findTypedConsumerTotal } from './consumer-summary.ts';
+export { applySign, isReceiptInFiling, type FilingKey } from './entries.ts';
+export * from './export-jobs.ts';
+export type { FilingRow } from './file-format.ts';
+export { estimateItbis, type ItbisEstimate } from './itbis-estimate.ts';
+export type { LedgerInput } from './ledger.ts';
+export * from './month-overview.ts';
+export * from './ncf-ranges.ts';
+export { prepareFiling, type Filing, type FilingRecord } from './prepare-filing.ts';
+export * from './voided-ncfs.ts';
