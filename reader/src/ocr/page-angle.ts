@@ -1,11 +1,11 @@
 import type { Raster } from '../raster.ts';
 import type { Region } from './find-regions.ts';
 import type { Network } from './network.ts';
-import { sampleStrip, STRIP_HEIGHT } from './sample-strip.ts';
+import { sampleStrip } from './sample-strip.ts';
 import { fitLineBox, fitSmallestBox, isElongated } from './text-box.ts';
 
 const VOTE_COUNT = 9;
-const CLASSIFIER_WIDTH = 192;
+const CLASSIFIER_SIZE = { width: 192, height: 48 };
 
 /** The axis along which the lines run, in -π/2..π/2: a circular mean weighted by line length. */
 export function getLineAxis(regions: Region[]): number {
@@ -32,8 +32,11 @@ export async function findPageAngle(
     .slice(0, VOTE_COUNT);
   let uprightMargin = 0;
   for (const box of longestBoxes) {
-    const width = Math.min(box.width, (box.height * CLASSIFIER_WIDTH) / STRIP_HEIGHT);
-    const strip = sampleStrip(raster, { ...box, width }, CLASSIFIER_WIDTH);
+    const width = Math.min(
+      box.width,
+      (box.height * CLASSIFIER_SIZE.width) / CLASSIFIER_SIZE.height,
+    );
+    const strip = sampleStrip(raster, { ...box, width }, CLASSIFIER_SIZE);
     const [uprightScore = 0, invertedScore = 0] = await classifier(strip);
     uprightMargin += uprightScore - invertedScore;
   }

@@ -1,21 +1,20 @@
+import type { Size } from '../page-geometry.ts';
 import { CHANNEL_COUNT, type Raster } from '../raster.ts';
 import type { PlanarImage } from './network.ts';
 import type { TextBox } from './text-box.ts';
 
-export const STRIP_HEIGHT = 48;
-
 /** Resamples `box` bilinearly into a level strip with values in -1..1. Edge pixels repeat. */
-export function sampleStrip(raster: Raster, box: TextBox, width: number): PlanarImage {
+export function sampleStrip(raster: Raster, box: TextBox, { width, height }: Size): PlanarImage {
   const { pixels } = raster;
-  const planeLength = width * STRIP_HEIGHT;
+  const planeLength = width * height;
   const values = new Float32Array(CHANNEL_COUNT * planeLength);
   const cos = Math.cos(box.angle);
   const sin = Math.sin(box.angle);
   const maxX = raster.width - 1;
   const maxY = raster.height - 1;
 
-  for (let row = 0; row < STRIP_HEIGHT; row++) {
-    const boxY = ((row + 0.5) / STRIP_HEIGHT - 0.5) * box.height;
+  for (let row = 0; row < height; row++) {
+    const boxY = ((row + 0.5) / height - 0.5) * box.height;
     for (let column = 0; column < width; column++) {
       const boxX = ((column + 0.5) / width - 0.5) * box.width;
       const x = Math.min(Math.max(box.center.x + boxX * cos - boxY * sin - 0.5, 0), maxX);
@@ -40,7 +39,7 @@ export function sampleStrip(raster: Raster, box: TextBox, width: number): Planar
       }
     }
   }
-  return { values, width, height: STRIP_HEIGHT };
+  return { values, width, height };
 }
 
 function interpolate(from: number, to: number, weight: number): number {

@@ -1,6 +1,6 @@
 import onnxProto, { type onnx } from 'onnx-proto';
 
-const { ModelProto, TensorProto } = onnxProto.onnx;
+const { AttributeProto, ModelProto, TensorProto } = onnxProto.onnx;
 
 export interface GraphNode {
   opType: string;
@@ -36,8 +36,10 @@ export class ModelGraph {
     }
   }
 
-  isConstant(name: string): boolean {
-    return this.constants.has(name);
+  findScalar(name: string | undefined): number | undefined {
+    if (!this.constants.has(name ?? '')) return undefined;
+    const { values } = this.getWeights(name);
+    return values.length === 1 ? values[0] : undefined;
   }
 
   getWeights(name: string | undefined): Weights {
@@ -60,8 +62,23 @@ export class ModelGraph {
     return name;
   }
 
-  getConsumers(node: GraphNode): GraphNode[] {
-    return this.nodes.filter(({ input }) => input.includes(getOutputName(node)));
+  /** Gives `node` a transformed copy of its constant at `inputIndex`. */
+  mapWeights(
+    node: GraphNode,
+    inputIndex: number,
+    transform: (value: number, index: number) => number,
+  ): void {
+    const { values, dimensions } = this.getWeights(node.input[inputIndex]);
+    node.input[inputIndex] = this.addWeights(values.map(transform), dimensions);
+  }
+
+  /** Keeps the rank of the inputs and outputs, and leaves every dimension open. */
+  clearDeclaredShapes(): void {
+    const { input, output } = this.model.graph ?? {};
+    for (const { type } of [...(input ?? []), ...(output ?? [])]) {
+      const shape = type?.tensorType?.shape;
+      if (shape) shape.dim = shape.dim?.map(() => ({}));
+    }
   }
 
   /** Every run of consecutive nodes that has these operator types. */
@@ -94,4 +111,12 @@ export class ModelGraph {
 
 export function getOutputName(node: GraphNode): string {
   return node.output[0] ?? '';
+}
+
+export function createFloatAttribute(name: string, value: number): onnx.IAttributeProto {
+  return { name, type: AttributeProto.AttributeType.FLOAT, f: value };
+}
+
+export function createIntegersAttribute(name: string, values: number[]): onnx.IAttributeProto {
+  return { name, type: AttributeProto.AttributeType.INTS, ints: values };
 }
