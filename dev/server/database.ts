@@ -1,12 +1,8 @@
 import pg from 'pg';
+import { SetupError } from './setup-error.ts';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
 const DUPLICATE_DATABASE = '42P04';
-
-/** A problem with the developer's environment. The message is one line that says what to set. */
-export class SetupError extends Error {
-  override readonly name = 'SetupError';
-}
 
 function getAdminUrl(): URL {
   const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);

@@ -55,6 +55,9 @@ export async function readMultipartBody(
   request: FastifyRequest,
   reserveBytes: ReserveBytes,
 ): Promise<MultipartBody> {
+  // The parser would wait forever on a request that closed before it subscribed.
+  if (request.raw.destroyed) throw new ApiError('invalid_request', 'The caller disconnected');
+
   const declaredBytes = Number(request.headers['content-length'] ?? 0);
   if (declaredBytes > LIMITS.fileBytes + MULTIPART_OVERHEAD_BYTES) throw createFileTooLargeError();
   reserveBytes(declaredBytes);

@@ -1,0 +1,74 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { setTimeout as delay } from 'node:timers/promises';
+import { SetupError } from '../server/setup-error.ts';
+
+const APP_DIRECTORY_URL = new URL('../app/', import.meta.url);
+const EXPO_CLI_PATH = createRequire(APP_DIRECTORY_URL).resolve('expo/bin/cli');
+const POLL_INTERVAL_MS = 500;
+
+interface MetroOptions {
+  port: number;
+  apiUrl: string;
+  /** The address at which a phone reaches this computer. Null listens on loopback only. */
+  lanAddress: string | null;
+}
+
+interface Metro {
+  /** Resolves once the browser bundle is built. */
+  buildFirstBundle(): Promise<void>;
+  exited: Promise<unknown>;
+  close(): Promise<void>;
+}
+
+export function startMetro({ port, apiUrl, lanAddress }: MetroOptions): Metro {
+  const hostFlag = lanAddress ? '--lan' : '--localhost';
+  const child = spawn(
+    process.execPath,
+    [EXPO_CLI_PATH, 'start', hostFlag, '--port', String(port)],
+    {
+      cwd: APP_DIRECTORY_URL,
+      stdio: ['ignore', 'pipe', 'inherit'],
+      env: {
+        ...process.env,
+        EXPO_PUBLIC_API_URL: apiUrl,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+        REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress ?? undefined,
+      },
+    },
+  );
+  // Through a pipe Expo prints plain lines, and never clears a sign-in code from the terminal.
+  child.stdout.pipe(process.stdout);
+  const exited = once(child, 'exit');
+  const metroUrl = `http://127.0.0.1:${port}`;
+
+  async function waitForPage(): Promise<string> {
+    while (child.exitCode === null && child.signalCode === null) {
+      const response = await fetch(metroUrl, { headers: { 'expo-platform': 'web' } }).catch(
+        () => null,
+      );
+      if (response) return response.text();
+      await delay(POLL_INTERVAL_MS);
+    }
+    throw new SetupError('Metro exited before it served the app. Its output is above.');
+  }
+
+  return {
+    exited,
+    async buildFirstBundle() {
+      const bundlePath = /<script src="([^"]+\.bundle[^"]*)"/.exec(await waitForPage())?.[1];
+      const response = bundlePath ? await fetch(new URL(bundlePath, metroUrl)) : null;
+      if (!response?.ok)
+        throw new SetupError('Metro could not bundle the app. Its output is above.');
+      await response.arrayBuffer();
+    },
+    async close() {
+      child.kill();
+      await exited;
+    },
+  };
+}
