@@ -24,12 +24,7 @@ import { AppError } from './app-error.ts';
 import type { UploadFile } from './files.ts';
 import { createHttpClient } from './http-client.ts';
 
-const LONG_REQUEST_TIMEOUT_MS = 180_000;
-// Without this header axios labels React Native's FormData as URL-encoded, which Android rejects.
-const UPLOAD_OPTIONS = {
-  timeout: LONG_REQUEST_TIMEOUT_MS,
-  headers: { 'Content-Type': 'multipart/form-data' },
-};
+const LONG_REQUEST = { timeout: 180_000 };
 
 export interface WriteTarget {
   collection: CollectionName;
@@ -84,15 +79,17 @@ async function extractReceipt(
   const [firstFile] = files;
   if (firstFile && files.length === 1) {
     const formData = createFormData(request, firstFile);
-    return parseResponse(readingSchema, http.post('/extract', formData, UPLOAD_OPTIONS));
+    return parseResponse(readingSchema, http.post('/extract', formData, LONG_REQUEST));
   }
   const mediaIds: string[] = [];
   for (const file of files) {
-    const upload = http.post('/media', createFormData({}, file), UPLOAD_OPTIONS);
+    const upload = http.post('/media', createFormData({}, file), LONG_REQUEST);
     mediaIds.push((await parseResponse(mediaSchema, upload)).id);
   }
-  const options = { timeout: LONG_REQUEST_TIMEOUT_MS };
-  return parseResponse(readingSchema, http.post('/extract', { ...request, mediaIds }, options));
+  return parseResponse(
+    readingSchema,
+    http.post('/extract', { ...request, mediaIds }, LONG_REQUEST),
+  );
 }
 
 function writeRecord(
@@ -113,7 +110,7 @@ function createAccountApi(http: AxiosInstance): AccountApi {
       await http.delete('/auth/session');
     },
     async exportAccount() {
-      const request = http.get('/me/export', { timeout: LONG_REQUEST_TIMEOUT_MS });
+      const request = http.get('/me/export', LONG_REQUEST);
       return JSON.stringify(await parseResponse(z.looseObject({}), request));
     },
     async deleteAccount() {

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@cuadre/core';
+import { ERROR_STATUS, type ErrorCode } from '@cuadre/core';
 
 export type AppErrorCode =
   | ErrorCode
@@ -33,6 +33,17 @@ export class AppError extends Error {
 
 export function getErrorCode(error: unknown): AppErrorCode {
   return error instanceof AppError ? error.code : 'internal_error';
+}
+
+export function isServerErrorCode(code: string | undefined): code is ErrorCode {
+  return code !== undefined && code in ERROR_STATUS;
+}
+
+/** Whether the server rejected the request itself, so that repeating it would not help. */
+export function isRefusal(error: unknown): boolean {
+  const code = getErrorCode(error);
+  if (code === 'unauthorized' || code === 'rate_limited') return false;
+  return isServerErrorCode(code) && ERROR_STATUS[code] < 500;
 }
 
 /** Runs `task`, and converts an error that has no code yet to an AppError with `code`. */

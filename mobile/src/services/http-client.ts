@@ -1,26 +1,25 @@
-import { ERROR_STATUS, errorResponseSchema, type ErrorCode } from '@cuadre/core';
+import { errorResponseSchema, type ErrorCode } from '@cuadre/core';
 import axios, { type AxiosError, type AxiosInstance, type CreateAxiosDefaults } from 'axios';
-import { AppError } from './app-error.ts';
+import { AppError, isServerErrorCode } from './app-error.ts';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
-function isErrorCode(code: string | undefined): code is ErrorCode {
-  return code !== undefined && code in ERROR_STATUS;
-}
+/** Classifies an answer without a known error code, such as a proxy's. */
+const CODES_BY_STATUS: Record<number, ErrorCode> = {
+  401: 'unauthorized',
+  402: 'quota_exceeded',
+  413: 'body_too_large',
+  429: 'rate_limited',
+  503: 'service_unavailable',
+};
 
 // The AxiosError is not kept as the cause, because it holds the token and the request body.
 function convertHttpError({ response, message }: AxiosError): AppError {
   if (!response) return new AppError('network_error', message);
-  const code = errorResponseSchema.safeParse(response.data).data?.code;
+  const bodyCode = errorResponseSchema.safeParse(response.data).data?.code;
+  const code = isServerErrorCode(bodyCode) ? bodyCode : CODES_BY_STATUS[response.status];
   const retryAfterMs = Number(response.headers['retry-after']) * 1000 || undefined;
-  if (isErrorCode(code)) return new AppError(code, message, { retryAfterMs });
-  return new AppError(getCodeForStatus(response.status), message, { retryAfterMs });
-}
-
-/** Classifies an answer without a known error code, such as a proxy's. */
-function getCodeForStatus(status: number): ErrorCode {
-  const codes = ['unauthorized', 'quota_exceeded', 'body_too_large'] as const;
-  return codes.find((code) => ERROR_STATUS[code] === status) ?? 'service_unavailable';
+  return new AppError(code ?? 'internal_error', message, { retryAfterMs });
 }
 
 /** Returns a client whose requests reject with an AppError. */

@@ -4,11 +4,11 @@ export type StorageEntry = [key: string, value: string];
 /** A null value deletes the key. */
 export type StorageWrite = [key: string, value: string | null];
 
-/** A failed read rejects; it never looks like an absent key. */
+/** Values are JSON text. A failed read rejects; it never looks like an absent key. */
 export interface KeyValueStorage {
   /** Omits the keys that are absent. */
   readKeys(keys: string[]): Promise<StorageEntry[]>;
-  readPrefix(prefix: string): Promise<StorageEntry[]>;
+  readPrefixes(prefixes: string[]): Promise<StorageEntry[]>;
   listKeys(prefix: string): Promise<string[]>;
   /** Atomic for each key, but not across keys. */
   writeKeys(writes: StorageWrite[]): Promise<void>;

@@ -1,0 +1,30 @@
+export { paywallOpened } from './activity-slice.ts';
+export { findArchivedFiles } from './archive/receipt-files.ts';
+export type { ArchivedFile, ReceiptFiles, ReceiptPage } from './archive/receipt-files.ts';
+export { useReceiptFiles } from './archive/use-receipt-files.ts';
+export * from './businesses/business-selectors.ts';
+export * from './businesses/business-thunks.ts';
+export { selectBatchProgress, selectExtraction } from './capture/capture-selectors.ts';
+export type { BatchProgress, Extraction } from './capture/capture-selectors.ts';
+export * from './capture/capture-thunks.ts';
+export * from './create-store.ts';
+export * from './hooks.ts';
+export { selectIsPaywallRequested, selectUsage, type Usage } from './quota/usage.ts';
+export type { NewReceipt, ReceiptEdit } from './receipts/edit-receipt.ts';
+export * from './receipts/receipt-selectors.ts';
+export * from './receipts/receipt-thunks.ts';
+export {
+  selectConsumerTotals,
+  selectExportJobs,
+  selectVoidedNcfs,
+} from './records/record-selectors.ts';
+export { addRecords, deleteRecord, updateRecord, type NewRecord } from './records/record-thunks.ts';
+export * from './session/account-thunks.ts';
+export { updatePreferences } from './session/device-settings.ts';
+export * from './session/session-selectors.ts';
+export { restoreSession, signIn, signOut } from './session/sign-in.ts';
+export * from './session/start-app.ts';
+export type { AppDispatch, AppThunk, RootState } from './state.ts';
+export { selectRefusedWrites, selectSyncStatus } from './sync/sync-selectors.ts';
+export type { RefusedWrite, SyncStatus } from './sync/sync-selectors.ts';
+export * from './sync/sync-thunks.ts';

@@ -1,0 +1,111 @@
+import { AppError } from '../../services/index.ts';
+import { createAccountThunk, readDocuments, type AccountContext } from '../account-context.ts';
+import { deleteOrphanedFiles } from '../archive/local-files.ts';
+import {
+  appendUpdate,
+  createLocalDraft,
+  getLocalReceipt,
+  type OutboxEntry,
+} from '../data/outbox-entry.ts';
+import { getPartition } from '../data/records.ts';
+import { selectUsage } from '../quota/usage.ts';
+import { loadScopes } from '../records/load-scopes.ts';
+import { commitEntries, openEntries } from '../records/outbox.ts';
+import { createWriteThunk, queueDeletions } from '../records/record-thunks.ts';
+import type { AppThunk } from '../state.ts';
+import {
+  createReceiptEntry,
+  editReceiptEntries,
+  type NewReceipt,
+  type ReceiptEdit,
+} from './edit-receipt.ts';
+
+/** What `undoDeletion` needs. Screens only pass it on. */
+export interface DeletionToken {
+  entries: OutboxEntry[];
+}
+
+/** Creates a receipt to enter by hand. It uses no quota until it is saved. Resolves to its id. */
+export function createDraft(fields: NewReceipt): AppThunk<Promise<string>> {
+  return createWriteThunk(async (context) => {
+    const entry = createReceiptEntry(context, { ...fields, awaiting: 'review' });
+    await commitEntries(context, [{ ...entry, localDraft: createLocalDraft(null) }]);
+    return entry.base.record.id;
+  });
+}
+
+/** Adds receipts that need no review, such as imported rows. Resolves to their ids. */
+export function addReceipts(receipts: NewReceipt[]): AppThunk<Promise<string[]>> {
+  return createWriteThunk(async (context) => {
+    const entries = receipts.map((fields, index) => createReceiptEntry(context, fields, index));
+    await commitEntries(context, entries);
+    return entries.map(({ base }) => base.record.id);
+  });
+}
+
+function assertRoomForMove(
+  context: AccountContext,
+  entries: OutboxEntry[],
+  businessId: string,
+): void {
+  const movedCount = entries.filter(
+    (entry) => entry.localDraft === null && getLocalReceipt(entry).businessId !== businessId,
+  ).length;
+  if (movedCount > selectUsage(context.getState(), businessId).remaining) {
+    throw new AppError('quota_exceeded', `The target business has no quota for ${movedCount} more`);
+  }
+}
+
+export function updateReceipts(ids: string[], edit: ReceiptEdit): AppThunk {
+  const write = createWriteThunk(async (context) => {
+    const entries = await openEntries(context, 'receipts', ids);
+    if (edit.businessId) assertRoomForMove(context, entries, edit.businessId);
+    await commitEntries(context, editReceiptEntries(context, entries, edit));
+  });
+  const { businessId } = edit;
+  if (!businessId) return write;
+  return createAccountThunk(async (context) => {
+    await loadScopes(context, [businessId]);
+    await context.dispatch(write);
+  });
+}
+
+export function updateReceipt(id: string, edit: ReceiptEdit): AppThunk {
+  return updateReceipts([id], edit);
+}
+
+/** Marks drafts as reviewed, which moves their files to the archive. */
+export function saveReceipts(ids: string[]): AppThunk {
+  return updateReceipts(ids, { awaiting: null });
+}
+
+export function deleteReceipts(ids: string[]): AppThunk<Promise<DeletionToken>> {
+  return createWriteThunk(async (context) => ({
+    entries: await queueDeletions(context, 'receipts', ids),
+  }));
+}
+
+export function undoDeletion({ entries }: DeletionToken): AppThunk {
+  return createWriteThunk(async (context) => {
+    const ids = entries.map(({ base }) => base.record.id);
+    const storedEntries = await readDocuments(context, 'outbox', ids);
+    // An empty update restores a record. Operations that were applied already repeat their keys.
+    const restored = entries.map((entry) =>
+      appendUpdate(
+        storedEntries.get(entry.base.record.id) ?? entry,
+        {},
+        context.services.createId(),
+      ),
+    );
+    await commitEntries(context, restored);
+  });
+}
+
+/** Deletes a draft and its files. It cannot be undone. */
+export function discardDraft(id: string): AppThunk {
+  return createWriteThunk(async (context) => {
+    for (const { base } of await queueDeletions(context, 'receipts', [id])) {
+      await deleteOrphanedFiles(context, getPartition(base.record), id);
+    }
+  });
+}

@@ -1,0 +1,67 @@
+import type { PurchaseRequest, User } from '@cuadre/core';
+import { MIME_TYPES } from '../../services/index.ts';
+import {
+  createAccountThunk,
+  readDocument,
+  withStorageLock,
+  writeDocuments,
+  type AccountContext,
+} from '../account-context.ts';
+import { deleteAccountFiles } from '../archive/clean-up.ts';
+import { getAccountPrefix, SINGLETON } from '../data/documents.ts';
+import type { AppThunk } from '../state.ts';
+import { syncNow } from '../sync/sync-thunks.ts';
+import { withSyncLock } from '../sync/synchronize.ts';
+import { endSession, withAccountApi } from './authorized-api.ts';
+
+/** Stores a new plan at once, and then fetches its quota and resumes the work that waits for it. */
+export function updateUser(user: User): AppThunk {
+  return createAccountThunk(async (context) => {
+    await withStorageLock(context, async () => {
+      const status = await readDocument(context, 'status');
+      if (status?.user.id !== user.id) return;
+      await writeDocuments(context, [
+        { kind: 'status', name: SINGLETON, value: { ...status, user } },
+      ]);
+    });
+    await context.dispatch(syncNow());
+  });
+}
+
+export function submitPurchase(request: PurchaseRequest): AppThunk<Promise<User>> {
+  return createAccountThunk(async (context) => {
+    const user = await withAccountApi(context, (api) => api.submitPurchase(request));
+    await context.dispatch(updateUser(user));
+    return user;
+  });
+}
+
+export function downloadAccountData(): AppThunk {
+  return createAccountThunk(async (context) => {
+    await context.dispatch(syncNow());
+    const content = await withAccountApi(context, (api) => api.exportAccount());
+    const fileName = `cuadre-${context.getState().session.today}.json`;
+    await context.services.sharing.shareFile({ fileName, mimeType: MIME_TYPES.json, content });
+  });
+}
+
+async function eraseLocalAccount(context: AccountContext): Promise<void> {
+  const { storage } = context.services;
+  await deleteAccountFiles(context);
+  const keys = await storage.listKeys(getAccountPrefix(context.userId));
+  await storage.writeKeys(keys.map((key) => [key, null]));
+  await endSession(context);
+}
+
+/** Deletes the account on the server, and then its records and files on this device. */
+export function deleteAccount(): AppThunk {
+  return createAccountThunk((context) =>
+    withSyncLock(context, (api) =>
+      // The lock keeps a concurrent request's 401 from ending the session before the erasure.
+      withStorageLock(context, async () => {
+        await api.deleteAccount();
+        await eraseLocalAccount(context);
+      }),
+    ),
+  );
+}
