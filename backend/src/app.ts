@@ -9,19 +9,28 @@ import { changeRoutes } from './routes/changes.ts';
 import { collectionRoutes } from './routes/collections.ts';
 import { healthRoutes } from './routes/health.ts';
 import { pageAssetRoutes } from './routes/pages/assets.ts';
+import { legalPageRoutes } from './routes/pages/legal.ts';
 import { signInPageRoutes } from './routes/pages/sign-in.ts';
 import { requireAuthentication } from './routes/plugins/authentication.ts';
 import { enableConnectionDraining } from './routes/plugins/connection-draining.ts';
 import { handleError } from './routes/plugins/error-handler.ts';
 import { registerOpenApi } from './routes/plugins/openapi.ts';
 import { registerSecurityHeaders } from './routes/plugins/security-headers.ts';
+import { purchaseRoutes } from './routes/purchases.ts';
+import { rateRoutes } from './routes/rates.ts';
 import { sessionRoutes } from './routes/session.ts';
 import { signInRoutes } from './routes/sign-in.ts';
 import { uploadRoutes } from './routes/uploads/index.ts';
 import { usageRoutes } from './routes/usage.ts';
 import { registerWebApp } from './routes/web-app.ts';
 
-const PUBLIC_ROUTES = [healthRoutes, signInRoutes, signInPageRoutes, pageAssetRoutes];
+const PUBLIC_ROUTES = [
+  healthRoutes,
+  signInRoutes,
+  signInPageRoutes,
+  legalPageRoutes,
+  pageAssetRoutes,
+];
 
 const AUTHENTICATED_ROUTES = [
   sessionRoutes,
@@ -29,6 +38,8 @@ const AUTHENTICATED_ROUTES = [
   collectionRoutes,
   changeRoutes,
   usageRoutes,
+  rateRoutes,
+  purchaseRoutes,
   uploadRoutes,
 ];
 
@@ -49,6 +60,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
+  app.decorate('crashReporter', context.crashReporter);
   app.setErrorHandler(handleError);
   enableConnectionDraining(app);
 

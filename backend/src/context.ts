@@ -1,7 +1,10 @@
 import type { InvoiceReader } from '@cuadre/reader';
 import type { Logger } from 'pino';
 import type { Database } from './db/database.ts';
+import type { CrashReporter } from './integrations/crash-reporter.ts';
 import type { Mailer } from './integrations/mailer.ts';
+import type { RateSource } from './integrations/rate-source.ts';
+import type { PurchaseVerifiers } from './integrations/stores/purchase-verifier.ts';
 import type { RateLimits } from './lib/rate-limits.ts';
 
 export interface ServerConfig {
@@ -19,6 +22,8 @@ export interface ServerConfig {
   /** The directory of the exported browser app. Null serves the API alone. */
   webRoot: string | null;
   rateLimits: RateLimits;
+  /** Who runs the service, as the privacy policy and the terms name them. */
+  operator: { name: string; email: string };
 }
 
 /** The implementations that an entry selects. */
@@ -27,6 +32,9 @@ export interface ServerDependencies {
   logger: Logger;
   mailer: Mailer;
   reader: InvoiceReader;
+  rateSources: RateSource[];
+  purchaseVerifiers: PurchaseVerifiers;
+  crashReporter: CrashReporter | null;
   getNow(): Date;
 }
 

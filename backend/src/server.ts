@@ -1,6 +1,10 @@
 import { createReaderPool } from '@cuadre/reader';
+import parseAddresses from 'nodemailer/lib/addressparser';
 import type { ServerDependencies } from './context.ts';
+import { createCentralBankSources } from './integrations/central-bank/rate-sources.ts';
+import { startCrashReporter } from './integrations/crash-reporter.ts';
 import { createSmtpMailer } from './integrations/mailer.ts';
+import { createPurchaseVerifiers } from './integrations/stores/create-verifiers.ts';
 import { createLogger } from './lib/logger.ts';
 import { DEFAULT_RATE_LIMITS } from './lib/rate-limits.ts';
 import { waitForShutdownSignal } from './lib/shutdown-signal.ts';
@@ -9,6 +13,9 @@ import { parseSettings, SettingsError, type Settings } from './settings.ts';
 import { startServer } from './start-server.ts';
 
 function createDependencies(settings: Settings): ServerDependencies {
+  const logger = createLogger(settings.LOG_LEVEL);
+  const senderEmail = parseAddresses(settings.MAIL_FROM)[0]?.address ?? settings.MAIL_FROM;
+  const { BUGSNAG_API_KEY: apiKey } = settings;
   return {
     config: {
       host: settings.HOST,
@@ -20,10 +27,14 @@ function createDependencies(settings: Settings): ServerDependencies {
       trustedProxies: settings.TRUSTED_PROXIES,
       webRoot: WEB_APP_DIRECTORY,
       rateLimits: DEFAULT_RATE_LIMITS,
+      operator: { name: settings.OPERATOR_NAME, email: settings.SUPPORT_EMAIL ?? senderEmail },
     },
-    logger: createLogger(settings.LOG_LEVEL),
+    logger,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     reader: createReaderPool({ processCount: settings.READER_PROCESSES }),
+    rateSources: settings.RATES_URL ? createCentralBankSources(settings.RATES_URL) : [],
+    purchaseVerifiers: createPurchaseVerifiers(settings),
+    crashReporter: apiKey ? startCrashReporter({ apiKey }, logger) : null,
     getNow: () => new Date(),
   };
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { privateKeySchema } from './lib/private-key-schema.ts';
 
 const commaSeparatedListSchema = z
   .string()
@@ -26,6 +27,16 @@ const settingsSchema = z.object({
   TRUSTED_PROXIES: commaSeparatedListSchema.pipe(z.array(proxyAddressSchema)).default([]),
   READER_PROCESSES: z.coerce.number().int().min(1).max(64).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+  RATES_URL: z.url({ protocol: /^https?$/ }).optional(),
+  BUGSNAG_API_KEY: z.string().optional(),
+  OPERATOR_NAME: z.string().default('Cuadre'),
+  SUPPORT_EMAIL: z.email().optional(),
+
+  APPLE_ISSUER_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: privateKeySchema.optional(),
+  GOOGLE_CLIENT_EMAIL: z.email().optional(),
+  GOOGLE_PRIVATE_KEY: privateKeySchema.optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -3,6 +3,7 @@ import {
   createLogger,
   createSmtpMailer,
   DEFAULT_RATE_LIMITS,
+  importRateSource,
   startServer,
   type Context,
   type RateLimits,
@@ -13,8 +14,10 @@ import type { PlanId } from '@cuadre/core';
 import getPort from 'get-port';
 import { dropDatabase, ensureDatabase } from './database.ts';
 import { createLazyReader } from './lazy-reader.ts';
+import { localPurchaseVerifier } from './local-purchase-verifier.ts';
 import { startMailCatcher, type MailCatcher, type MailCatcherOptions } from './mail-catcher.ts';
 import { setUserPlan } from './set-user-plan.ts';
+import { standInRateSource } from './stand-in-rates.ts';
 
 const UNLIMITED = { maxRequests: Infinity, windowMinutes: 1 };
 
@@ -60,6 +63,7 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
       trustedProxies: [],
       webRoot: null,
       rateLimits: DEV_RATE_LIMITS,
+      operator: { name: 'Cuadre', email: 'ayuda@cuadre.test' },
       ...configOverrides,
       port,
       databaseUrl,
@@ -67,11 +71,16 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
     logger: createLogger('error'),
     mailer: createSmtpMailer(mailCatcher.smtpUrl, 'Cuadre <acceso@cuadre.test>'),
     reader: createLazyReader(),
+    rateSources: [standInRateSource],
+    purchaseVerifiers: { google: localPurchaseVerifier },
+    crashReporter: null,
     getNow: () => new Date(),
     ...dependencies,
   });
 
   const { context } = server;
+  // The start-up job imports in the background, and callers need the rates at once.
+  for (const source of context.rateSources) await importRateSource(context, source);
   return {
     url: context.config.publicUrl,
     context,

@@ -1,8 +1,15 @@
 import { ERROR_STATUS } from '@cuadre/core';
 import { ReadError } from '@cuadre/reader';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { CrashReporter } from '../../integrations/crash-reporter.ts';
 import { ApiError } from '../../lib/api-error.ts';
 import { isTransientDatabaseError } from '../../lib/database-errors.ts';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    crashReporter: CrashReporter | null;
+  }
+}
 
 const DEFAULT_RETRY_AFTER_SECONDS = 3;
 const MAX_MESSAGE_LENGTH = 500;
@@ -29,7 +36,10 @@ function convertToApiError(error: unknown): ApiError {
 export function prepareErrorReply(error: unknown, reply: FastifyReply): ApiError {
   const apiError = convertToApiError(error);
   const status = ERROR_STATUS[apiError.code];
-  if (status === 500) reply.log.error({ err: error }, 'Unhandled error');
+  if (status === 500) {
+    reply.log.error({ err: error }, 'Unhandled error');
+    reply.server.crashReporter?.reportError(error);
+  }
   if (status > 500) reply.log.warn({ err: error }, 'Dependency failed');
 
   if (status === 429 || status === 503) {

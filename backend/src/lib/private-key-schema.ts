@@ -1,0 +1,12 @@
+import { createPrivateKey } from 'node:crypto';
+import * as z from 'zod';
+
+/** A PEM private key, whose line breaks may be written as \n, as in Google's JSON key files. */
+export const privateKeySchema = z.string().transform((pem, context) => {
+  try {
+    return createPrivateKey(pem.replaceAll('\\n', '\n'));
+  } catch {
+    context.addIssue('Expected a private key in PEM format');
+    return z.NEVER;
+  }
+});
