@@ -1,0 +1,99 @@
+import { ITBIS_RATE } from '@cuadre/core';
+import { sumCents } from './cents.ts';
+import { listDistinctValues, type Figures } from './figures.ts';
+
+/** The charges besides ITBIS, in centavos. Zero means that the invoice has none. */
+interface Charges {
+  tip: number;
+  isc: number;
+  otherTaxes: number;
+}
+
+/** One way to read the amounts of an invoice, in centavos. */
+export interface Breakdown extends Charges {
+  total: number;
+  /** Undefined when the invoice shows no ITBIS. */
+  itbis?: number;
+}
+
+export const CHARGE_NAMES = ['tip', 'isc', 'otherTaxes'] as const;
+export const GENERAL_RATE = Number(ITBIS_RATE);
+export const TIP_RATE = 0.1;
+
+const MAX_VALUE_COUNT = { total: 8, itbis: 6, subtotal: 3, charge: 2, unlabeled: 3 };
+
+function sumCharges({ tip, isc, otherTaxes }: Charges): number {
+  return tip + isc + otherTaxes;
+}
+
+export function getNetCents(breakdown: Breakdown): number {
+  return breakdown.total - (breakdown.itbis ?? 0) - sumCharges(breakdown);
+}
+
+function listDistinct(values: (number | undefined)[]): number[] {
+  return [...new Set(values.filter((value) => value !== undefined).map(Math.round))];
+}
+
+function listCharges(figures: Figures, subtotals: number[]): Charges[] {
+  const listOptions = (name: keyof Charges): number[] => [
+    0,
+    ...figures[name].listValues(MAX_VALUE_COUNT.charge),
+    sumCents(listDistinctValues(figures.amounts, name)),
+  ];
+  const legalTips = subtotals.slice(0, 1).map((subtotal) => subtotal * TIP_RATE);
+  return listDistinct([...listOptions('tip'), ...legalTips]).flatMap((tip) =>
+    listDistinct(listOptions('isc')).flatMap((isc) =>
+      listDistinct(listOptions('otherTaxes')).map((otherTaxes) => ({ tip, isc, otherTaxes })),
+    ),
+  );
+}
+
+/** Where labels are illegible, the total is among the largest amounts. */
+function listLargestValues({ amounts }: Figures): number[] {
+  const values = amounts.filter(({ decimalCount }) => decimalCount === 2).map(({ cents }) => cents);
+  return listDistinct(values)
+    .sort((a, b) => b - a)
+    .slice(0, MAX_VALUE_COUNT.unlabeled);
+}
+
+/** Combines the printed values with those that follow from them, in case one was misread. */
+export function listBreakdowns(figures: Figures, knownTotal?: number): Breakdown[] {
+  const subtotals = figures.subtotalValues.slice(0, MAX_VALUE_COUNT.subtotal);
+  const nets = subtotals.flatMap((subtotal) =>
+    figures.adjustments.slice(0, 4).map((term) => subtotal + term),
+  );
+  const printedItbis = listDistinct([
+    ...figures.itbis.listValues(MAX_VALUE_COUNT.itbis),
+    figures.itbisRowSum,
+    figures.items.itbisSum,
+  ]);
+  const printedTotals = [
+    ...figures.total.listValues(MAX_VALUE_COUNT.total),
+    ...figures.netPayments,
+    ...listLargestValues(figures),
+  ];
+
+  function listTotals(chargeSum: number): number[] {
+    if (knownTotal !== undefined) return [knownTotal];
+    const sums = nets.flatMap((net) =>
+      printedItbis.slice(0, 2).map((itbis) => net + itbis + chargeSum),
+    );
+    return listDistinct([...printedTotals, ...sums]);
+  }
+
+  function listItbisValues(netWithItbis: number): (number | undefined)[] {
+    const computedValues = [
+      ...nets.map((net) => netWithItbis - net),
+      (netWithItbis * GENERAL_RATE) / (1 + GENERAL_RATE),
+    ].filter((cents) => cents >= 1);
+    return [undefined, ...listDistinct([...printedItbis, ...computedValues])];
+  }
+
+  return listCharges(figures, subtotals)
+    .flatMap((charges) =>
+      listTotals(sumCharges(charges)).flatMap((total) =>
+        listItbisValues(total - sumCharges(charges)).map((itbis) => ({ total, itbis, ...charges })),
+      ),
+    )
+    .filter((breakdown) => getNetCents(breakdown) >= 0);
+}

@@ -1,0 +1,15 @@
+import { multiplyMoney, roundMoney, type Money } from '@cuadre/core';
+
+// The search for amounts compares thousands of sums, so it works in whole centavos.
+
+export function convertToMoney(cents: number): Money {
+  return roundMoney(`${cents}e-2`);
+}
+
+export function convertToCents(amount: Money): number {
+  return Number(multiplyMoney(amount, '100'));
+}
+
+export function sumCents(values: number[]): number {
+  return values.reduce((sum, cents) => sum + cents, 0);
+}

@@ -1,0 +1,155 @@
+import { countLetters } from '../layout/fold-text.ts';
+import type { Row } from '../layout/rows.ts';
+import {
+  findHeading,
+  getDistanceBelow,
+  getText,
+  isLeftOf,
+  isRecognized,
+  listCells,
+  type Span,
+} from '../layout/spans.ts';
+import {
+  classifyAmountLabel,
+  isItemHeading,
+  type AmountRole,
+  type RoleWeights,
+} from './amount-roles.ts';
+import { findPrintedAmounts, type PrintedAmount } from './printed-amounts.ts';
+
+export interface LabeledAmount extends PrintedAmount {
+  /** From 0 to 1: how firmly the layout ties the amount to a label of each role. */
+  roles: RoleWeights;
+  /** Whether it follows a description instead of a known label. */
+  isItem: boolean;
+}
+
+/** Words, and the amounts that follow them on their row. Either part may be missing. */
+interface Entry {
+  label?: Span;
+  role?: AmountRole;
+  amounts: PrintedAmount[];
+}
+
+const LINK_WEIGHTS = {
+  lastInRow: 1,
+  earlierInRow: 0.5,
+  heading: 0.8,
+  /** On curved paper and preprinted forms, a value may be level with the next label. */
+  nearbyUnusedLabel: 0.7,
+  nearbyUsedLabel: 0.3,
+};
+const WHOLE_NUMBER_FACTOR = 0.6;
+const MAX_NEARBY_DISTANCE = 1.4;
+const NEARBY_ROW_COUNT = 2;
+/** More letters than this make a sentence or a product's name. */
+const MAX_LABEL_LETTER_COUNT = 45;
+const CURRENCY_MARK = /\b(R[D0O] ?[$S58]?|US ?[$SD]|DOP|EUR)(?![A-Z])/g;
+
+function hasWords(span: Span): boolean {
+  return countLetters(getText(span).replace(CURRENCY_MARK, '')) >= 2;
+}
+
+/** A whole number is usually a quantity or a code, unless it is marked as money or ends its row. */
+function isLikelyMoney({ decimalCount, span }: PrintedAmount): boolean {
+  const { row, start, end } = span;
+  if (decimalCount > 0 || /[$€£] ?$/.test(row.text.slice(0, start))) return true;
+  if (/[A-Z]/.test(row.text.charAt(start - 1) + row.text.charAt(start))) return false;
+  return (
+    getText(span).includes(',') || (/^\W*$/.test(row.text.slice(end)) && !/\d[.,]\d/.test(row.text))
+  );
+}
+
+function createEntry(label: Span): Entry {
+  const text = getText(label).replace(CURRENCY_MARK, ' ');
+  const role = countLetters(text) > MAX_LABEL_LETTER_COUNT ? undefined : classifyAmountLabel(text);
+  return { label, role, amounts: [] };
+}
+
+function listLabels(row: Row, start: number, end: number): Span[] {
+  return listCells(row)
+    .map((cell) => ({ row, start: Math.max(cell.start, start), end: Math.min(cell.end, end) }))
+    .filter(hasWords);
+}
+
+function splitIntoEntries(row: Row): Entry[] {
+  if (isItemHeading(row.text)) return [];
+  const entries: Entry[] = [{ amounts: [] }];
+  let position = 0;
+  for (const amount of findPrintedAmounts(row).filter(isLikelyMoney)) {
+    entries.push(...listLabels(row, position, amount.span.start).map(createEntry));
+    entries.at(-1)?.amounts.push(amount);
+    position = amount.span.end;
+  }
+  return [...entries, ...listLabels(row, position, row.text.length).map(createEntry)];
+}
+
+type Link = [AmountRole, number];
+
+function listRowLinks({ role, amounts }: Entry, amount: PrintedAmount): Link[] {
+  if (!role) return [];
+  if (amount === amounts.at(-1)) return [[role, LINK_WEIGHTS.lastInRow]];
+  const isTotalsRow = role === 'total' || role === 'grandTotal' || role === 'subtotal';
+  return [
+    [role, LINK_WEIGHTS.earlierInRow],
+    ['itbisColumn', isTotalsRow ? 1 : 0],
+  ];
+}
+
+function listNearbyLinks(entriesByRow: Entry[][], { span }: PrintedAmount): Link[] {
+  const { index, pageIndex } = span.row;
+  return entriesByRow
+    .slice(Math.max(0, index - NEARBY_ROW_COUNT), index + NEARBY_ROW_COUNT + 1)
+    .flat()
+    .flatMap(({ label, role, amounts }): Link[] => {
+      if (!label || !role || label.row === span.row || label.row.pageIndex !== pageIndex) return [];
+      const distance = Math.abs(getDistanceBelow(label, span));
+      if (distance > MAX_NEARBY_DISTANCE || !isLeftOf(label, span)) return [];
+      if (amounts.length === 0) return [[role, LINK_WEIGHTS.nearbyUnusedLabel - distance / 10]];
+      return isRecognized(span) ? [[role, LINK_WEIGHTS.nearbyUsedLabel]] : [];
+    });
+}
+
+function listHeadingLinks(rows: Row[], entriesByRow: Entry[][], { span }: PrintedAmount): Link[] {
+  const heading = findHeading(rows, span);
+  if (!heading) return [];
+  const isUnusedLabel = entriesByRow[heading.row.index]?.some(
+    ({ label, amounts }) =>
+      label && amounts.length === 0 && label.start < heading.end && label.end > heading.start,
+  );
+  const role = isUnusedLabel && classifyAmountLabel(getText(heading));
+  return role ? [[role, LINK_WEIGHTS.heading]] : [];
+}
+
+function combineLinks(links: Link[], { decimalCount }: PrintedAmount): RoleWeights {
+  const roles: RoleWeights = {};
+  const factor = decimalCount === 0 ? WHOLE_NUMBER_FACTOR : 1;
+  for (const [role, weight] of links) roles[role] = Math.max(roles[role] ?? 0, weight * factor);
+  return roles;
+}
+
+/** Finds every amount, and the labels that it may belong to. */
+export function labelAmounts(rows: Row[]): LabeledAmount[] {
+  const entriesByRow = rows.map(splitIntoEntries);
+  return entriesByRow.flat().flatMap((entry) =>
+    entry.amounts.map((amount) => {
+      const links = [
+        ...listRowLinks(entry, amount),
+        ...listNearbyLinks(entriesByRow, amount),
+        ...listHeadingLinks(rows, entriesByRow, amount),
+      ];
+      const isItem = entry.label !== undefined && entry.role === undefined;
+      return { ...amount, roles: combineLinks(links, amount), isItem };
+    }),
+  );
+}
+
+/** The amounts that clearly have one of `roles`, in reading order. */
+export function listAmountsWithRole(
+  amounts: LabeledAmount[],
+  ...roles: AmountRole[]
+): LabeledAmount[] {
+  return amounts.filter((amount) =>
+    roles.some((role) => (amount.roles[role] ?? 0) > LINK_WEIGHTS.earlierInRow),
+  );
+}

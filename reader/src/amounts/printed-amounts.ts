@@ -1,0 +1,56 @@
+import type { Row } from '../layout/rows.ts';
+import { matchSpans, type Span } from '../layout/spans.ts';
+
+export interface PrintedAmount {
+  cents: number;
+  /** The digits as they were read, without separators. */
+  digits: string;
+  decimalCount: number;
+  span: Span;
+}
+
+/** Digits with separators. OCR may put a space beside a separator, or in place of a comma. */
+const NUMBER =
+  /(?:(?<![\dA-Z.])\.)?\d+(?:[.,]\d+|(?<![.,]\d\d)(?:[.,] | [.,]|[.,]{2})\d{2,3}(?!\d))*/g;
+/** Marks a number as a rate, a time, a date, a phone number or a code. */
+const NON_AMOUNT_SUFFIX = /^(\s?%|[:/-]\d)/;
+const NON_AMOUNT_PREFIX = /(\d[:/-]|[#*X]{2,} ?|#)$/;
+
+/** Each captures the integer part and the decimals. A comma and a point are read as each other. */
+const AMOUNT_SHAPES = [
+  /^(\d{1,3}(?:[.,]\d{3})+|\d{0,9})[.,](\d{1,2})$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?:\.\d{3}){2,}|[1-9]\d{0,6}|0)()$/,
+  /^(\d{1,3}(?:,\d{3})+|\d{1,9})\.(\d{3,4})$/,
+  // The decimal point was lost.
+  /^(\d{1,3}(?:[.,]\d{3})+)(\d{2})$/,
+];
+const MAX_CENTS = 1e13;
+
+function readAmount(span: Span): PrintedAmount | undefined {
+  const { numericText } = span.row;
+  if (NON_AMOUNT_SUFFIX.test(numericText.slice(span.end))) return undefined;
+
+  const text = numericText.slice(span.start, span.end).replace(/ |[.,](?=[.,])/g, '');
+  const match = AMOUNT_SHAPES.map((shape) => shape.exec(text)).find(Boolean);
+  if (!match) return undefined;
+  const [, integerPart = '', decimals = ''] = match;
+  if (decimals === '' && NON_AMOUNT_PREFIX.test(numericText.slice(0, span.start))) return undefined;
+
+  const cents = Math.round(Number(`0${integerPart.replace(/\D/g, '')}.${decimals}0e2`));
+  const digits = text.replace(/\D/g, '');
+  return cents < MAX_CENTS ? { cents, digits, decimalCount: decimals.length, span } : undefined;
+}
+
+/** OCR reads the "$" of "RD$" as 5 or 8. */
+function skipMisreadDollarSign(span: Span): Span {
+  const { row, start } = span;
+  const isMisread =
+    row.page.source === 'ocr' && /^R[D0O][58]\d/.test(row.text.slice(Math.max(0, start - 2)));
+  return isMisread ? { ...span, start: start + 1 } : span;
+}
+
+export function findPrintedAmounts(row: Row): PrintedAmount[] {
+  return matchSpans(row, NUMBER, row.numericText).flatMap(
+    ({ span }) => readAmount(skipMisreadDollarSign(span)) ?? [],
+  );
+}

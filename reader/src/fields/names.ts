@@ -1,0 +1,117 @@
+import { LIMITS, sanitizeText } from '@cuadre/core';
+import { countLetters } from '../layout/fold-text.ts';
+import { createClassifier } from '../layout/keywords.ts';
+import type { Row } from '../layout/rows.ts';
+import {
+  getCell,
+  getColumnOverlap,
+  getLineHeight,
+  getLowestConfidence,
+  getPrintedText,
+  getText,
+  listCells,
+  listCellsInColumn,
+  type Span,
+} from '../layout/spans.ts';
+import { CONFIDENCE, rankByScore, sumWeights, type Finding, type Findings } from './finding.ts';
+import { classifyParty, extendOverLabel, isInBuyerBlock } from './party-labels.ts';
+
+const classifyLine = createClassifier({
+  other: `RNC, NCF, NIF, TEL, TELEFONO, FAX, EMAIL, WWW, COM, AV, AVE, AVENIDA, CALLE, CARRETERA, AUTOPISTA,
+    ESQ, KM, ENSANCHE, SANTO DOMINGO, REPUBLICA DOMINICANA, REP DOM, DIRECCION, DIR, SUCURSAL, FACTURA,
+    COMPROBANTE, CREDITO, CONTADO, CONSUMIDOR, FECHA, HORA, VALIDO, VENCE, VENCIMIENTO, DGII, ORIGINAL, COPIA,
+    PAGINA, CODIGO, VENDEDOR, CAJERO, GRACIAS, BIENVENIDO, DESCRIPCION, TOTAL, INVOICE, RECEIPT, PAGE,
+    DATE, STREET, PHONE, PAID`,
+  trade: `SUPERMERCADO, HIPERMERCADO, MARKET, COLMADO, FERRETERIA, FARMACIA, RESTAURANT, CAFETERIA, ESTACION,
+    ALMACEN, COMERCIAL, DISTRIBUIDORA, IMPORTADORA, INVERSIONES, GRUPO, TIENDA, PAPELERIA, REPUESTOS,
+    SEGUROS, BANCO, HOTEL, CLINICA, LABORATORIO, COMPANIA`,
+});
+
+const LEGAL_FORM =
+  /(S\.? ?R\.? ?L|E\.?I\.?R\.?L|[ ,](S\.? ?A\.?(S| DE C\.?V)?|C\.? ?(POR|X) ?A|S\.?L\.?U?|INC|LLC|LTDA?|LIMITED|CORP(ORATION)?|GMBH|B\.?V))\.?$/;
+const NAME_LABEL = /^([^:]{0,32}:|(NOMBRE|RAZON SOCIAL|CLIENTE|SENORES)\b\.?) */;
+
+const WEIGHTS = { hasLegalForm: 3, hasTradeWord: 1.5, isFirst: 1, isTallest: 1, isAboveTaxId: 2 };
+const LETTERHEAD_ROW_COUNT = 12;
+const MIN_NAME_LETTER_COUNT = 3;
+
+function isPossibleName(span: Span): boolean {
+  const text = getText(span);
+  if (countLetters(text) < MIN_NAME_LETTER_COUNT || /[:@!]/.test(text)) return false;
+  if (LEGAL_FORM.test(text)) return true;
+  return !/\d{2}|#/.test(text) && classifyLine(text) !== 'other' && !classifyParty(text);
+}
+
+function removeLabel(cell: Span): Span {
+  return { ...cell, start: cell.start + (NAME_LABEL.exec(getText(cell))?.[0].length ?? 0) };
+}
+
+function createNameFinding(span: Span, isCertain: boolean): Finding {
+  const confidence = Math.min(getLowestConfidence(span), isCertain ? 1 : CONFIDENCE.ambiguous);
+  return { value: sanitizeText(getPrintedText(span), LIMITS.nameLength), confidence, span };
+}
+
+/** The name follows its label in the same cell, in the next cell or on the next line. */
+function listLabeledNames(rows: Row[], label: Span): Span[] {
+  const inlineName = removeLabel(label);
+  if (inlineName.start > label.start && inlineName.start < label.end) return [inlineName];
+  const nextCell = listCells(label.row)
+    .filter(({ start }) => start > label.end)
+    .slice(0, 1);
+  const cellsBelow = listCellsInColumn(rows, label, 'below').slice(0, 1);
+  return getText(label).endsWith(':') ? [...nextCell, ...cellsBelow] : [...cellsBelow, ...nextCell];
+}
+
+export function findBuyerName(rows: Row[], { buyerTaxId, total }: Findings): Finding | undefined {
+  const labeledName = rows
+    .slice(0, total?.span?.row.index)
+    .flatMap(listCells)
+    .filter((cell) => classifyParty(getText(cell).split(':')[0] ?? '') === 'buyer')
+    .flatMap((label) => listLabeledNames(rows, label))
+    .find(isPossibleName);
+  if (labeledName) return createNameFinding(labeledName, true);
+  if (!buyerTaxId?.span) return undefined;
+
+  const taxIdCell = extendOverLabel(buyerTaxId.span);
+  const adjacentName = [
+    ...listCellsInColumn(rows, taxIdCell, 'below').slice(0, 1),
+    ...listCellsInColumn(rows, taxIdCell, 'above').slice(0, 1),
+  ].find(isPossibleName);
+  return adjacentName && createNameFinding(adjacentName, LEGAL_FORM.test(getText(adjacentName)));
+}
+
+function listLetterheadNames(
+  rows: Row[],
+  { issuerTaxId, buyerTaxId, buyerName }: Findings,
+): Span[] {
+  const buyerRowIndex = (buyerName?.span ?? buyerTaxId?.span)?.row.index ?? Infinity;
+  const lastRowIndex = Math.max(LETTERHEAD_ROW_COUNT, (issuerTaxId?.span?.row.index ?? 0) + 1);
+  return rows
+    .slice(0, Math.min(lastRowIndex, buyerRowIndex, 2 * LETTERHEAD_ROW_COUNT) + 1)
+    .flatMap(listCells)
+    .map((cell) => (classifyParty(getText(cell)) === 'issuer' ? removeLabel(cell) : cell))
+    .filter((span) => isPossibleName(span) && getPrintedText(span).trim() !== buyerName?.value)
+    .filter((span) => !isInBuyerBlock(rows, span));
+}
+
+export function findIssuerName(rows: Row[], findings: Findings): Finding | undefined {
+  const taxIdSpan = findings.issuerTaxId?.span;
+  const names = listLetterheadNames(rows, findings);
+  const maxHeight = Math.max(...names.map(getLineHeight));
+  const [best] = rankByScore(
+    names.map((span, index) => {
+      const score = sumWeights(WEIGHTS, {
+        hasLegalForm: LEGAL_FORM.test(getText(span)),
+        hasTradeWord: classifyLine(getText(span)) === 'trade',
+        isFirst: index === 0,
+        isTallest: getLineHeight(span) === maxHeight,
+        isAboveTaxId:
+          taxIdSpan !== undefined &&
+          span.row.index <= taxIdSpan.row.index &&
+          getColumnOverlap(span, getCell(taxIdSpan)) > 0,
+      });
+      return { span, score };
+    }),
+  );
+  return best && createNameFinding(best.span, best.score >= WEIGHTS.hasLegalForm + 1);
+}

@@ -1,0 +1,124 @@
+import { getTaxIdType, hasValidCheckDigit } from '@cuadre/core';
+import { createClassifier } from '../layout/keywords.ts';
+import type { Row } from '../layout/rows.ts';
+import {
+  getLabelText,
+  getLowestConfidence,
+  isRecognized,
+  listConfidences,
+  matchSpans,
+  type Span,
+} from '../layout/spans.ts';
+import { CONFIDENCE } from './finding.ts';
+
+export interface TaxIdCandidate {
+  value: string;
+  confidence: number;
+  span: Span;
+  isLabeled: boolean;
+}
+
+const classifyLabel = createClassifier({
+  taxId: 'RNC, CEDULA, CED, CONTRIBUYENTE, IDENTIFICACION, ID FISCAL, TAX ID, NIF',
+  other: `TEL, TELS, TELEFONO, FAX, CEL, WHATSAPP, NCF, FACTURA, FACT, PEDIDO, ORDEN, CUENTA, CTA,
+    CODIGO, COD, AUTORIZACION, APROBACION, REFERENCIA, REF, TICKET, TRANSACCION, CONTRATO, POLIZA,
+    LOTE, SERIE, TERMINAL, COMERCIO, AFILIADO, TARJETA, BANCO, RECIBO`,
+});
+/** "RNC" with one letter misread or cut off, or joined to the word before it. */
+const DAMAGED_RNC_LABEL =
+  /(R\.?[NMHW]\.?[CGOE0(]|\b[A-Z]?NC|\bR[A-Z]?C|\bRN[A-Z]?)\W*(NO\W*)?$|RNC/;
+
+const DIGIT_GROUPS = /\d+(?:(?: ?[.-] ?| )\d+)*/g;
+const PRINTED_SHAPE =
+  /^(\d{9}|\d{11}|\d-\d\d-\d{5}-\d|\d{3}-\d{5}-\d|\d{3}-\d{3}-?\d{3}|\d{3}-\d{7}-\d)$/;
+const PHONE_NUMBER = /^1?8[024]9\d{7}$/;
+/** Companies start with 1, public and non-profit bodies with 4, and foreign persons with 5. */
+const RNC_PREFIX = /^(1[0-3]|4[0-3]|5[0-3])/;
+const CONFUSED_DIGITS = ['0689', '568', '38', '17', '27', '14', '35', '39', '59'];
+/** A wrong digit passes the check one time in ten, so very unsure text still needs review. */
+const MIN_CHECKED_CONFIDENCE = 0.4;
+
+function isPlausibleTaxId(digits: string): boolean {
+  return hasValidCheckDigit(digits) && (digits.length === 11 || RNC_PREFIX.test(digits));
+}
+
+/** Replaces one unsure digit with a similar one, the least sure digit first. */
+function listSubstitutions(digits: string, confidences: number[]): string[] {
+  return [...digits]
+    .map((digit, index) => ({ digit, index, confidence: confidences[index] ?? 1 }))
+    .filter(({ confidence }) => confidence < CONFIDENCE.trusted)
+    .sort((a, b) => a.confidence - b.confidence)
+    .flatMap(({ digit, index }) =>
+      [...CONFUSED_DIGITS.filter((group) => group.includes(digit)).join('')].map(
+        (replacement) => digits.slice(0, index) + replacement + digits.slice(index + 1),
+      ),
+    );
+}
+
+function listRepairs(digits: string, span: Span): string[] {
+  // A colon and a leading 1 are read as each other.
+  if (digits.length === 8) return [`1${digits}`];
+  if (digits.length === 10) return [digits.slice(1), digits.slice(0, -1)];
+  if (digits.length > 11) return [];
+  return listSubstitutions(digits, listConfidences(span));
+}
+
+function getNumberText({ row, start, end }: Span): string {
+  return row.numericText.slice(start, end);
+}
+
+function getDigits(span: Span): string {
+  return getNumberText(span).replace(/\D/g, '');
+}
+
+/** A space may be inside the number or may end it. */
+function listPrefixes(span: Span): Span[] {
+  const ends = [...getNumberText(span).matchAll(/(?<=\d)( |$)/g)];
+  return ends.map(({ index }) => ({ ...span, end: span.start + index }));
+}
+
+function createCheckedCandidate(span: Span, isLabeled: boolean): TaxIdCandidate {
+  const textConfidence = getLowestConfidence(span);
+  const confidence =
+    textConfidence < MIN_CHECKED_CONFIDENCE
+      ? CONFIDENCE.ambiguous
+      : Math.max(textConfidence, CONFIDENCE.corroborated);
+  return { value: getDigits(span), confidence, span, isLabeled };
+}
+
+function readLabeledNumber(prefixes: Span[]): TaxIdCandidate | undefined {
+  const checkedSpan = prefixes.find((span) => isPlausibleTaxId(getDigits(span)));
+  if (checkedSpan) return createCheckedCandidate(checkedSpan, true);
+
+  for (const span of prefixes) {
+    const digits = getDigits(span);
+    const repairs = isRecognized(span) ? listRepairs(digits, span) : [];
+    const value = repairs.find(isPlausibleTaxId) ?? digits;
+    const confidence = isRecognized(span) ? CONFIDENCE.doubtful : CONFIDENCE.exact;
+    if (getTaxIdType(value)) return { value, confidence, span, isLabeled: true };
+  }
+  return undefined;
+}
+
+function readUnlabeledNumber(prefixes: Span[]): TaxIdCandidate | undefined {
+  const span = prefixes.find((prefix) => PRINTED_SHAPE.test(getNumberText(prefix)));
+  if (!span || !isPlausibleTaxId(getDigits(span))) return undefined;
+  const isPartOfCode = /[A-Z]/.test(span.row.text.charAt(span.start - 1));
+  const isProductCode = /^\d{11}$/.test(getNumberText(span)) || /\d\.\d\d\b/.test(span.row.text);
+  return isPartOfCode || isProductCode ? undefined : createCheckedCandidate(span, false);
+}
+
+function readCandidate(rows: Row[], span: Span): TaxIdCandidate | undefined {
+  const prefixes = listPrefixes(span).filter((prefix) => !PHONE_NUMBER.test(getDigits(prefix)));
+  const labelText = getLabelText(rows, span);
+  const label = DAMAGED_RNC_LABEL.test(labelText) ? 'taxId' : classifyLabel(labelText);
+  if (label === 'other') return undefined;
+  return label === 'taxId' ? readLabeledNumber(prefixes) : readUnlabeledNumber(prefixes);
+}
+
+export function findTaxIdCandidates(rows: Row[]): TaxIdCandidate[] {
+  return rows
+    .flatMap((row) => matchSpans(row, DIGIT_GROUPS, row.numericText))
+    .filter(({ span }) => getDigits(span).length >= 8)
+    .flatMap(({ span }) => readCandidate(rows, span) ?? []);
+}

@@ -1,0 +1,121 @@
+import { getNcfKind, type NcfKind } from '@cuadre/core';
+import type { ReadOptions } from '../invoice-reader.ts';
+import type { Row } from '../layout/rows.ts';
+import { getCell, getColumnOverlap, getLabelText, type Span } from '../layout/spans.ts';
+import { CONFIDENCE, rankByScore, sumWeights, type Finding, type Findings } from './finding.ts';
+import { classifyParty, extendOverLabel, isInBuyerBlock } from './party-labels.ts';
+import type { TaxIdCandidate } from './tax-id-candidates.ts';
+
+interface TaxIdContext extends Pick<ReadOptions, 'form' | 'filerTaxId'> {
+  rows: Row[];
+  /** The fields that were read already. Their positions tell the letterhead from the rest. */
+  findings: Pick<Findings, 'ncf' | 'issueDate' | 'total' | 'issuerTaxId'>;
+}
+
+interface ScoredCandidate extends TaxIdCandidate {
+  /** Positive for the issuer and negative for the buyer. */
+  issuerScore: number;
+}
+
+interface Assignment {
+  issuer?: ScoredCandidate;
+  buyer?: ScoredCandidate;
+  score: number;
+}
+
+const ISSUER_WEIGHTS = {
+  isKnownIssuer: 10,
+  hasIssuerLabel: 4,
+  hasBuyerLabel: -3,
+  isInBuyerBlock: -3,
+  isFirst: 1.5,
+  isBelowNcf: -1.2,
+  isBelowDate: -0.8,
+  isInFooter: 3,
+  isOnConsumerInvoice: 1.5,
+  isFilerAsIssuer: 2.5,
+  isFilerAsBuyer: -2.5,
+};
+const PRESENCE_WEIGHTS = { isAssigned: 1, isLabeled: 2, isTrusted: 1 };
+const MIN_SCORE_MARGIN = 1.5;
+const SELF_ISSUED_KINDS: (NcfKind | null)[] = ['informalPurchase', 'minorExpense', 'paymentAbroad'];
+/** In line heights. Centered and left-aligned lines of one ticket count as one column. */
+const MAX_COLUMN_GAP = 3;
+
+function isBelow(span: Span, landmark: Span | undefined): boolean {
+  if (!landmark || landmark.row.pageIndex !== span.row.pageIndex) return false;
+  const isInColumn = getColumnOverlap(span, getCell(landmark)) > -MAX_COLUMN_GAP;
+  return isInColumn && span.row.index > landmark.row.index;
+}
+
+function scoreAsIssuer(candidate: TaxIdCandidate, isFirst: boolean, context: TaxIdContext): number {
+  const { rows, findings, form, filerTaxId } = context;
+  const span = candidate.isLabeled ? extendOverLabel(candidate.span) : getCell(candidate.span);
+  const party = classifyParty(getLabelText(rows, candidate.span));
+  const ncfKind = getNcfKind(findings.ncf?.value ?? null);
+  const isFiler = candidate.value === filerTaxId;
+  const isIssuedByFiler = form === '607' || SELF_ISSUED_KINDS.includes(ncfKind);
+  return sumWeights(ISSUER_WEIGHTS, {
+    isKnownIssuer: candidate.value === findings.issuerTaxId?.value,
+    hasIssuerLabel: party === 'issuer',
+    hasBuyerLabel: party === 'buyer',
+    isInBuyerBlock: isInBuyerBlock(rows, span),
+    isFirst,
+    isBelowNcf: isBelow(span, findings.ncf?.span),
+    isBelowDate: isBelow(span, findings.issueDate?.span),
+    isInFooter: span.row.index > (findings.total?.span?.row.index ?? Infinity),
+    isOnConsumerInvoice: ncfKind === 'consumer',
+    isFilerAsIssuer: isFiler && isIssuedByFiler,
+    isFilerAsBuyer: isFiler && !isIssuedByFiler,
+  });
+}
+
+function scorePresence(candidate: TaxIdCandidate | undefined): number {
+  if (!candidate) return 0;
+  return sumWeights(PRESENCE_WEIGHTS, {
+    isAssigned: true,
+    isLabeled: candidate.isLabeled,
+    isTrusted: candidate.confidence >= CONFIDENCE.trusted,
+  });
+}
+
+function listAssignments(candidates: ScoredCandidate[]): Assignment[] {
+  const options = [...candidates, undefined];
+  return options.flatMap((issuer) =>
+    options
+      .filter((buyer) => buyer?.value !== issuer?.value)
+      .map((buyer) => {
+        const roleScore = (issuer?.issuerScore ?? 0) - (buyer?.issuerScore ?? 0);
+        return { issuer, buyer, score: roleScore + scorePresence(issuer) + scorePresence(buyer) };
+      }),
+  );
+}
+
+function createFinding(role: 'issuer' | 'buyer', ranking: Assignment[]): Finding | undefined {
+  const [best] = ranking;
+  const candidate = best?.[role];
+  if (!candidate) return undefined;
+  const rival = ranking.find((assignment) => assignment[role]?.value !== candidate.value);
+  const isAmbiguous = rival !== undefined && best.score - rival.score < MIN_SCORE_MARGIN;
+  const confidence = Math.min(candidate.confidence, isAmbiguous ? CONFIDENCE.ambiguous : 1);
+  return { value: candidate.value, span: candidate.span, confidence };
+}
+
+/** An invoice has two parties. More candidates than this are a list of something else. */
+const MAX_CANDIDATE_COUNT = 12;
+
+/** Decides which tax id is the issuer's and which is the buyer's. */
+export function assignTaxIds(
+  candidates: TaxIdCandidate[],
+  context: TaxIdContext,
+): Pick<Findings, 'issuerTaxId' | 'buyerTaxId'> {
+  const scoredCandidates = candidates.slice(0, MAX_CANDIDATE_COUNT).map((candidate, index) => ({
+    ...candidate,
+    issuerScore: scoreAsIssuer(candidate, index === 0, context),
+  }));
+  const ranking = rankByScore(listAssignments(scoredCandidates));
+  return {
+    issuerTaxId: createFinding('issuer', ranking),
+    buyerTaxId: createFinding('buyer', ranking),
+  };
+}

@@ -1,0 +1,96 @@
+import search from 'approx-string-match';
+
+interface Keyword<Kind> {
+  kind: Kind;
+  letters: string;
+  maxErrorCount: number;
+  /** A match within `maxErrorCount` contains at least one of these unchanged. */
+  fragments: string[];
+}
+
+interface KeywordMatch<Kind> {
+  keyword: Keyword<Kind>;
+  start: number;
+  end: number;
+  score: number;
+}
+
+/** Text without spaces or punctuation, which OCR drops and inserts freely. */
+interface CompactText {
+  letters: string;
+  wordBoundaries: Set<number>;
+}
+
+const CANONICAL_LETTERS: Record<string, string> = { 0: 'O', 1: 'I', L: 'I', 5: 'S', 8: 'B' };
+
+/** A keyword up to this length must be a whole word, without errors. */
+const MAX_SHORT_LENGTH = 4;
+const LETTERS_PER_ERROR = 5;
+const ERROR_PENALTY = 2;
+
+function compactText(foldedText: string): CompactText {
+  let letters = '';
+  const wordBoundaries = new Set([0]);
+  for (const word of foldedText.match(/[A-Z]+|\d+/g) ?? []) {
+    letters += word.replace(/[01L58]/g, (character) => CANONICAL_LETTERS[character] ?? character);
+    wordBoundaries.add(letters.length);
+  }
+  return { letters, wordBoundaries };
+}
+
+function compileKeyword<Kind>(kind: Kind, phrase: string): Keyword<Kind> {
+  const { letters } = compactText(phrase);
+  const maxErrorCount = Math.floor(letters.length / LETTERS_PER_ERROR);
+  const fragmentLength = letters.length / (maxErrorCount + 1);
+  const fragments = Array.from({ length: maxErrorCount + 1 }, (_, index) =>
+    letters.slice(Math.round(index * fragmentLength), Math.round((index + 1) * fragmentLength)),
+  );
+  return { kind, letters, maxErrorCount, fragments };
+}
+
+/** The less a match says by itself, the more of its two ends must be the ends of words. */
+function getRequiredBoundaryCount(keywordLength: number, errorCount: number): number {
+  if (keywordLength - errorCount <= MAX_SHORT_LENGTH) return 2;
+  return errorCount > 0 ? 1 : 0;
+}
+
+function matchKeyword<Kind>(text: CompactText, keyword: Keyword<Kind>): KeywordMatch<Kind>[] {
+  if (!keyword.fragments.some((fragment) => text.letters.includes(fragment))) return [];
+  const { length } = keyword.letters;
+  return search(text.letters, keyword.letters, keyword.maxErrorCount)
+    .filter(({ start, end, errors }) => {
+      const boundaryCount = [start, end].filter((index) => text.wordBoundaries.has(index)).length;
+      return boundaryCount >= getRequiredBoundaryCount(length, errors);
+    })
+    .map(({ start, end, errors }) => ({
+      keyword,
+      start,
+      end,
+      score: length - ERROR_PENALTY * errors,
+    }));
+}
+
+function isOutscored<Kind>(match: KeywordMatch<Kind>, matches: KeywordMatch<Kind>[]): boolean {
+  return matches.some(
+    ({ start, end, score }) => start < match.end && end > match.start && score > match.score,
+  );
+}
+
+/**
+ * Returns a function that names the kind of a label despite OCR errors. Each value of `vocabulary`
+ * is a comma-separated list of keywords. Where matches overlap, the longer and more exact one
+ * counts. Among the rest, the kind that is listed first wins.
+ */
+export function createClassifier<Kind extends string>(
+  vocabulary: Record<Kind, string>,
+): (foldedText: string) => Kind | undefined {
+  const keywords = (Object.keys(vocabulary) as Kind[]).flatMap((kind) =>
+    vocabulary[kind].split(',').map((phrase) => compileKeyword(kind, phrase)),
+  );
+  return (foldedText) => {
+    if (!/[A-Z]/.test(foldedText)) return undefined;
+    const text = compactText(foldedText);
+    const matches = keywords.flatMap((keyword) => matchKeyword(text, keyword));
+    return matches.find((match) => !isOutscored(match, matches))?.keyword.kind;
+  };
+}

@@ -1,0 +1,86 @@
+import type { DocumentPage, QrEffort } from '../documents/index.ts';
+import { parseQrLink, type QrLink } from '../ecf/qr-link.ts';
+import type { ParsedInvoice } from '../fields/finding.ts';
+import type { ReadOptions } from '../invoice-reader.ts';
+import type { OrientedPageText } from '../page-text.ts';
+import { getOverallConfidence, listKeyFields } from './create-reading.ts';
+import { parsePages } from './parse-pages.ts';
+
+/** One reading of a document: the text of each page, and the invoice that was parsed from it. */
+export interface Pass extends ParsedInvoice {
+  texts: OrientedPageText[];
+  qrLink?: QrLink;
+}
+
+const BLANK_PAGE: OrientedPageText = {
+  width: 1,
+  height: 1,
+  source: 'textLayer',
+  rotation: 0,
+  segments: [],
+};
+
+/** A longer scan is read from its first pages and its last, which hold the header and totals. */
+const MAX_RECOGNIZED_PAGE_COUNT = 6;
+
+export function createPass(
+  texts: OrientedPageText[],
+  qrLink: QrLink | undefined,
+  options: ReadOptions,
+): Pass {
+  return { texts, qrLink, ...parsePages(texts, options, qrLink) };
+}
+
+/** The code is printed on the first or the last page. */
+export async function findQrLink(
+  pages: DocumentPage[],
+  effort: QrEffort,
+): Promise<QrLink | undefined> {
+  for (const page of new Set([...pages.slice(0, 1), ...pages.slice(-1)])) {
+    const qrLink = (await page.readQrCodes(effort)).map(parseQrLink).find(Boolean);
+    if (qrLink) return qrLink;
+  }
+  return undefined;
+}
+
+async function parseWithQrCode(
+  pages: DocumentPage[],
+  texts: OrientedPageText[],
+  options: ReadOptions,
+): Promise<Pass> {
+  const pass = createPass(texts, undefined, options);
+  const mayBeElectronic = pass.findings.ncf?.value.startsWith('E') ?? options.form !== '609';
+  const qrLink = mayBeElectronic ? await findQrLink(pages, 'quick') : undefined;
+  return qrLink ? createPass(texts, qrLink, options) : pass;
+}
+
+async function recognizePages(pages: DocumentPage[]): Promise<OrientedPageText[]> {
+  const texts: OrientedPageText[] = [];
+  for (const [index, page] of pages.entries()) {
+    const isSkipped = index >= MAX_RECOGNIZED_PAGE_COUNT - 1 && index < pages.length - 1;
+    texts.push(isSkipped ? BLANK_PAGE : await page.recognizeText());
+  }
+  return texts;
+}
+
+/** A value from the QR code has no span, and says nothing about the text layer. */
+function hasPrintedKeyFields({ findings }: Pass, options: ReadOptions): boolean {
+  return (
+    listKeyFields(options).every((name) => findings[name]) && findings.total?.span !== undefined
+  );
+}
+
+/** Reads a PDF's text layer. OCR takes over if there is none, or if it lacks a key field. */
+export async function runFirstPass(pages: DocumentPage[], options: ReadOptions): Promise<Pass> {
+  const layers = pages.map((page) => page.readTextLayer() ?? BLANK_PAGE);
+  const hasTextLayer = layers.some((layer) => layer !== BLANK_PAGE);
+  const textPass = hasTextLayer ? await parseWithQrCode(pages, layers, options) : undefined;
+  if (textPass && hasPrintedKeyFields(textPass, options)) return textPass;
+
+  const ocrPass = await parseWithQrCode(pages, await recognizePages(pages), options);
+  const isTextBetter =
+    textPass?.findings.total?.span &&
+    getOverallConfidence(textPass.findings, options) >=
+      getOverallConfidence(ocrPass.findings, options);
+  return isTextBetter ? textPass : ocrPass;
+}
