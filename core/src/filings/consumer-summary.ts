@@ -31,13 +31,13 @@ function listDistinctImports(consumerTotals: readonly ConsumerTotal[]): Consumer
   return [...new Map(newestFirst.map((total) => [getKey(total), total])).values()];
 }
 
-function summarizeSale(sale: Receipt): ConsumerSummary {
+export function summarizeSale(sale: Receipt): ConsumerSummary {
   const { itbis, isc, otherTaxes, tip } = sale;
   const payments = getPaymentColumns(sale);
   return { invoiceCount: 1, amount: getNetAmount(sale), itbis, isc, otherTaxes, tip, payments };
 }
 
-function sumSummaries(parts: readonly ConsumerSummary[]): ConsumerSummary {
+export function sumSummaries(parts: readonly ConsumerSummary[]): ConsumerSummary {
   const payments = { ...ZERO_PAYMENT_SPLIT };
   for (const column of PAYMENT_COLUMNS) {
     payments[column] = sumMoney(parts.map((part) => part.payments[column]));

@@ -1,0 +1,111 @@
+import { buildReceipt } from '../../receipts/build-receipt.ts';
+import { recallCounterparty } from '../../readings/counterparty-memory.ts';
+import type { Receipt } from '../../receipts/receipt.ts';
+import { getPeriod } from '../../values/period.ts';
+import { sanitizeText } from '../../values/text.ts';
+import { detectConventions } from './conventions.ts';
+import type { ImportInput, ImportRow } from './import-row.ts';
+import type { ImportQuestion } from './notices.ts';
+import { readFields, type RowFields } from './read-fields.ts';
+import { getRowKind, isVoided } from './row-kind.ts';
+import { RowReader } from './row-reader.ts';
+
+const EXCERPT_LENGTH = 80;
+/** Later than any recorded receipt, so that a duplicate is reported on the imported row. */
+const PREVIEW_CREATED_AT = '2099-12-31T00:00:00.000Z';
+/** Bounds the work of supplier memory for each row. */
+const RECALLED_RECEIPT_COUNT = 5;
+
+function groupRecentReceipts({ receipts, form }: ImportInput): Map<string | null, Receipt[]> {
+  const receiptsByTaxId = new Map<string | null, Receipt[]>();
+  for (const receipt of receipts) {
+    if (receipt.form !== form || receipt.counterpartyTaxId === null) continue;
+    const group = [...(receiptsByTaxId.get(receipt.counterpartyTaxId) ?? []), receipt];
+    receiptsByTaxId.set(receipt.counterpartyTaxId, group.slice(-RECALLED_RECEIPT_COUNT));
+  }
+  return receiptsByTaxId;
+}
+
+function createReceiptBuilder(input: ImportInput): (rowNumber: number, row: RowFields) => Receipt {
+  const { business, form, period, activePeriod } = input;
+  const receiptsByTaxId = groupRecentReceipts(input);
+  return (rowNumber, { fields, statedFields }) => {
+    const receipt = buildReceipt({
+      ...fields,
+      id: `row-${rowNumber}`,
+      businessId: business.id,
+      form,
+      period: period ?? (fields.issueDate ? getPeriod(fields.issueDate) : activePeriod),
+      sourceType: 'import',
+      createdAt: PREVIEW_CREATED_AT,
+    });
+    const previousReceipts = receiptsByTaxId.get(receipt.counterpartyTaxId);
+    if (!previousReceipts) return receipt;
+    const patch = recallCounterparty({ receipt, previousReceipts, typedFields: statedFields });
+    return buildReceipt({ ...receipt, ...patch });
+  };
+}
+
+function createRow(
+  { row }: RowReader,
+  result: Partial<ImportRow> & Pick<ImportRow, 'outcome'>,
+): ImportRow {
+  const excerpt = sanitizeText(row.cells.filter((cell) => cell !== '').join(' · '), EXCERPT_LENGTH);
+  return {
+    number: row.number,
+    excerpt,
+    receipt: null,
+    issues: [],
+    problems: [],
+    remarks: [],
+    ...result,
+  };
+}
+
+function listFirstQuestions(readers: readonly RowReader[]): ImportQuestion[] {
+  const questionById = new Map<string, ImportQuestion>();
+  for (const question of readers.flatMap(({ questions }) => questions)) {
+    if (!questionById.has(question.id)) questionById.set(question.id, question);
+  }
+  return [...questionById.values()];
+}
+
+export function countInvoiceRows(input: ImportInput): number {
+  return input.table.rows.filter((row) => getRowKind(new RowReader(row, input)) === 'invoice')
+    .length;
+}
+
+/** Reads each row by itself. The outcomes are "new", "skipped" and "rejected". */
+export function readRows(input: ImportInput): { rows: ImportRow[]; questions: ImportQuestion[] } {
+  const readers = input.table.rows.map((row) => new RowReader(row, input));
+  const kinds = readers.map(getRowKind);
+  const invoiceReaders = readers.filter((_, index) => kinds[index] === 'invoice');
+  const conventions = detectConventions(invoiceReaders, input.period ?? input.activePeriod);
+  const buildRowReceipt = createReceiptBuilder(input);
+
+  const readInvoiceRow = (reader: RowReader): ImportRow => {
+    const { row, problems, remarks } = reader;
+    if (row.isMisaligned) {
+      return createRow(reader, { outcome: 'rejected', problems: [{ code: 'misaligned' }] });
+    }
+    if (isVoided(reader))
+      return createRow(reader, { outcome: 'skipped', remarks: [{ code: 'voided' }] });
+
+    // Without an NCF, a second import could not recognize the row.
+    if (!/\d/.test(reader.getText('ncf'))) problems.push({ code: 'ncfMissing' });
+    const rowFields = readFields(reader, conventions, input.business);
+    if (problems.length > 0) return createRow(reader, { outcome: 'rejected', problems });
+    return createRow(reader, {
+      outcome: 'new',
+      receipt: buildRowReceipt(row.number, rowFields),
+      remarks,
+    });
+  };
+
+  const rows = readers.flatMap((reader, index) => {
+    if (kinds[index] === 'empty') return [];
+    if (kinds[index] === 'invoice') return readInvoiceRow(reader);
+    return createRow(reader, { outcome: 'skipped', remarks: [{ code: 'notInvoice' }] });
+  });
+  return { rows, questions: listFirstQuestions(invoiceReaders) };
+}
