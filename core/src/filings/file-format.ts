@@ -14,7 +14,7 @@ type FileHeader = FilingKey & { taxId: string };
 const FIELD_SEPARATOR = '|';
 const LINE_SEPARATOR = '\r\n';
 
-/** Rows are ordered by date, then by content, so equal records give equal bytes on any device. */
+/** Rows are ordered by date, NCF and content, so equal records give equal bytes on any device. */
 export function createFilingRows<Item extends { id: string }>(
   form: FilingForm,
   records: readonly Item[],
@@ -26,10 +26,14 @@ export function createFilingRows<Item extends { id: string }>(
       const cells = LAYOUTS[form].columns.map(({ id }) => values[id] ?? null);
       return {
         row: { recordId: record.id, cells },
-        sortKey: [values.issueDate, values.ncf, ...cells].join(),
+        sortKey: `${values.issueDate}${values.ncf ?? ''}`,
       };
     })
-    .sort((left, right) => compareText(left.sortKey, right.sortKey))
+    .sort(
+      (left, right) =>
+        compareText(left.sortKey, right.sortKey) ||
+        compareText(left.row.cells.join(), right.row.cells.join()),
+    )
     .map(({ row }) => row);
 }
 

@@ -19,7 +19,11 @@ import { getBoxRoute } from './box-route.ts';
 
 // Each function takes a receipt that has no errors, as `getReportedReceipt` returns it.
 
-type SharedFields = Pick<LayoutRow<'606'>, keyof LayoutRow<'606'> & keyof LayoutRow<'607'>>;
+type SharedColumn = keyof LayoutRow<'606'> & keyof LayoutRow<'607'>;
+type SharedFields = Pick<
+  LayoutRow<'606'>,
+  Exclude<SharedColumn, 'itbisCollected' | 'isrCollected'>
+>;
 
 const ID_TYPE_CODES = { rnc: '1', cedula: '2', passport: '3' };
 const PAYEE_KIND_CODES = { person: '1', company: '2' };
@@ -67,9 +71,7 @@ function getSharedFields(receipt: Receipt, context: ValidationContext): SharedFi
     amount: getNetAmount(receipt),
     itbis: receipt.itbis,
     itbisWithheld: receipt.itbisWithheld,
-    itbisCollected: null,
     isrWithheld: receipt.isrWithheld,
-    isrCollected: null,
     isc: receipt.isc,
     otherTaxes: receipt.otherTaxes,
     tip: receipt.tip,
@@ -80,7 +82,6 @@ function createPurchaseRow(purchase: Receipt, context: ValidationContext): Layou
   const box = getBoxRoute(purchase, context).goods;
   const isCost = ANNEX_A_MAP.costBoxes.includes(box);
   return {
-    ...getSharedFields(purchase, context),
     expenseType: purchase.expenseType,
     paymentDate: purchase.paymentDate,
     amountServices: purchase.amountServices,
@@ -92,15 +93,18 @@ function createPurchaseRow(purchase: Receipt, context: ValidationContext): Layou
     isrWithholdingType: purchase.isrWithholdingType,
     isrCollected: ZERO,
     paymentMethod: purchase.paymentMethod,
+    ...getSharedFields(purchase, context),
   };
 }
 
 function createSaleRow(sale: Receipt, context: ValidationContext): LayoutRow<'607'> {
   return {
-    ...getSharedFields(sale, context),
-    ...getPaymentColumns(sale),
     incomeType: sale.incomeType,
     withholdingDate: hasWithholding(sale) ? sale.paymentDate : null,
+    itbisCollected: null,
+    isrCollected: null,
+    ...getSharedFields(sale, context),
+    ...getPaymentColumns(sale),
   };
 }
 

@@ -53,15 +53,29 @@ export const RECEIPT_DEFAULTS: Readonly<DefaultedFields> = {
 
 const DEFAULTED_FIELD_NAMES = Object.keys(RECEIPT_DEFAULTS) as (keyof DefaultedFields)[];
 
-function applyDefaults(input: ReceiptInput): ReceiptFields {
+// Copies of one complete template share a hidden class. Adding properties to a spread copy instead
+// gives each receipt its own in V8, which makes every later property access several times slower.
+export const RECEIPT_TEMPLATE: Readonly<Receipt> = {
+  id: '',
+  businessId: '',
+  form: '606',
+  period: '',
+  currency: 'DOP',
+  ncfType: null,
+  isConsumer: false,
+  ...RECEIPT_DEFAULTS,
+};
+
+function applyDefaults(input: ReceiptInput): Receipt {
   const { id, businessId, form, period } = input;
   const currency = input.currency ?? (form === '609' ? 'USD' : 'DOP');
-  const fields = { ...RECEIPT_DEFAULTS, id, businessId, form, period, currency };
+  const receipt: Receipt = { ...RECEIPT_TEMPLATE, id, businessId, form, period, currency };
   const copyField = <Name extends keyof DefaultedFields>(name: Name): void => {
-    fields[name] = (input as Partial<typeof fields>)[name] ?? fields[name];
+    const value = (input as Partial<Receipt>)[name];
+    if (value !== undefined && value !== null) receipt[name] = value;
   };
   DEFAULTED_FIELD_NAMES.forEach(copyField);
-  return fields;
+  return receipt;
 }
 
 function convertToPesos(amount: Money, { currency, exchangeRate }: ReceiptFields): Money {

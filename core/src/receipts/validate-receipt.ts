@@ -1,3 +1,4 @@
+import { RECEIPT_TEMPLATE } from './build-receipt.ts';
 import type { Issue, ReceiptStatus, ValidatedReceipt } from './issue.ts';
 import type { Receipt } from './receipt.ts';
 import { RULES_BY_FORM } from './rules/index.ts';
@@ -6,6 +7,8 @@ import {
   type ValidationContext,
   type ValidationInput,
 } from './validation-context.ts';
+
+const VALIDATED_TEMPLATE: ValidatedReceipt = { ...RECEIPT_TEMPLATE, status: 'draft', issues: [] };
 
 /** Drops the rules that passed, puts errors before warnings and derives the status. */
 export function collectIssues(results: readonly (Issue | null)[]): {
@@ -23,7 +26,12 @@ export function validateReceipt(receipt: Receipt, context: ValidationContext): V
   const { status, issues } = collectIssues(
     RULES_BY_FORM[receipt.form].map((rule) => rule(receipt, context)),
   );
-  return { ...receipt, status: receipt.awaiting === null ? status : 'draft', issues };
+  return {
+    ...VALIDATED_TEMPLATE,
+    ...receipt,
+    status: receipt.awaiting === null ? status : 'draft',
+    issues,
+  };
 }
 
 export function validateReceipts(input: ValidationInput): ValidatedReceipt[] {

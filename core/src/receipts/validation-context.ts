@@ -12,47 +12,56 @@ export interface ValidationInput {
   today: Day;
 }
 
+/** The receipts that share an NCF or a document number. */
+interface ReceiptGroup {
+  receipts: Receipt[];
+  /** Built on first use. Two receipts a key are enough to find one other than the receipt itself. */
+  earliestByKey?: Map<string, Receipt[]>;
+}
+
 export interface ValidationContext {
   business: Filer;
   today: Day;
-  /** The two earliest receipts for each key: enough to find one other than the receipt itself. */
-  earliestByKey: ReadonlyMap<string, readonly Receipt[]>;
+  groupByIdentifier: ReadonlyMap<string, ReceiptGroup>;
 }
 
-type KeyFunction = (receipt: Receipt, business: Filer) => string | null;
-
-function createIssuedKey(receipt: Receipt, business: Filer, ncf: string | null): string | null {
-  const issuer = isIssuedByFiler(receipt) ? business.taxId : receipt.counterpartyTaxId;
-  const side = receipt.form === '607' ? 'sale' : 'purchase';
-  return ncf === null || issuer === null ? null : `${side}|${receipt.businessId}|${issuer}|${ncf}`;
+/** Selects, among the receipts with `identifier`, those with `key`. A null part matches nothing. */
+interface ReceiptQuery {
+  identifier: string | null;
+  key: string | null;
 }
+
+type QueryFactory = (receipt: Receipt, business: Filer) => ReceiptQuery;
 
 /** Identifies a fiscal receipt by its issuer and NCF. */
-export const getNcfKey: KeyFunction = (receipt, business) =>
-  createIssuedKey(receipt, business, receipt.ncf);
-
-/** Identifies a foreign invoice by its payee and number. */
-export const getDocumentKey: KeyFunction = (receipt) => {
-  const payee = receipt.counterpartyTaxId ?? receipt.counterpartyName;
-  if (receipt.form !== '609' || receipt.documentNumber === null || payee === null) return null;
-  const normalizedPayee = keepAlphanumeric(payee).toUpperCase();
-  return `document|${receipt.businessId}|${normalizedPayee}|${receipt.documentNumber}`;
+export const createNcfQuery: QueryFactory = (receipt, business) => {
+  const issuer = isIssuedByFiler(receipt) ? business.taxId : receipt.counterpartyTaxId;
+  const side = receipt.form === '607' ? 'sale' : 'purchase';
+  return { identifier: receipt.ncf, key: issuer && `${side}|${receipt.businessId}|${issuer}` };
 };
 
-function createCounterpartyKey(receipt: Receipt, form: string): string | null {
-  const { businessId, counterpartyTaxId, ncf } = receipt;
-  if (receipt.form === '609' || ncf === null || counterpartyTaxId === null) return null;
-  return `${form}|${businessId}|${counterpartyTaxId}|${ncf}`;
+/** Identifies a foreign invoice by its payee and number. */
+export const createDocumentQuery: QueryFactory = (receipt) => {
+  const payee = receipt.counterpartyTaxId ?? receipt.counterpartyName;
+  return {
+    identifier: receipt.form === '609' ? receipt.documentNumber : null,
+    key: payee && `document|${receipt.businessId}|${keepAlphanumeric(payee).toUpperCase()}`,
+  };
+};
+
+function createCounterpartyQuery(receipt: Receipt, form: string): ReceiptQuery {
+  const { businessId, counterpartyTaxId: taxId, ncf } = receipt;
+  return { identifier: ncf, key: taxId && `${form}|${businessId}|${taxId}` };
 }
 
 /** Matches the same NCF and counterparty among sales for a purchase, and the reverse. */
-export const getOppositeFormKey: KeyFunction = (receipt) =>
-  createCounterpartyKey(receipt, receipt.form === '606' ? '607' : '606');
+export const createOppositeFormQuery: QueryFactory = (receipt) =>
+  createCounterpartyQuery(receipt, receipt.form === '606' ? '607' : '606');
 
-const INDEXED_KEYS: readonly KeyFunction[] = [
-  getNcfKey,
-  getDocumentKey,
-  (receipt) => createCounterpartyKey(receipt, receipt.form),
+const INDEXED_QUERIES: readonly QueryFactory[] = [
+  createNcfQuery,
+  createDocumentQuery,
+  (receipt) => createCounterpartyQuery(receipt, receipt.form),
 ];
 
 /** Orders records by creation. Ties break by period, then id, so every device agrees. */
@@ -69,43 +78,64 @@ export function compareByCreation(
 
 export function createValidationContext(input: ValidationInput): ValidationContext {
   const { business, receipts, today } = input;
-  const earliestByKey = new Map<string, Receipt[]>();
+  const groupByIdentifier = new Map<string, ReceiptGroup>();
+  const addToGroup = (identifier: string | null, receipt: Receipt): void => {
+    if (identifier === null) return;
+    const group = groupByIdentifier.get(identifier);
+    if (group) group.receipts.push(receipt);
+    else groupByIdentifier.set(identifier, { receipts: [receipt] });
+  };
   for (const receipt of receipts) {
-    for (const getKey of INDEXED_KEYS) {
-      const key = getKey(receipt, business);
-      if (key === null) continue;
-      const others = earliestByKey.get(key);
-      earliestByKey.set(
-        key,
-        others ? [...others, receipt].sort(compareByCreation).slice(0, 2) : [receipt],
-      );
-    }
+    addToGroup(receipt.ncf, receipt);
+    if (receipt.documentNumber !== receipt.ncf) addToGroup(receipt.documentNumber, receipt);
   }
-  return { business, today, earliestByKey };
+  return { business, today, groupByIdentifier };
 }
 
-function findOther(
+function indexGroup(
+  receipts: readonly Receipt[],
+  identifier: string,
+  business: Filer,
+): Map<string, Receipt[]> {
+  const earliestByKey = new Map<string, Receipt[]>();
+  for (const receipt of receipts) {
+    for (const createQuery of INDEXED_QUERIES) {
+      const query = createQuery(receipt, business);
+      if (query.identifier !== identifier || query.key === null) continue;
+      const candidates = [...(earliestByKey.get(query.key) ?? []), receipt];
+      earliestByKey.set(query.key, candidates.sort(compareByCreation).slice(0, 2));
+    }
+  }
+  return earliestByKey;
+}
+
+function findOtherReceipt(
   receipt: Receipt,
-  key: string | null,
+  { identifier, key }: ReceiptQuery,
   context: ValidationContext,
 ): Receipt | null {
-  if (key === null) return null;
-  return context.earliestByKey.get(key)?.find(({ id }) => id !== receipt.id) ?? null;
+  if (identifier === null || key === null) return null;
+  const isOther = ({ id }: Receipt): boolean => id !== receipt.id;
+  const group = context.groupByIdentifier.get(identifier);
+  if (!group?.receipts.some(isOther)) return null;
+  group.earliestByKey ??= indexGroup(group.receipts, identifier, context.business);
+  return group.earliestByKey.get(key)?.find(isOther) ?? null;
 }
 
 export function findEarlierReceipt(
   receipt: Receipt,
-  getKey: KeyFunction,
+  createQuery: QueryFactory,
   context: ValidationContext,
 ): Receipt | null {
-  const other = findOther(receipt, getKey(receipt, context.business), context);
+  const other = findOtherReceipt(receipt, createQuery(receipt, context.business), context);
   return other !== null && compareByCreation(other, receipt) < 0 ? other : null;
 }
 
 /** Returns the invoice that a note modifies, if it is recorded. */
 export function findModifiedReceipt(note: Receipt, context: ValidationContext): Receipt | null {
   if (!isNote(note)) return null;
-  return findOther(note, createIssuedKey(note, context.business, note.modifiedNcf), context);
+  const { key } = createNcfQuery(note, context.business);
+  return findOtherReceipt(note, { identifier: note.modifiedNcf, key }, context);
 }
 
 /** Whether a credit note was issued too late to return ITBIS. */

@@ -18,9 +18,9 @@ export const moneySchema = z
   .regex(/^(0|[1-9]\d{0,12})\.\d{2}$/, 'Expected a decimal string with two decimals: "1180.00"');
 
 export function sumMoney(amounts: readonly Money[]): Money {
-  return roundMoney(
-    amounts.reduce((sum, amount) => (amount === ZERO ? sum : sum.plus(amount)), new Big(0)),
-  );
+  const terms = amounts.filter((amount) => amount !== ZERO);
+  if (terms.length <= 1) return terms[0] ?? ZERO;
+  return roundMoney(terms.reduce((sum, term) => sum.plus(term), new Big(0)));
 }
 
 export function subtractMoney(minuend: Money, subtrahend: Money): Money {

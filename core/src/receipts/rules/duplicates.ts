@@ -3,9 +3,9 @@ import { createError, createWarning } from '../describe-issue.ts';
 import type { Issue } from '../issue.ts';
 import {
   findEarlierReceipt,
-  getDocumentKey,
-  getNcfKey,
-  getOppositeFormKey,
+  createDocumentQuery,
+  createNcfQuery,
+  createOppositeFormQuery,
 } from '../validation-context.ts';
 import type { Rule } from './rule.ts';
 
@@ -15,12 +15,12 @@ export function getLocationParams(record: { form: string; period: Period }): Iss
 }
 
 export const checkDuplicateNcf: Rule = (receipt, context) => {
-  const original = findEarlierReceipt(receipt, getNcfKey, context);
+  const original = findEarlierReceipt(receipt, createNcfQuery, context);
   return original && createError('duplicate', 'ncf', getLocationParams(original));
 };
 
 export const checkDuplicateDocument: Rule = (receipt, context) => {
-  const original = findEarlierReceipt(receipt, getDocumentKey, context);
+  const original = findEarlierReceipt(receipt, createDocumentQuery, context);
   return (
     original && createError('duplicateDocument', 'documentNumber', getLocationParams(original))
   );
@@ -28,6 +28,6 @@ export const checkDuplicateDocument: Rule = (receipt, context) => {
 
 /** A purchase and a sale have different issuers, so their NCFs can coincide. */
 export const checkDuplicateAcrossForms: Rule = (receipt, context) => {
-  const original = findEarlierReceipt(receipt, getOppositeFormKey, context);
+  const original = findEarlierReceipt(receipt, createOppositeFormQuery, context);
   return original && createWarning('duplicateAcrossForms', 'ncf', getLocationParams(original));
 };
