@@ -1,0 +1,23 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { createNcf } from '../../../test/filings/records.ts';
+import { createNcfRangeLookup } from './ncf-ranges.ts';
+
+const typeArbitrary = fc.constantFrom('B02', 'E32');
+const rangeArbitrary = fc
+  .tuple(typeArbitrary, fc.nat(60), fc.nat(15))
+  .map(([type, start, length]) => ({
+    first: createNcf(type, start),
+    last: createNcf(type, start + length),
+  }));
+
+it('agrees with a linear search, even when ranges overlap', () => {
+  fc.assert(
+    fc.property(fc.array(rangeArbitrary), typeArbitrary, fc.nat(80), (ranges, type, sequence) => {
+      const ncf = createNcf(type, sequence);
+      const expected = ranges.some(({ first, last }) => first <= ncf && ncf <= last);
+      expect(createNcfRangeLookup(ranges)(ncf)).toBe(expected);
+    }),
+    { numRuns: 1000 },
+  );
+});

@@ -1,0 +1,76 @@
+import { describe, expect, it } from 'vitest';
+import {
+  BUSINESS,
+  CEDULA,
+  COMPANY_RNC,
+  createPaymentAbroad,
+  createPurchase,
+  MONTH,
+  OTHER_COMPANY_RNC,
+} from '../../../test/filings/records.ts';
+import { buildReceipt } from '../receipts/build-receipt.ts';
+import { validateReceipts } from '../receipts/validate-receipt.ts';
+import { createFormPatch, suggestMove, suggestPeriod } from './suggest-move.ts';
+
+const CLIENT = { id: 'client', taxId: OTHER_COMPANY_RNC };
+const getSuggestion = (fields) =>
+  suggestMove({ receipt: createPurchase(fields), businesses: [BUSINESS, CLIENT] });
+
+describe('suggestMove', () => {
+  it.each([
+    ['names the business as buyer', { printedFilerTaxId: BUSINESS.taxId }],
+    ['names a stranger as buyer', { printedFilerTaxId: CEDULA }],
+    [
+      'is from a client to the business',
+      { counterpartyTaxId: CLIENT.taxId, printedFilerTaxId: BUSINESS.taxId },
+    ],
+  ])('suggests nothing when the invoice %s', (_, fields) => {
+    expect(getSuggestion(fields)).toBeNull();
+  });
+
+  it.each([
+    [CLIENT.id, '606', { printedFilerTaxId: CLIENT.taxId }],
+    [CLIENT.id, '607', { counterpartyTaxId: CLIENT.taxId, printedFilerTaxId: CEDULA }],
+    [BUSINESS.id, '606', { form: '607', ncf: 'B1100000001' }],
+    [BUSINESS.id, '609', { ncf: 'E470000000001' }],
+    [BUSINESS.id, '609', { ncf: null, country: '840' }],
+  ])('suggests business %s and form %s for %j', (businessId, form, fields) => {
+    expect(getSuggestion(fields)).toMatchObject({ businessId, form });
+  });
+
+  it('swaps the parties when the business is the issuer', () => {
+    const { patch } = getSuggestion({
+      counterpartyTaxId: BUSINESS.taxId,
+      printedFilerTaxId: COMPANY_RNC,
+    });
+    expect(patch).toMatchObject({
+      form: '607',
+      counterpartyTaxId: COMPANY_RNC,
+      printedFilerTaxId: BUSINESS.taxId,
+    });
+  });
+});
+
+describe('createFormPatch', () => {
+  const moveReceipt = (receipt, form) =>
+    buildReceipt({ ...receipt, ...createFormPatch(receipt, form) });
+
+  it('carries an amount in dollars off the 609 and back', () => {
+    const purchase = moveReceipt(createPaymentAbroad(), '606');
+    expect([purchase.amountServices, moveReceipt(purchase, '609').amountForeign]).toEqual([
+      '5910.00',
+      '100.00',
+    ]);
+  });
+});
+
+describe('suggestPeriod', () => {
+  it.each([
+    ['202701', createPurchase({ issueDate: '2027-01-02' })],
+    ['202701', createPaymentAbroad({ paymentDate: '2027-01-04' })],
+    [null, createPurchase({ issueDate: '2028-01-02' })],
+    [null, createPurchase({ issueDate: '2026-11-02' })],
+  ])('suggests %s', (expected, receipt) => {
+    expect(suggestPeriod(validateReceipts({ ...MONTH, receipts: [receipt] })[0])).toBe(expected);
+  });
+});
