@@ -14,6 +14,7 @@ export interface AmountReadings {
 
 const CURRENCY_MARK = /(RD|US)\s?\$|DOP|USD|EUR|[$€£]/i;
 const NEGATIVE_AMOUNT = /^[-\u2212\u2013](.+)$|^(.+)-$|^\((.+)\)$/;
+const SCIENTIFIC_NOTATION = /^\d(?:[.,](\d+))?E([+-]?\d{1,2})$/i;
 const DIGIT_GROUP_SEPARATOR = /(\d)[\s'\u2019](?=\d{3}(?!\d))/g;
 
 const NUMBER_PATTERNS: Record<DecimalMark, RegExp> = {
@@ -36,6 +37,13 @@ function parseNumber(text: string, decimalMark: DecimalMark): Money | null {
   return roundToStorable(`0${integerPart.replace(/\D/g, '')}.${decimals}0`);
 }
 
+/** Expands scientific notation only if it still has the centavos: "1.18E+05" was rounded for display. */
+function expandExponent(text: string): string {
+  const [, decimals = '', exponent] = SCIENTIFIC_NOTATION.exec(text) ?? [];
+  const isExact = exponent !== undefined && decimals.length - Number(exponent) >= 2;
+  return isExact ? roundMoney(text.replace(',', '.')) : text;
+}
+
 function createExactReadings(amount: Money | null, isNegative: boolean): AmountReadings {
   return { values: { '.': amount, ',': amount }, isNegative, currency: null };
 }
@@ -51,9 +59,8 @@ export function parseAmountCell(cell: Cell): AmountReadings {
   if (isBlank(signedText)) return createExactReadings(ZERO, false);
 
   const negatedText = NEGATIVE_AMOUNT.exec(signedText)?.slice(1).join('');
-  const text = (negatedText ?? signedText.replace(/^\+/, ''))
-    .trim()
-    .replace(DIGIT_GROUP_SEPARATOR, '$1');
+  const unsignedText = (negatedText ?? signedText.replace(/^\+/, '')).trim();
+  const text = expandExponent(unsignedText.replace(DIGIT_GROUP_SEPARATOR, '$1'));
   return {
     values: { '.': parseNumber(text, '.'), ',': parseNumber(text, ',') },
     isNegative: negatedText !== undefined,
