@@ -2,21 +2,22 @@ import {
   applyReading,
   applyReceiptPatch,
   clearStaleRate,
+  isChargeableReading,
   type Reading,
   type Receipt,
 } from '@cuadre/core';
 import { toByteArray } from 'base64-js';
 import { AppError, runWithErrorCode } from '../../services/index.ts';
-import { readDocument, type AccountContext } from '../account-context.ts';
+import { readDocument, writeDocuments, type AccountContext } from '../account-context.ts';
 import { getStagingDirectory, readLocalFiles, writeLocalFiles } from '../archive/local-files.ts';
 import { selectBusiness } from '../businesses/business-selectors.ts';
 import type { LocalFiles } from '../data/documents.ts';
 import { getLocalReceipt } from '../data/outbox-entry.ts';
 import { getPartition } from '../data/records.ts';
-import { recordCharge } from '../quota/usage.ts';
+import { createChargeDocuments } from '../quota/usage.ts';
 import { findRatePatch } from '../rates/cached-rates.ts';
 import { readScope } from '../records/load-scopes.ts';
-import { writeEntries } from '../records/outbox.ts';
+import { createEntryDocument } from '../records/outbox.ts';
 import { selectView } from '../records/record-selectors.ts';
 
 async function storePages(
@@ -59,12 +60,15 @@ export async function storeReading(
   reading: Reading,
 ): Promise<void> {
   await runWithErrorCode('storage_write_failed', () => storePages(context, sentReceipt, reading));
+  if (!isChargeableReading(reading)) throw new AppError('not_an_invoice', 'The reading is empty');
   const entry = await readDocument(context, 'outbox', sentReceipt.id);
   // A receipt that the user saved or discarded while it was being read stays as it is.
   if (!entry?.localDraft) return;
   const { typedFields } = entry.localDraft;
   const record = await prefillReceipt(context, getLocalReceipt(entry), reading, typedFields);
   const base = { ...entry.base, record };
-  await writeEntries(context, [{ ...entry, base, localDraft: null, isCharged: true }]);
-  await recordCharge(context, record.businessId);
+  await writeDocuments(context, [
+    createEntryDocument({ ...entry, base, localDraft: null, isCharged: true }),
+    ...(await createChargeDocuments(context, record.businessId)),
+  ]);
 }

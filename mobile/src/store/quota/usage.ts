@@ -1,7 +1,7 @@
 import { getPeriod, PLANS, type Day, type UsageCounter } from '@cuadre/core';
 import { createSelector } from '@reduxjs/toolkit';
-import { readDocument, writeDocuments, type AccountContext } from '../account-context.ts';
-import { SINGLETON, type AccountStatus } from '../data/documents.ts';
+import { readDocument, type AccountContext } from '../account-context.ts';
+import { SINGLETON, type AccountStatus, type StoredDocument } from '../data/documents.ts';
 import { getLocalRecord, isUncreated, type OutboxEntry } from '../data/outbox-entry.ts';
 import { getScope } from '../data/records.ts';
 import type { RootState } from '../state.ts';
@@ -60,14 +60,17 @@ export function selectServerAllowance(state: RootState, businessId: string): num
   return limit - count;
 }
 
-/** Keeps the meter right until the next pull brings the counter. Requires the storage lock. */
-export async function recordCharge(context: AccountContext, businessId: string): Promise<void> {
+/** Returns the writes that count one more receipt until the next pull brings the server's counter. */
+export async function createChargeDocuments(
+  context: AccountContext,
+  businessId: string,
+): Promise<StoredDocument[]> {
   const status = await readDocument(context, 'status');
-  if (!status) return;
+  if (!status) return [];
   const counter = getCounter(status, businessId, context.getState().session.today);
   const others = status.usage.filter((other) => other.businessId !== businessId);
   const usage = [...others, { ...counter, count: counter.count + 1 }];
-  await writeDocuments(context, [{ kind: 'status', name: SINGLETON, value: { ...status, usage } }]);
+  return [{ kind: 'status', name: SINGLETON, value: { ...status, usage } }];
 }
 
 /** True from when background work meets the quota until `paywallOpened` is dispatched. */

@@ -1,12 +1,14 @@
 import { readDocuments, withStorageLock, type AccountContext } from '../account-context.ts';
-import { getLocalRecord, type OutboxEntry } from '../data/outbox-entry.ts';
+import { getLocalRecord, isUncreated, type OutboxEntry } from '../data/outbox-entry.ts';
 import { getScope } from '../data/records.ts';
 import { writeEntries } from '../records/outbox.ts';
 import { selectOutboxEntries } from '../sync/sync-selectors.ts';
 import { selectServerAllowance } from './usage.ts';
 
-function isWaitingForQuota({ refusalCode, localDraft }: OutboxEntry): boolean {
-  return refusalCode === 'quota_exceeded' || localDraft?.extractionStatus === 'waitingForQuota';
+/** A refused move is left to the user: it needs room in the month of capture, not in this one. */
+function isWaitingForQuota(entry: OutboxEntry): boolean {
+  if (entry.refusalCode === 'quota_exceeded') return isUncreated(entry) && !entry.isCharged;
+  return entry.localDraft?.extractionStatus === 'waitingForQuota';
 }
 
 function resumeEntry(entry: OutboxEntry): OutboxEntry {

@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { AppError } from '../../services/index.ts';
 import { readDocuments, writeDocuments, type AccountContext } from '../account-context.ts';
 import { relocateFiles, type RecordChange } from '../archive/relocate-files.ts';
+import type { StoredDocument } from '../data/documents.ts';
 import {
   createEntry,
   getLocalRecord,
@@ -71,16 +72,14 @@ export async function openEntries(
   });
 }
 
+export function createEntryDocument(entry: OutboxEntry): StoredDocument {
+  const value = entry.operations.length > 0 ? entry : null;
+  return { kind: 'outbox', name: entry.base.record.id, value };
+}
+
 /** Requires the storage lock. */
 export function writeEntries(context: AccountContext, entries: OutboxEntry[]): Promise<void> {
-  return writeDocuments(
-    context,
-    entries.map((entry) => ({
-      kind: 'outbox',
-      name: entry.base.record.id,
-      value: entry.operations.length > 0 ? entry : null,
-    })),
-  );
+  return writeDocuments(context, entries.map(createEntryDocument));
 }
 
 export function getRecordChange(entry: OutboxEntry): RecordChange {

@@ -5,7 +5,12 @@ import {
   type AccountApi,
   type AppErrorCode,
 } from '../../services/index.ts';
-import { readDocument, withStorageLock, type AccountContext } from '../account-context.ts';
+import {
+  readDocument,
+  withStorageLock,
+  writeDocuments,
+  type AccountContext,
+} from '../account-context.ts';
 import { paywallRequested } from '../activity-slice.ts';
 import { relocateFiles } from '../archive/relocate-files.ts';
 import {
@@ -17,8 +22,8 @@ import {
   type OutboxEntry,
 } from '../data/outbox-entry.ts';
 import { getScope, type VersionedRecord } from '../data/records.ts';
-import { isAwaitingCharge, recordCharge } from '../quota/usage.ts';
-import { getRecordChange, writeEntries } from '../records/outbox.ts';
+import { createChargeDocuments, isAwaitingCharge } from '../quota/usage.ts';
+import { createEntryDocument, getRecordChange, writeEntries } from '../records/outbox.ts';
 import { pullChanges } from './pull.ts';
 import { convertResource, storeServerChanges, type ServerChange } from './replica.ts';
 import { selectOutboxEntries } from './sync-selectors.ts';
@@ -48,8 +53,10 @@ async function storeConfirmation(context: AccountContext, change: ServerChange):
   const isSettled = nextEntry.operations.length === 0;
   await storeServerChanges(context, [change]);
   await relocateFiles(context, [isSettled ? change : getRecordChange(nextEntry)]);
-  await writeEntries(context, [nextEntry]);
-  if (isAwaitingCharge(entry)) await recordCharge(context, getScope(change.record));
+  const charge = isAwaitingCharge(entry)
+    ? await createChargeDocuments(context, getScope(change.record))
+    : [];
+  await writeDocuments(context, [createEntryDocument(nextEntry), ...charge]);
 }
 
 async function storeRefusal(

@@ -11,7 +11,7 @@ import { synchronize } from './synchronize.ts';
 const WRITE_DELAY_MS = 300;
 const POLL_INTERVAL_MS = 30_000;
 const FIRST_BACKOFF_MS = 1000;
-const MAX_BACKOFF_MS = 30_000;
+const MAX_BACKOFF_MS = 32_000;
 const EXTRACTION_PAUSE_MS = 3000;
 
 export function cancelScheduledSync(runtime: Runtime): void {
