@@ -14,7 +14,7 @@ const ownDependencies = Object.keys(packageJson.dependencies).filter(
 await build({
   absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
   entryPoints: { server: 'src/server.ts', 'reader-child': '@cuadre/reader/child' },
-  outdir: 'dist',
+  outdir: process.argv[2] ?? 'dist',
   bundle: true,
   platform: 'node',
   target: 'node20',

@@ -87,7 +87,7 @@ export function buildReceiptInput(businessId: string, overrides = {}) {
     form: '606',
     period: '202612',
     counterpartyTaxId: '130999015',
-    counterpartyName: 'Ferretería El Martillo Azul SRL',
+    counterpartyName: 'Ferretería El Yunque Azul SRL',
     ncf: `B01${String(lastNcfSequence).padStart(8, '0')}`,
     issueDate: '2026-12-15',
     amountGoods: '1000.00',
@@ -111,4 +111,21 @@ export async function getUsageCount(
   period = getCurrentPeriod(),
 ) {
   return (await client.get(`/usage?businessId=${businessId}&period=${period}`)).body.count;
+}
+
+/** Sends `requestCount` requests at once, and returns the number of responses by status. */
+export async function sendConcurrently(
+  requestCount: number,
+  sendRequest: (index: number) => Promise<{ status: number }>,
+) {
+  const requests = Array.from({ length: requestCount }, (_, index) => sendRequest(index));
+  const statusCounts: Record<number, number> = {};
+  for (const { status } of await Promise.all(requests)) {
+    statusCounts[status] = (statusCounts[status] ?? 0) + 1;
+  }
+  return statusCounts;
+}
+
+export function getWrongCode(code: string) {
+  return code === '000000' ? '000001' : '000000';
 }

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { ZERO_PAYMENT_SPLIT } from '@cuadre/core';
-import { buildBusinessInput, buildReceiptInput } from './api-client.ts';
+import { COLLECTION_NAMES, COLLECTIONS, ZERO_PAYMENT_SPLIT } from '@cuadre/core';
+import {
+  buildBusinessInput,
+  buildReceiptInput,
+  createAccount,
+  type ApiServer,
+} from './api-client.ts';
 
 function buildPeriodRecord(businessId: string) {
   return { id: randomUUID(), businessId, period: '202612', createdAt: '2026-12-20T15:00:00Z' };
@@ -53,3 +58,14 @@ export const RECORD_EXAMPLES = {
     patch: { filedAt: '2027-01-05T12:00:00.000Z' },
   },
 };
+
+/** Creates an accountant with one record in each collection. `records` holds the POST bodies. */
+export async function createAccountWithRecords(server: ApiServer) {
+  const account = await createAccount(server, 'accountant');
+  const records: Record<string, { id: string }> = {};
+  for (const name of COLLECTION_NAMES) {
+    records[name] = RECORD_EXAMPLES[name].buildInput(account.businessId);
+    await account.client.post(COLLECTIONS[name].path, records[name]);
+  }
+  return { ...account, records };
+}

@@ -9,7 +9,6 @@ export const CODE_FORM_PATH = '/auth/authorize/code';
 
 interface FormState {
   email: string;
-  code?: string;
   errorMessage?: string;
   isResent?: boolean;
 }

@@ -89,7 +89,7 @@ export const signInPageRoutes: RoutePlugin = async (app, { context }) => {
       } catch (error) {
         const { malformedCode } = SIGN_IN_TEXTS[language];
         const errorMessage = prepareFormError(error, reply, language, malformedCode);
-        return sendCodeForm(reply, query, { ...body, errorMessage });
+        return sendCodeForm(reply, query, { email: body.email, errorMessage });
       }
     },
   );
