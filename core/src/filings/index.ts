@@ -8,4 +8,5 @@ export type { LedgerInput } from './ledger.ts';
 export * from './month-overview.ts';
 export * from './ncf-ranges.ts';
 export { prepareFiling, type Filing, type FilingRecord } from './prepare-filing.ts';
+export * from './typed-total.ts';
 export * from './voided-ncfs.ts';

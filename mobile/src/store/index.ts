@@ -8,6 +8,7 @@ export { selectBatchProgress, selectExtraction } from './capture/capture-selecto
 export type { BatchProgress, Extraction } from './capture/capture-selectors.ts';
 export * from './capture/capture-thunks.ts';
 export * from './create-store.ts';
+export * from './filings/export-thunks.ts';
 export * from './hooks.ts';
 export { selectIsPaywallRequested, selectUsage, type Usage } from './quota/usage.ts';
 export type { NewReceipt, ReceiptEdit } from './receipts/edit-receipt.ts';
