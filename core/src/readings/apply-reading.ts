@@ -22,7 +22,7 @@ interface ReadingInput {
 
 const NOT_FOUND: FieldEvidence = { confidence: 0, needsReview: true };
 
-const MISSING_VALUE_CODES: ReadonlySet<string> = new Set<IssueCode>([
+export const MISSING_VALUE_CODES: ReadonlySet<string> = new Set<IssueCode>([
   'taxIdMissing',
   'buyerRequired',
   'ncfMissing',

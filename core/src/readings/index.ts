@@ -5,3 +5,4 @@ export * from './reading.ts';
 export * from './receipt-rate.ts';
 export * from './suggest-move.ts';
 export * from './suggest-withholdings.ts';
+export * from './review-queue.ts';

@@ -15,3 +15,4 @@ export {
   type ValidationContext,
 } from './validation-context.ts';
 export * from './labels.ts';
+export * from './edit-receipt.ts';

@@ -1,0 +1,70 @@
+import { INVOICE_FIELDS } from '../receipts/edit-receipt.ts';
+import type { ValidatedReceipt } from '../receipts/issue.ts';
+import type { InvoiceField } from '../receipts/receipt.ts';
+import { compareByCreation } from '../receipts/validation-context.ts';
+import type { ExportJob } from '../records/export-job.ts';
+import { addMonths, getPeriod, type Period } from '../values/period.ts';
+import { canAcceptUnseen } from './apply-reading.ts';
+import { suggestPeriod } from './suggest-move.ts';
+
+export interface DraftGroups {
+  /** Those with errors come first. */
+  doubtful: ValidatedReceipt[];
+  clean: ValidatedReceipt[];
+  unread: ValidatedReceipt[];
+}
+export type DraftGroup = keyof DraftGroups;
+
+export function countErrors({ issues }: Pick<ValidatedReceipt, 'issues'>): number {
+  return issues.filter(({ severity }) => severity === 'error').length;
+}
+
+export function getDraftGroup(draft: ValidatedReceipt): DraftGroup {
+  if (draft.awaiting === 'extraction') return 'unread';
+  return canAcceptUnseen(draft) ? 'clean' : 'doubtful';
+}
+
+/** Groups the drafts among `receipts`, each group in the order of capture. */
+export function groupDrafts(receipts: readonly ValidatedReceipt[]): DraftGroups {
+  const groups: DraftGroups = { doubtful: [], clean: [], unread: [] };
+  const drafts = receipts.filter(({ awaiting }) => awaiting !== null).sort(compareByCreation);
+  for (const draft of drafts) groups[getDraftGroup(draft)].push(draft);
+  groups.doubtful.sort(
+    (left, right) => Math.sign(countErrors(right)) - Math.sign(countErrors(left)),
+  );
+  return groups;
+}
+
+/** Lists the fields that have an issue or, in a draft, were flagged by the reader. */
+export function listDoubtfulFields({
+  awaiting,
+  fieldEvidence,
+  issues,
+}: ValidatedReceipt): InvoiceField[] {
+  return INVOICE_FIELDS.filter(
+    (field) =>
+      issues.some((issue) => issue.field === field) ||
+      (awaiting !== null && fieldEvidence[field]?.needsReview),
+  );
+}
+
+/**
+ * Extends `suggestPeriod` to a draft dated in the previous month. A month is filed during the next
+ * one, so such an invoice usually belongs in its own month while that form is not exported.
+ */
+export function suggestReviewPeriod(
+  receipt: ValidatedReceipt,
+  exportJobs: readonly Pick<ExportJob, 'businessId' | 'form' | 'period'>[],
+): Period | null {
+  const { awaiting, businessId, form, issueDate } = receipt;
+  const requiredPeriod = suggestPeriod(receipt);
+  if (requiredPeriod !== null || awaiting === null || form === '609' || issueDate === null) {
+    return requiredPeriod;
+  }
+  const period = getPeriod(issueDate);
+  if (period !== addMonths(receipt.period, -1)) return null;
+  const isExported = exportJobs.some(
+    (job) => job.businessId === businessId && job.form === form && job.period === period,
+  );
+  return isExported ? null : period;
+}
