@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { usePeriodFormatters } from '../i18n/hooks.ts';
 import { IconButton, Sheet, Text } from './ui/index.ts';
-import { useIsSelectablePeriod } from './use-is-selectable-period.ts';
+import { useIsSelectablePeriod } from '../hooks/use-is-selectable-period.ts';
 
 interface PeriodSheetProps {
   value: Period;

@@ -6,6 +6,7 @@ import { View, type RefreshControlProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../navigation/routes.ts';
+import { SyncStrip } from './SyncStrip.tsx';
 import { Entrance, IconButton, Text } from './ui/index.ts';
 
 /** Space under a focused field, so that its error shows above the keyboard too. */
@@ -93,7 +94,10 @@ export function Screen({
         paddingBottom: footer ? 0 : insets.bottom,
       }}
     >
-      <View className={widthClasses}>{header ?? <Header {...headerProps} />}</View>
+      <View className={widthClasses}>
+        {header ?? <Header {...headerProps} />}
+        <SyncStrip />
+      </View>
       {isScrollable ? (
         <KeyboardAwareScrollView
           style={{ flex: 1 }}

@@ -4,6 +4,10 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import * as z from 'zod';
+
+export const receiptFilterSchema = z.enum(['all', 'error', 'warning', 'draft']);
+export type ReceiptFilter = z.infer<typeof receiptFilterSchema>;
 
 /** Parameters are strings, because they are also the parts of a browser address. */
 export type RouteParams = {
@@ -14,7 +18,7 @@ export type RouteParams = {
   Camera: { form: ReceiptForm };
   Review: { receiptId: string; from?: 'queue' };
   ReviewQueue: undefined;
-  FormList: { form: ReceiptForm; filter?: 'error' | 'warning' | 'draft' };
+  FormList: { form: ReceiptForm; filter?: ReceiptFilter };
   Export: { form: FilingForm };
   VoidedNcfs: undefined;
   ConsumerTotal: undefined;

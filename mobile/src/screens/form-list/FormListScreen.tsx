@@ -1,0 +1,140 @@
+import { getMonthOverview, isReceiptInFiling } from '@cuadre/core';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Store from 'lucide-react-native/icons/store';
+import X from 'lucide-react-native/icons/x';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Screen } from '../../components/Screen.tsx';
+import {
+  EmptyState,
+  FilterChips,
+  IconButton,
+  Row,
+  RowGroup,
+  SearchInput,
+} from '../../components/ui/index.ts';
+import { useActiveMonth } from '../../hooks/use-active-month.ts';
+import {
+  receiptFilterSchema,
+  type ReceiptFilter,
+  type ScreenProps,
+} from '../../navigation/routes.ts';
+import { ExportBar } from './ExportBar.tsx';
+import { filterByStatus, searchReceipts } from './filter-receipts.ts';
+import { ListTotals } from './ListTotals.tsx';
+import { ReceiptList } from './ReceiptList.tsx';
+import { SelectionBar } from './SelectionBar.tsx';
+import { useSelection } from './use-selection.ts';
+
+export function FormListScreen({ navigation, route }: ScreenProps<'FormList'>): ReactNode {
+  const { t } = useTranslation();
+  const { form, filter = 'all' } = route.params;
+  const month = useActiveMonth();
+  const { period } = month;
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+
+  const overview = useMemo(() => getMonthOverview(month).forms[form], [month, form]);
+  const newestFirst = useMemo(
+    () =>
+      month.receipts.filter((receipt) => isReceiptInFiling(receipt, { form, period })).reverse(),
+    [month.receipts, form, period],
+  );
+  const matches = useMemo(
+    () => searchReceipts(newestFirst, deferredQuery),
+    [newestFirst, deferredQuery],
+  );
+  const visibleReceipts = useMemo(() => filterByStatus(matches, filter), [matches, filter]);
+  const visibleIds = visibleReceipts.map(({ id }) => id);
+  const selection = useSelection(visibleIds);
+  const hasReceipts = newestFirst.length > 0;
+
+  const setFilter = (newFilter: ReceiptFilter): void => navigation.setParams({ filter: newFilter });
+  const clearFilters = (): void => {
+    setQuery('');
+    setFilter('all');
+  };
+  const chips = receiptFilterSchema.options.map((value) => ({
+    value,
+    label: t(`formList.filters.${value}`),
+    count: filterByStatus(matches, value).length,
+  }));
+
+  const listHeader = (
+    <View className="gap-3 px-4 pb-3 pt-2">
+      {overview.state !== 'empty' && <ListTotals form={form} overview={overview} />}
+      {form === '607' && (
+        <RowGroup>
+          <Row
+            icon={Store}
+            title={t('formList.consumerTotal')}
+            description={t('formList.consumerTotalHint')}
+            onPress={() => navigation.navigate('ConsumerTotal')}
+          />
+        </RowGroup>
+      )}
+      {hasReceipts && (
+        <>
+          <SearchInput
+            value={query}
+            onChange={setQuery}
+            placeholder={t('formList.searchPlaceholder')}
+          />
+          <FilterChips
+            label={t('formList.filterLabel')}
+            chips={chips}
+            value={filter}
+            onChange={setFilter}
+          />
+        </>
+      )}
+    </View>
+  );
+
+  const emptyState = hasReceipts ? (
+    <EmptyState
+      icon={SearchX}
+      title={t('formList.noMatchTitle')}
+      message={t('formList.noMatchMessage')}
+      action={{ label: t('formList.showAll'), onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon={ReceiptText}
+      title={t('formList.emptyTitle', { form })}
+      message={t(`formList.empty.${form}`)}
+    />
+  );
+
+  const selectionToggle = selection.isActive
+    ? { icon: X, label: t('formList.endSelection'), onPress: selection.end }
+    : { icon: ListChecks, label: t('formList.select'), onPress: () => selection.select([]) };
+
+  return (
+    <Screen
+      title={`${form} · ${t(`forms.${form}`)}`}
+      subtitle={month.subtitle}
+      isScrollable={false}
+      actions={(hasReceipts || selection.isActive) && <IconButton {...selectionToggle} />}
+      footer={
+        selection.isActive ? (
+          <SelectionBar form={form} period={period} selection={selection} visibleIds={visibleIds} />
+        ) : (
+          <ExportBar form={form} errorCount={overview.errorCount} />
+        )
+      }
+    >
+      <ReceiptList
+        form={form}
+        period={period}
+        receipts={visibleReceipts}
+        selection={selection}
+        header={listHeader}
+        emptyState={emptyState}
+      />
+    </Screen>
+  );
+}

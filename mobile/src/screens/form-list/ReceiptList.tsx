@@ -1,0 +1,115 @@
+import type { FilingKey, ValidatedReceipt } from '@cuadre/core';
+import { FlashList } from '@shopify/flash-list';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { ReceiptRow } from '../../components/ReceiptRow.tsx';
+import { useDeleteReceipts } from '../../hooks/use-delete-receipts.ts';
+import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
+import { usePeriodFormatters } from '../../i18n/hooks.ts';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { useIsWideLayout } from '../../theme/hooks.ts';
+import { SwipeToDelete } from './SwipeToDelete.tsx';
+import type { Selection } from './use-selection.ts';
+
+interface ListItemProps {
+  receipt: ValidatedReceipt;
+  note: string | undefined;
+  isSelected: boolean | undefined;
+  onPress: (receiptId: string) => void;
+  onLongPress: (receiptId: string) => void;
+  onDelete: (receiptId: string) => void;
+}
+
+const ListItem = memo(function ListItem({
+  receipt,
+  note,
+  isSelected,
+  onPress,
+  onLongPress,
+  onDelete,
+}: ListItemProps): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWideLayout();
+  const row = (
+    <ReceiptRow
+      receipt={receipt}
+      note={note}
+      isSelected={isSelected}
+      onPress={() => onPress(receipt.id)}
+      onLongPress={() => onLongPress(receipt.id)}
+      accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+      onAccessibilityAction={() => onDelete(receipt.id)}
+    />
+  );
+  return (
+    <View className="px-4 pb-2">
+      {isWide ? (
+        row
+      ) : (
+        <SwipeToDelete isEnabled={isSelected === undefined} onDelete={() => onDelete(receipt.id)}>
+          {row}
+        </SwipeToDelete>
+      )}
+    </View>
+  );
+});
+
+interface ReceiptListProps extends FilingKey {
+  receipts: ValidatedReceipt[];
+  selection: Selection;
+  header: ReactElement;
+  emptyState: ReactElement;
+}
+
+export function ReceiptList({
+  form,
+  period,
+  receipts,
+  selection,
+  header,
+  emptyState,
+}: ReceiptListProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatPeriod } = usePeriodFormatters();
+  const navigation = useAppNavigation();
+  const refreshControl = useRefreshControl();
+  const deleteReceipts = useDeleteReceipts(selection.end);
+
+  // Stable callbacks let a row skip rendering while the user types in the search box.
+  const toggleReceipt = useLatestCallback(selection.toggle);
+  const deleteReceipt = useLatestCallback((receiptId: string) => deleteReceipts([receiptId]));
+  const pressReceipt = useLatestCallback((receiptId: string) => {
+    if (selection.isActive) selection.toggle(receiptId);
+    else navigation.navigate('Review', { receiptId });
+  });
+
+  const getOriginNote = (receipt: ValidatedReceipt): string | undefined => {
+    if (receipt.form !== form) return t('formList.otherForm', { form: receipt.form });
+    if (receipt.period === period) return undefined;
+    return t('formList.otherPeriod', { period: formatPeriod(receipt.period) });
+  };
+
+  return (
+    <FlashList
+      data={receipts}
+      keyExtractor={(receipt) => receipt.id}
+      renderItem={({ item }) => (
+        <ListItem
+          receipt={item}
+          note={getOriginNote(item)}
+          isSelected={selection.isActive ? selection.ids.has(item.id) : undefined}
+          onPress={pressReceipt}
+          onLongPress={toggleReceipt}
+          onDelete={deleteReceipt}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import {
+  compareMoney,
+  formatMoney,
+  negateMoney,
+  ZERO,
+  type ItbisEstimate,
+  type Money,
+  type Period,
+} from '@cuadre/core';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, NavyCard, Text } from '../../components/ui/index.ts';
+import { useDeadlineText } from '../../hooks/use-deadline-text.ts';
+
+function EstimateTerm({ label, amount }: { label: string; amount: Money }): ReactNode {
+  return (
+    <View className="flex-row gap-3">
+      <Text variant="small" tone="inverse-muted" className="flex-1">
+        {label}
+      </Text>
+      <Text variant="label" tone="inverse" isNumeric>
+        {formatMoney(amount)}
+      </Text>
+    </View>
+  );
+}
+
+export function EstimateCard({
+  estimate,
+  period,
+}: {
+  estimate: ItbisEstimate;
+  period: Period;
+}): ReactNode {
+  const { t } = useTranslation();
+  const deadlineText = useDeadlineText(period);
+  const { balance, charged, deductible, withheldByCustomers } = estimate;
+  const isCredit = compareMoney(balance, ZERO) < 0;
+
+  return (
+    <NavyCard>
+      <View className="gap-1">
+        <Text variant="overline" tone="inverse-muted">
+          {isCredit ? t('home.estimate.credit') : t('home.estimate.due')}
+        </Text>
+        <Text variant="display" tone="inverse">
+          {formatMoney(isCredit ? negateMoney(balance) : balance)}
+        </Text>
+      </View>
+      <View className="gap-1">
+        <EstimateTerm label={t('home.estimate.charged')} amount={charged} />
+        <EstimateTerm label={t('home.estimate.deductible')} amount={negateMoney(deductible)} />
+        {withheldByCustomers !== ZERO && (
+          <EstimateTerm
+            label={t('home.estimate.withheld')}
+            amount={negateMoney(withheldByCustomers)}
+          />
+        )}
+      </View>
+      <View className="max-w-full flex-row items-center gap-2 self-start rounded-full bg-navy-raised px-3 py-1.5">
+        <Icon icon={CalendarClock} tone="inverse" size={16} />
+        <Text variant="tag" tone="inverse" className="shrink">
+          {deadlineText}
+        </Text>
+      </View>
+    </NavyCard>
+  );
+}
