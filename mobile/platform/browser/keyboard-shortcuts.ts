@@ -15,7 +15,8 @@ function matchesShortcut(
 export const keyboardShortcuts: KeyboardShortcuts = {
   subscribe(shortcut, listener) {
     const handleKeyDown = (event: KeyboardEvent): void => {
-      if (!matchesShortcut(event, shortcut)) return;
+      const isDialogOpen = document.querySelector('[aria-modal="true"]') !== null;
+      if (isDialogOpen || !matchesShortcut(event, shortcut)) return;
       event.preventDefault();
       event.stopPropagation();
       if (!event.repeat) listener();

@@ -11,6 +11,15 @@ async function readBytes(blob: Blob): Promise<Uint8Array> {
   return new Uint8Array(await blob.arrayBuffer());
 }
 
+async function decodeImage(file: PickedFile): Promise<ImageBitmap> {
+  const blob = await readBlob(file);
+  return createImageBitmap(blob).catch(async () => {
+    // Only Safari decodes an iPhone's HEIC photos itself.
+    const { heicTo } = await import('heic-to/csp');
+    return heicTo({ blob, type: 'bitmap' });
+  });
+}
+
 async function encodeJpeg(image: ImageBitmap): Promise<Blob> {
   const { width, height } = getUploadSize(image);
   const canvas = new OffscreenCanvas(width, height);
@@ -27,7 +36,7 @@ async function encodeJpeg(image: ImageBitmap): Promise<Blob> {
 export const pickedFiles: PickedFiles = {
   readBytes: async (file) => readBytes(await readBlob(file)),
   async convertToJpeg(file) {
-    const image = await createImageBitmap(await readBlob(file));
+    const image = await decodeImage(file);
     return readBytes(await encodeJpeg(image).finally(() => image.close()));
   },
   computeDigest: (bytes) => crypto.subtle.digest('SHA-256', bytes as BufferSource),

@@ -21,6 +21,6 @@ export interface Shortcut {
 }
 
 export interface KeyboardShortcuts {
-  /** A shortcut without `control` or `alt` is ignored while a text field has the focus. */
+  /** Ignored while a dialog is open and, without `control` or `alt`, while the user is typing. */
   subscribe(shortcut: Shortcut, listener: () => void): Unsubscribe;
 }
