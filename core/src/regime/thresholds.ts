@@ -1,4 +1,8 @@
 import type { Money } from '../values/money.ts';
+import type { Period } from '../values/period.ts';
+
+/** DGII's current file layouts apply from May 2018. Source: Norma General 07-2018. */
+export const FIRST_PERIOD: Period = '201805';
 
 /** The general ITBIS rate. Source: Código Tributario, art. 345. */
 export const ITBIS_RATE = '0.18';

@@ -1,39 +1,18 @@
 import { findTypedConsumerTotal } from '../../filings/consumer-summary.ts';
 import { LIMITS } from '../../limits.ts';
-import { PAYMENT_COLUMNS } from '../../receipts/amounts.ts';
 import { formatNumericPeriod, type Period } from '../../values/period.ts';
 import { formatTaxId } from '../../values/tax-id.ts';
 import { hasAmount } from '../cells/amounts.ts';
-import type { ColumnId } from '../columns/headings.ts';
 import { isIrrelevantHeading } from '../columns/match-columns.ts';
+import {
+  EXPECTED_COLUMNS,
+  listMissingColumns,
+  REQUIRED_COLUMNS,
+} from '../columns/required-columns.ts';
 import { getColumnName } from '../tables/table.ts';
-import { BILLED_COLUMNS } from './conventions.ts';
 import type { ImportInput } from './import-row.ts';
 import type { ImportBlocker, ImportWarning } from './notices.ts';
 import { countInvoiceRows } from './read-rows.ts';
-
-/** A code applies when the table has none of its columns. */
-type ColumnRequirements<Code> = readonly [Code, readonly ColumnId[]][];
-
-const REQUIRED_COLUMNS: ColumnRequirements<ImportBlocker['code']> = [
-  ['ncfColumnMissing', ['ncf']],
-  ['dateColumnMissing', ['issueDate']],
-  ['amountColumnMissing', BILLED_COLUMNS],
-];
-
-const EXPECTED_COLUMNS: ColumnRequirements<ImportWarning['code']> = [
-  ['itbisColumnMissing', ['itbis', 'reducedItbis']],
-  ['paymentColumnMissing', ['paymentMethod', ...PAYMENT_COLUMNS]],
-];
-
-function checkColumns<Code>(
-  { mapping }: ImportInput,
-  requirements: ColumnRequirements<Code>,
-): { code: Code }[] {
-  return requirements
-    .filter(([, columnIds]) => !columnIds.some((columnId) => mapping.includes(columnId)))
-    .map(([code]) => ({ code }));
-}
 
 function checkDuplicateColumns({ table, mapping }: ImportInput): ImportBlocker[] {
   const index = mapping.findIndex((id, columnIndex) => id && mapping.indexOf(id) !== columnIndex);
@@ -68,7 +47,7 @@ function checkIgnoredColumns({ table, mapping }: ImportInput): ImportWarning[] {
 export function listBlockers(input: ImportInput): ImportBlocker[] {
   return [
     ...(input.table.isDgiiFile ? checkFiler(input) : []),
-    ...checkColumns(input, REQUIRED_COLUMNS),
+    ...listMissingColumns(input.mapping, REQUIRED_COLUMNS),
     ...checkDuplicateColumns(input),
     ...checkRowCount(input),
   ];
@@ -88,7 +67,7 @@ export function listWarnings(
   return [
     ...checkFiler(input),
     ...checkIgnoredColumns(input),
-    ...checkColumns(input, EXPECTED_COLUMNS),
+    ...listMissingColumns(input.mapping, EXPECTED_COLUMNS),
     ...typedTotalWarnings,
   ];
 }

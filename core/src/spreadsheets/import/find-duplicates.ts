@@ -3,7 +3,7 @@ import { getStatedAmounts, getTotalAmount } from '../../receipts/amounts.ts';
 import { createPaymentPatch } from '../../readings/suggest-withholdings.ts';
 import { hasWithholding } from '../../receipts/payment.ts';
 import type { Receipt } from '../../receipts/receipt.ts';
-import { getNcfKey } from '../../receipts/validation-context.ts';
+import { createNcfQuery } from '../../receipts/validation-context.ts';
 import type { Filer } from '../../records/business.ts';
 import { formatMoney, type Money } from '../../values/money.ts';
 import { formatNumericPeriod } from '../../values/period.ts';
@@ -15,7 +15,8 @@ function getStatedTotal(receipt: Receipt): Money {
 
 /** A purchase without its supplier's id is identified by its NCF and date. */
 function getInvoiceKey(receipt: Receipt, business: Filer): string {
-  return getNcfKey(receipt, business) ?? getKeyWithoutIssuer(receipt);
+  const { identifier, key } = createNcfQuery(receipt, business);
+  return key === null ? getKeyWithoutIssuer(receipt) : `${key}|${identifier}`;
 }
 
 function getKeyWithoutIssuer({ form, ncf, issueDate }: Receipt): string {

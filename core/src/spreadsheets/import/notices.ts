@@ -1,4 +1,5 @@
 import type { DateOrder } from '../cells/dates.ts';
+import type { FileProblem } from '../tables/spreadsheet-error.ts';
 
 /** The app has a message for each code, which quotes `params`. */
 interface Notice<Code extends string> {
@@ -53,6 +54,8 @@ export type RowRemark = Notice<
   | 'inConsumerTotal'
   | 'withholdingAdded'
 >;
+
+export type ImportNotice = FileProblem | ImportBlocker | ImportWarning | RowProblem | RowRemark;
 
 /** The user's answers to what a file leaves ambiguous. */
 export interface ImportAnswers {

@@ -1,7 +1,9 @@
 import { buildReceipt } from '../../receipts/build-receipt.ts';
 import { recallCounterparty } from '../../readings/counterparty-memory.ts';
 import type { Receipt } from '../../receipts/receipt.ts';
-import { getPeriod } from '../../values/period.ts';
+import { FIRST_PERIOD } from '../../regime/thresholds.ts';
+import type { Day } from '../../values/day.ts';
+import { getPeriod, type Period } from '../../values/period.ts';
 import { sanitizeText } from '../../values/text.ts';
 import { detectConventions } from './conventions.ts';
 import type { ImportInput, ImportRow } from './import-row.ts';
@@ -26,8 +28,18 @@ function groupRecentReceipts({ receipts, form }: ImportInput): Map<string | null
   return receiptsByTaxId;
 }
 
+/** A missing or mistyped date stays in the active period, where the user can open and correct it. */
+function getPeriodOfDate(
+  day: Day | null | undefined,
+  { activePeriod, today }: ImportInput,
+): Period {
+  if (!day) return activePeriod;
+  const period = getPeriod(day);
+  return period >= FIRST_PERIOD && period <= getPeriod(today) ? period : activePeriod;
+}
+
 function createReceiptBuilder(input: ImportInput): (rowNumber: number, row: RowFields) => Receipt {
-  const { business, form, period, activePeriod } = input;
+  const { business, form, period } = input;
   const receiptsByTaxId = groupRecentReceipts(input);
   return (rowNumber, { fields, statedFields }) => {
     const receipt = buildReceipt({
@@ -35,7 +47,7 @@ function createReceiptBuilder(input: ImportInput): (rowNumber: number, row: RowF
       id: `row-${rowNumber}`,
       businessId: business.id,
       form,
-      period: period ?? (fields.issueDate ? getPeriod(fields.issueDate) : activePeriod),
+      period: period ?? getPeriodOfDate(fields.issueDate, input),
       sourceType: 'import',
       createdAt: PREVIEW_CREATED_AT,
     });

@@ -2,7 +2,7 @@ import { isWellFormedNcf, normalizeNcf } from '../../values/ncf.ts';
 import { hasAmount } from '../cells/amounts.ts';
 import { normalizeWords } from '../cells/cell.ts';
 import type { ColumnId } from '../columns/headings.ts';
-import { AMOUNT_COLUMNS } from './conventions.ts';
+import { AMOUNT_COLUMNS } from '../columns/required-columns.ts';
 import type { RowReader } from './row-reader.ts';
 
 const TOTAL_LABEL = /^(gran |grand |sub ?)?(total|totales|totals|suma|sumas)\b/;

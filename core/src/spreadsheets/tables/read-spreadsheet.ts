@@ -1,5 +1,6 @@
 import { ensureString } from 'ensure-string';
 import { LIMITS } from '../../limits.ts';
+import { hasRequiredColumns } from '../columns/required-columns.ts';
 import { detectForm } from './find-table.ts';
 import { readCsvTable } from './read-csv.ts';
 import { readDgiiTable } from './read-dgii-file.ts';
@@ -37,7 +38,10 @@ async function readTables(bytes: Uint8Array): Promise<Table[]> {
   return hasSignature(bytes, ZIP_SIGNATURE) ? readWorkbookTables(bytes) : readTextTables(bytes);
 }
 
-/** Reads an XLSX, CSV or DGII TXT file, by its content. `fileName` only suggests the form. */
+/**
+ * Reads an XLSX, CSV or DGII TXT file, by its content. `fileName` only suggests the form. The
+ * tables that have the required columns come first.
+ */
 export async function readSpreadsheet(
   bytes: Uint8Array,
   fileName: string,
@@ -46,7 +50,8 @@ export async function readSpreadsheet(
     const tables = await readTables(bytes);
     const [firstTable, ...otherTables] = tables
       .filter(({ rows }) => rows.length > 0)
-      .map((table) => ({ ...table, form: table.form ?? detectForm([fileName]) }));
+      .map((table) => ({ ...table, form: table.form ?? detectForm([fileName]) }))
+      .sort((left, right) => Number(hasRequiredColumns(right)) - Number(hasRequiredColumns(left)));
     if (firstTable) return { status: 'read', tables: [firstTable, ...otherTables] };
     return {
       status: 'rejected',
