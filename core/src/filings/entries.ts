@@ -87,7 +87,7 @@ export function getReportedReceipt(
 }
 
 /** A credit note is stored and reported with positive amounts, and subtracts in every total. */
-export function applySign(receipt: Receipt, amount: Money): Money {
+export function applySign(receipt: Pick<Receipt, 'ncf'>, amount: Money): Money {
   return isCreditNote(receipt) ? negateMoney(amount) : amount;
 }
 

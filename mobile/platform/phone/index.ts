@@ -10,9 +10,11 @@ import { pickedFiles } from './picked-files.ts';
 import { sharing } from './sharing.ts';
 import { createSignInFlow } from './sign-in-flow.ts';
 import { storage } from './storage.ts';
+import { installTextDecoder } from './text-decoder.ts';
 import { tokenStorage } from './token-storage.ts';
 
 export function createPhoneServices(serverUrl: string): Services {
+  installTextDecoder();
   return {
     ...createCommonServices(serverUrl),
     signInFlow: createSignInFlow(serverUrl),

@@ -1,10 +1,14 @@
 import type { ComponentType } from 'react';
 import { FormListScreen } from '../screens/form-list/FormListScreen.tsx';
 import { HomeScreen } from '../screens/home/HomeScreen.tsx';
+import { ImportScreen } from '../screens/import/ImportScreen.tsx';
+import { MonthPackageScreen } from '../screens/month-package/MonthPackageScreen.tsx';
 import type { RouteName, ScreenProps } from './routes.ts';
 
 /** The screens of a signed-in user who has a business. */
 export const APP_SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> } = {
   Home: HomeScreen,
   FormList: FormListScreen,
+  Import: ImportScreen,
+  MonthPackage: MonthPackageScreen,
 };

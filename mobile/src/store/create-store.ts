@@ -4,6 +4,7 @@ import type { Services } from '../services/index.ts';
 import { activityReducer } from './activity-slice.ts';
 import { dataReducer } from './data/data-reducer.ts';
 import { sessionReducer, todayChanged } from './session/session-slice.ts';
+import { importQueueSlice } from './spreadsheets/import-queue-slice.ts';
 import type { AppDispatch, RootState, Runtime } from './state.ts';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -20,7 +21,12 @@ export function createAppStore(services: Services): AppStore {
     attemptedBusinessIds: new Map(),
   };
   const store = configureStore({
-    reducer: { session: sessionReducer, data: dataReducer, activity: activityReducer },
+    reducer: {
+      session: sessionReducer,
+      data: dataReducer,
+      activity: activityReducer,
+      importQueue: importQueueSlice.reducer,
+    },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: { services, runtime } },

@@ -3,11 +3,13 @@ import type { Services } from '../services/index.ts';
 import type { ActivityState } from './activity-slice.ts';
 import type { DataState } from './data/data-reducer.ts';
 import type { SessionState } from './session/session-slice.ts';
+import type { ImportQueueState } from './spreadsheets/import-queue-slice.ts';
 
 export interface RootState {
   session: SessionState;
   data: DataState;
   activity: ActivityState;
+  importQueue: ImportQueueState;
 }
 
 /** The bookkeeping of background work, which no screen renders. */
