@@ -1,5 +1,5 @@
 import type { OcrModels } from '../ocr/load-models.ts';
-import { recognizeLine } from '../ocr/recognize-line.ts';
+import { CROPS, recognizeLine } from '../ocr/recognize-line.ts';
 import {
   detectLayout,
   type PageLayout,
@@ -33,7 +33,7 @@ export function createPage(models: OcrModels, source: PageSource): DocumentPage 
     },
     async rereadSegment({ corners }, crop) {
       const { raster } = await getLayout();
-      return { ...(await recognizeLine(models, raster, toTextBox(corners), crop)), corners };
+      return { ...(await recognizeLine(models, raster, toTextBox(corners), CROPS[crop])), corners };
     },
     async readQrCodes(effort) {
       const raster = effort === 'quick' ? source.renderPreview() : source.renderRaster();

@@ -4,7 +4,9 @@ import type { Network } from './network.ts';
 import { sampleStrip } from './sample-strip.ts';
 import { fitLineBox, fitSmallestBox, isElongated } from './text-box.ts';
 
-const VOTE_COUNT = 9;
+const VOTE_COUNT = 11;
+/** Each line adds up to 1 for its direction; at this lead, the rest need not vote. */
+const DECISIVE_MARGIN = 3.5;
 const CLASSIFIER_SIZE = { width: 192, height: 48 };
 
 /** The axis along which the lines run, in -π/2..π/2: a circular mean weighted by line length. */
@@ -39,6 +41,7 @@ export async function findPageAngle(
     const strip = sampleStrip(raster, { ...box, width }, CLASSIFIER_SIZE);
     const [uprightScore = 0, invertedScore = 0] = await classifier(strip);
     uprightMargin += uprightScore - invertedScore;
+    if (Math.abs(uprightMargin) >= DECISIVE_MARGIN) break;
   }
   return uprightMargin >= 0 ? axis : axis + Math.PI;
 }

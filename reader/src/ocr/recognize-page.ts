@@ -1,15 +1,15 @@
 import { getLevelingRotation, rotatePoint } from '../page-geometry.ts';
-import type { OrientedPageText, Rotation, TextSegment } from '../page-text.ts';
+import type { OrientedPageText, Rotation } from '../page-text.ts';
 import { type Raster, toRaster, toSharp } from '../raster.ts';
 import { detectRegions } from './detect-regions.ts';
 import type { Region } from './find-regions.ts';
 import type { OcrModels } from './load-models.ts';
 import { findPageAngle, getLineAxis } from './page-angle.ts';
-import { recognizeLine } from './recognize-line.ts';
-import { fitLineBox, getCorners } from './text-box.ts';
+import { recognizeLines } from './recognize-lines.ts';
+import { fitLineBox } from './text-box.ts';
 
-const STANDARD_DETECTOR_PIXELS = 800_000;
-const CLOSE_DETECTOR_PIXELS = 1_500_000;
+const STANDARD_DETECTOR_PIXELS = 560_000;
+const CLOSE_DETECTOR_PIXELS = 1_300_000;
 
 /** An upright page and the lines that were detected on it. */
 export interface PageLayout {
@@ -43,10 +43,6 @@ export async function recognizePage(
   const boxes = regions
     .map((region) => fitLineBox(region, pageAngle))
     .sort((a, b) => a.center.y - b.center.y);
-  const segments: TextSegment[] = [];
-  for (const box of boxes) {
-    const line = await recognizeLine(models, raster, box, 'standard');
-    if (line.text) segments.push({ ...line, corners: getCorners(box) });
-  }
+  const segments = await recognizeLines(models, raster, boxes);
   return { width: raster.width, height: raster.height, source: 'ocr', rotation, segments };
 }

@@ -1,0 +1,51 @@
+import type { TextSegment } from '../page-text.ts';
+import type { Raster } from '../raster.ts';
+import type { RecognizedText } from './alphabet.ts';
+import type { OcrModels } from './load-models.ts';
+import { type Crop, CROPS, recognizeLine } from './recognize-line.ts';
+import { getCorners, type TextBox } from './text-box.ts';
+
+const DRAFT_COLUMNS_PER_CHARACTER = 18;
+/** A pitch is the width of a character in line heights. */
+const PITCH = { narrow: 0.28, typical: 0.36, wide: 0.5 };
+/** The blank space at the two ends of a box, in line heights. */
+const BOX_PADDING = 0.3;
+const MIN_PITCH_SAMPLE_LENGTH = 8;
+const MIN_FIGURE_DIGIT_COUNT = 3;
+const MIN_DRAFT_CONFIDENCE = 0.9;
+
+/** The smallest legible strip for the median pitch so far: about half a standard one. */
+function getDraftCrop(pitches: number[]): Crop {
+  const median = pitches.toSorted((a, b) => a - b)[Math.ceil(pitches.length / 2) - 1];
+  const pitch = Math.min(Math.max(median ?? PITCH.typical, PITCH.narrow), PITCH.wide);
+  const columnsPerHeight = DRAFT_COLUMNS_PER_CHARACTER / pitch;
+  return { stripHeight: 32, columnsPerHeight, marginX: 0, marginY: -0.07 };
+}
+
+function hasUncertainFigure({ text, characterConfidences }: RecognizedText): boolean {
+  const confidences = characterConfidences.filter((_, index) => /\d/.test(text.charAt(index)));
+  return (
+    confidences.length >= MIN_FIGURE_DIGIT_COUNT && Math.min(...confidences) < MIN_DRAFT_CONFIDENCE
+  );
+}
+
+/** Drafts every line at a low resolution, and reads those with an uncertain figure again. */
+export async function recognizeLines(
+  models: OcrModels,
+  raster: Raster,
+  boxes: TextBox[],
+): Promise<TextSegment[]> {
+  const pitches = [PITCH.typical];
+  const segments: TextSegment[] = [];
+  for (const box of boxes) {
+    const draft = await recognizeLine(models, raster, box, getDraftCrop(pitches));
+    const line = hasUncertainFigure(draft)
+      ? await recognizeLine(models, raster, box, CROPS.standard)
+      : draft;
+    if (line.text.length >= MIN_PITCH_SAMPLE_LENGTH) {
+      pitches.push((box.width / box.height - BOX_PADDING) / line.text.length);
+    }
+    if (line.text) segments.push({ ...line, corners: getCorners(box) });
+  }
+  return segments;
+}
