@@ -7,7 +7,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { AppLock } from './src/components/app-lock/AppLock.tsx';
+import { ErrorBoundary } from './src/components/ErrorBoundary.tsx';
 import { LanguageProvider } from './src/components/LanguageProvider.tsx';
+import { PurchaseObserver } from './src/components/PurchaseObserver.tsx';
 import { ConfirmProvider, ToastProvider } from './src/components/ui/index.ts';
 import { RootNavigator } from './src/navigation/RootNavigator.tsx';
 import { ServicesContext, type Services } from './src/services/index.ts';
@@ -36,11 +39,16 @@ export function App({ services }: { services: Services }): ReactNode {
             <SafeAreaProvider>
               <KeyboardProvider>
                 <StatusBar style="auto" />
-                <ToastProvider>
-                  <ConfirmProvider>
-                    <RootNavigator />
-                  </ConfirmProvider>
-                </ToastProvider>
+                <PurchaseObserver />
+                <ErrorBoundary crashReporter={services.crashReporter}>
+                  <AppLock>
+                    <ToastProvider>
+                      <ConfirmProvider>
+                        <RootNavigator />
+                      </ConfirmProvider>
+                    </ToastProvider>
+                  </AppLock>
+                </ErrorBoundary>
               </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

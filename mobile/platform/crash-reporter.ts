@@ -2,21 +2,34 @@ import { CRASH_REPORT_OPTIONS, scrubCrashReport } from '@cuadre/core';
 import Constants from 'expo-constants';
 import type { CrashReporter } from '../src/services/index.ts';
 
+interface BugsnagProject {
+  apiKey?: string;
+  /** Defaults to Bugsnag's hosted service. */
+  endpoints?: { notify: string; sessions: string };
+}
+
 /** What @bugsnag/expo and @bugsnag/browser have in common. */
 interface BugsnagSdk {
-  start(options: typeof CRASH_REPORT_OPTIONS & { apiKey: string; appVersion?: string }): {
+  start(
+    options: typeof CRASH_REPORT_OPTIONS & BugsnagProject & { apiKey: string; appVersion?: string },
+  ): {
     addOnError(callback: typeof scrubCrashReport): void;
     notify(error: Error): void;
   };
 }
 
-/** Calls `loadSdk` only when the build has a key. Returns null otherwise. */
+/** Calls `loadSdk` only when `apiKey` is set. Returns null otherwise. */
 export function startCrashReporter(
   loadSdk: () => Promise<{ default: BugsnagSdk }>,
+  { apiKey, endpoints }: BugsnagProject = { apiKey: process.env.EXPO_PUBLIC_BUGSNAG_API_KEY },
 ): CrashReporter | null {
-  const apiKey = process.env.EXPO_PUBLIC_BUGSNAG_API_KEY;
   if (!apiKey) return null;
-  const options = { ...CRASH_REPORT_OPTIONS, apiKey, appVersion: Constants.expoConfig?.version };
+  const options = {
+    ...CRASH_REPORT_OPTIONS,
+    apiKey,
+    endpoints,
+    appVersion: Constants.expoConfig?.version,
+  };
   const clientPromise = loadSdk().then(({ default: sdk }) => {
     const client = sdk.start(options);
     client.addOnError(scrubCrashReport);

@@ -1,8 +1,13 @@
 import type { ComponentType } from 'react';
+import { BusinessDetailsScreen } from '../screens/business-details/BusinessDetailsScreen.tsx';
+import { ClientsScreen } from '../screens/clients/ClientsScreen.tsx';
 import { FormListScreen } from '../screens/form-list/FormListScreen.tsx';
 import { HomeScreen } from '../screens/home/HomeScreen.tsx';
 import { ImportScreen } from '../screens/import/ImportScreen.tsx';
 import { MonthPackageScreen } from '../screens/month-package/MonthPackageScreen.tsx';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen.tsx';
+import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
+import { SyncStatusScreen } from '../screens/sync-status/SyncStatusScreen.tsx';
 import type { RouteName, ScreenProps } from './routes.ts';
 
 /** The screens of a signed-in user who has a business. */
@@ -11,4 +16,9 @@ export const APP_SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name
   FormList: FormListScreen,
   Import: ImportScreen,
   MonthPackage: MonthPackageScreen,
+  Clients: ClientsScreen,
+  BusinessDetails: BusinessDetailsScreen,
+  Paywall: PaywallScreen,
+  Settings: SettingsScreen,
+  SyncStatus: SyncStatusScreen,
 };
