@@ -1,4 +1,6 @@
+import { LIMITS } from '@cuadre/core';
 import sharp, { type Sharp } from 'sharp';
+import { ReadError } from './invoice-reader.ts';
 import type { Size } from './page-geometry.ts';
 
 // The pool runs one process per core, and no image is decoded twice.
@@ -10,6 +12,15 @@ export const CHANNEL_COUNT = 3;
 /** An image as interleaved 8-bit RGB. */
 export interface Raster extends Size {
   pixels: Uint8Array;
+}
+
+export function checkPixelLimit({ width, height }: Size): void {
+  if (width * height > LIMITS.imagePixels) {
+    throw new ReadError(
+      'image_too_large',
+      `The image has ${width} x ${height} pixels; the limit is ${LIMITS.imagePixels}.`,
+    );
+  }
 }
 
 export function toSharp({ pixels, width, height }: Raster): Sharp {

@@ -24,12 +24,12 @@ export function createPage(models: OcrModels, source: PageSource): DocumentPage 
 
   return {
     readTextLayer: source.readTextLayer,
-    async recognizeText(detail = 'standard') {
-      const layout = await getLayout();
-      return recognizePage(
-        models,
-        detail === 'close' ? await refineLayout(models, layout) : layout,
-      );
+    hasWideImage: source.hasWideImage,
+    async recognizeText(detail = 'standard', knownSegments = []) {
+      const standardLayout = await getLayout();
+      const layout =
+        detail === 'close' ? await refineLayout(models, standardLayout) : standardLayout;
+      return recognizePage(models, layout, knownSegments);
     },
     async rereadSegment({ corners }, crop) {
       const { raster } = await getLayout();

@@ -1,7 +1,7 @@
-import { LIMITS, READER_IMAGE_PIXELS } from '@cuadre/core';
+import { READER_IMAGE_PIXELS } from '@cuadre/core';
 import sharp from 'sharp';
 import { ReadError } from '../invoice-reader.ts';
-import { type Raster, toRaster } from '../raster.ts';
+import { checkPixelLimit, type Raster, toRaster } from '../raster.ts';
 
 function throwUnreadableImage(): never {
   throw new ReadError('unreadable_file', 'The image is corrupt or truncated.');
@@ -12,12 +12,7 @@ export async function decodeImage(file: Uint8Array): Promise<Raster> {
   // Phone cameras write JPEGs that raise decoder warnings, which sharp rejects by default.
   const image = sharp(file, { failOn: 'truncated', limitInputPixels: false, autoOrient: true });
   const { width, height } = (await image.metadata().catch(throwUnreadableImage)).autoOrient;
-  if (width * height > LIMITS.imagePixels) {
-    throw new ReadError(
-      'image_too_large',
-      `The image has ${width} x ${height} pixels; the limit is ${LIMITS.imagePixels}.`,
-    );
-  }
+  checkPixelLimit({ width, height });
   const scale = Math.min(1, Math.sqrt(READER_IMAGE_PIXELS / (width * height)));
   const scaleSide = (side: number): number => Math.max(1, Math.floor(side * scale));
   image.resize(scaleSide(width), scaleSide(height), { fit: 'fill' });

@@ -7,8 +7,16 @@ export type QrEffort = 'quick' | 'thorough';
 export interface DocumentPage {
   /** A PDF page's embedded text. Undefined for a photo, and for a page that has none. */
   readTextLayer(): OrientedPageText | undefined;
-  /** OCR. "close" detects at a higher resolution; both share one coordinate system. */
-  recognizeText(detail?: 'standard' | 'close'): Promise<OrientedPageText>;
+  /** Whether the page has an image wide enough to hold a letterhead. True for a photo. */
+  hasWideImage(): boolean;
+  /**
+   * OCR. "close" detects at a higher resolution; both share one coordinate system. Lines that
+   * `knownSegments` cover are not recognized again, and those segments are returned in their place.
+   */
+  recognizeText(
+    detail?: 'standard' | 'close',
+    knownSegments?: TextSegment[],
+  ): Promise<OrientedPageText>;
   /** Recognizes a rectangle, in the coordinates of `recognizeText`, under another crop. */
   rereadSegment(segment: Pick<TextSegment, 'corners'>, crop: CropName): Promise<TextSegment>;
   /** "thorough" makes only the attempts that "quick" leaves out. */

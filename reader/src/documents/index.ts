@@ -22,6 +22,7 @@ export async function createDocumentOpener(): Promise<DocumentOpener> {
     const raster = await decodeImage(file);
     const page = createPage(models, {
       readTextLayer: () => undefined,
+      hasWideImage: () => true,
       renderRaster: () => raster,
       renderPreview: () => raster,
     });

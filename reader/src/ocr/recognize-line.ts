@@ -1,5 +1,5 @@
 import type { Raster } from '../raster.ts';
-import { decodeText, type RecognizedText } from './alphabet.ts';
+import { decodeText, type RecognizedText } from './decode-text.ts';
 import type { OcrModels } from './load-models.ts';
 import { sampleStrip } from './sample-strip.ts';
 import type { TextBox } from './text-box.ts';

@@ -1,6 +1,6 @@
 import type { TextSegment } from '../page-text.ts';
 import type { Raster } from '../raster.ts';
-import type { RecognizedText } from './alphabet.ts';
+import type { RecognizedText } from './decode-text.ts';
 import type { OcrModels } from './load-models.ts';
 import { type Crop, CROPS, recognizeLine } from './recognize-line.ts';
 import { getCorners, type TextBox } from './text-box.ts';

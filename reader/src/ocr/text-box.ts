@@ -95,3 +95,21 @@ export function toTextBox(corners: Corners): TextBox {
   const [topLeft, topRight] = corners;
   return fitBoxAtAngle(corners, Math.atan2(topRight.y - topLeft.y, topRight.x - topLeft.x));
 }
+
+function containsPoint({ center, width, height, angle }: TextBox, point: Point): boolean {
+  const [x, y] = [point.x - center.x, point.y - center.y];
+  return (
+    Math.abs(x * Math.cos(angle) + y * Math.sin(angle)) <= width / 2 &&
+    Math.abs(y * Math.cos(angle) - x * Math.sin(angle)) <= height / 2
+  );
+}
+
+/** Whether the first, middle and last character of `box` each lie inside one of `others`. */
+export function isCovered(box: TextBox, others: TextBox[]): boolean {
+  const endOffset = Math.max(0, box.width - box.height) / 2;
+  return [-endOffset, 0, endOffset].every((offset) => {
+    const x = box.center.x + offset * Math.cos(box.angle);
+    const y = box.center.y + offset * Math.sin(box.angle);
+    return others.some((other) => containsPoint(other, { x, y }));
+  });
+}

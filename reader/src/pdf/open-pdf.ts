@@ -3,6 +3,7 @@ import { LIMITS, READER_IMAGE_PIXELS } from '@cuadre/core';
 import { ReadError } from '../invoice-reader.ts';
 import { WASM_PATHS } from '../package-files.ts';
 import type { PageSource } from '../page-source.ts';
+import { hasWideImage } from './page-images.ts';
 import { instantiatePdfium, type Pdfium } from './pdfium.ts';
 import { getRenderSize, renderPage } from './render-page.ts';
 import { readTextLayer } from './text-layer.ts';
@@ -48,6 +49,7 @@ function createPageSource(pdfium: Pdfium, document: number, pageIndex: number): 
       withPage((page) =>
         readTextLayer(pdfium, page, getRenderSize(pdfium, page, READER_IMAGE_PIXELS)),
       ),
+    hasWideImage: () => withPage((page) => hasWideImage(pdfium, page)),
     renderRaster: () => withPage((page) => renderPage(pdfium, page, READER_IMAGE_PIXELS)),
     renderPreview: () => withPage((page) => renderPage(pdfium, page, PREVIEW_PIXELS)),
   };

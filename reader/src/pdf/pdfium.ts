@@ -7,8 +7,9 @@ const OUTPUT_BUFFER_BYTES = 32;
 
 export interface Pdfium {
   api: WrappedPdfiumModule;
-  /** The address of a small buffer for output parameters. */
-  outputPointer: number;
+  /** The address of a 4-byte slot for an output parameter. A struct takes consecutive slots. */
+  getOutputPointer(slotIndex: number): number;
+  getOutput(slotIndex: number, type: 'i32' | 'float'): number;
   /** False once the instance has crashed or run out of memory. */
   isUsable(): boolean;
   /** Runs calls to `api`, and turns a crash or an exhausted heap into a `ReadError`. */
@@ -39,10 +40,13 @@ export async function instantiatePdfium(module: WebAssembly.Module): Promise<Pdf
     printErr: () => undefined,
   });
   api.PDFiumExt_Init();
+  const outputBuffer = api.pdfium.wasmExports.malloc(OUTPUT_BUFFER_BYTES);
+  const getOutputPointer = (slotIndex: number): number => outputBuffer + 4 * slotIndex;
 
   return {
     api,
-    outputPointer: api.pdfium.wasmExports.malloc(OUTPUT_BUFFER_BYTES),
+    getOutputPointer,
+    getOutput: (slotIndex, type) => api.pdfium.getValue(getOutputPointer(slotIndex), type),
     isUsable: () => failure === undefined,
     runGuarded(operation) {
       try {

@@ -1,11 +1,8 @@
-import { LIMITS } from '@cuadre/core';
-import { ReadError } from '../invoice-reader.ts';
 import type { Size } from '../page-geometry.ts';
 import { CHANNEL_COUNT, type Raster } from '../raster.ts';
+import { checkImageSizes } from './page-images.ts';
 import type { Pdfium } from './pdfium.ts';
 
-const FPDF_PAGEOBJ_IMAGE = 3;
-const FPDF_PAGEOBJ_FORM = 5;
 const FPDF_BITMAP_BGR = 2;
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
@@ -24,31 +21,9 @@ export function getRenderSize({ api }: Pdfium, page: number, pixelCount: number)
   return { width: scaleSide(width), height: scaleSide(height) };
 }
 
-function checkImageSizes(pdfium: Pdfium, object: number): void {
-  const { api, outputPointer } = pdfium;
-  const type = api.FPDFPageObj_GetType(object);
-  if (type === FPDF_PAGEOBJ_FORM) {
-    for (let index = 0; index < api.FPDFFormObj_CountObjects(object); index++) {
-      checkImageSizes(pdfium, api.FPDFFormObj_GetObject(object, index));
-    }
-  }
-  if (type !== FPDF_PAGEOBJ_IMAGE) return;
-  if (!api.FPDFImageObj_GetImagePixelSize(object, outputPointer, outputPointer + 4)) return;
-  const width = api.pdfium.getValue(outputPointer, 'i32');
-  const height = api.pdfium.getValue(outputPointer + 4, 'i32');
-  if (width * height > LIMITS.imagePixels) {
-    throw new ReadError(
-      'image_too_large',
-      `An embedded image has ${width} x ${height} pixels; the limit is ${LIMITS.imagePixels}.`,
-    );
-  }
-}
-
 export function renderPage(pdfium: Pdfium, page: number, pixelCount: number): Raster {
   const { api } = pdfium;
-  for (let index = 0; index < api.FPDFPage_CountObjects(page); index++) {
-    checkImageSizes(pdfium, api.FPDFPage_GetObject(page, index));
-  }
+  checkImageSizes(pdfium, page);
   const { width, height } = getRenderSize(pdfium, page, pixelCount);
   const stride = width * CHANNEL_COUNT;
   const pointer = api.pdfium.wasmExports.malloc(stride * height);

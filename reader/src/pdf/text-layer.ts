@@ -16,15 +16,28 @@ interface Glyph {
   isDiagonal: boolean;
 }
 
-function readGlyphs({ api, outputPointer }: Pdfium, page: number, size: Size): Glyph[] {
+function readGlyphs(
+  { api, getOutputPointer, getOutput }: Pdfium,
+  page: number,
+  size: Size,
+): Glyph[] {
   const pageAngle = (api.FPDFPage_GetRotation(page) * Math.PI) / 2;
   const textPage = api.FPDFText_LoadPage(page);
-  const getOutput = (index: number, type: 'i32' | 'float'): number =>
-    api.pdfium.getValue(outputPointer + 4 * index, type);
 
   function toDevicePoint({ x, y }: Point): Point {
     const { width, height } = size;
-    api.FPDF_PageToDevice(page, 0, 0, width, height, 0, x, y, outputPointer, outputPointer + 4);
+    api.FPDF_PageToDevice(
+      page,
+      0,
+      0,
+      width,
+      height,
+      0,
+      x,
+      y,
+      getOutputPointer(0),
+      getOutputPointer(1),
+    );
     return { x: getOutput(0, 'i32'), y: getOutput(1, 'i32') };
   }
 
@@ -37,12 +50,12 @@ function readGlyphs({ api, outputPointer }: Pdfium, page: number, size: Size): G
 
   /** In radians clockwise. FPDFText_GetCharAngle would report the slant of italics too. */
   function readBaselineAngle(index: number): number {
-    api.FPDFText_GetMatrix(textPage, index, outputPointer);
+    api.FPDFText_GetMatrix(textPage, index, getOutputPointer(0));
     return -Math.atan2(getOutput(1, 'float'), getOutput(0, 'float'));
   }
 
   function readGlyph(index: number): Glyph {
-    api.FPDFText_GetLooseCharBox(textPage, index, outputPointer);
+    api.FPDFText_GetLooseCharBox(textPage, index, getOutputPointer(0));
     const topLeft = { x: getOutput(0, 'float'), y: getOutput(1, 'float') };
     const bottomRight = { x: getOutput(2, 'float'), y: getOutput(3, 'float') };
     const angle = pageAngle + readBaselineAngle(index);

@@ -1,0 +1,58 @@
+import type { TextSegment } from '../page-text.ts';
+import type { CharacterClass } from './alphabet.ts';
+
+export type RecognizedText = Omit<TextSegment, 'corners'>;
+
+/** Consecutive time steps that have the same most probable class. */
+interface Run {
+  character: string;
+  confidence: number;
+  spaceProbability: number;
+}
+
+const BLANK = '';
+/** Between words, the recognizer often ranks the space second to the blank. */
+const MIN_SPACE_PROBABILITY = 0.08;
+const WORD_BOUNDARY = /^[\p{L}&,][\p{L}&]$/u;
+
+function findRuns(probabilities: Float32Array, classes: CharacterClass[]): Run[] {
+  const runs: Run[] = [];
+  for (let offset = 0; offset < probabilities.length; offset += classes.length) {
+    const step = probabilities.subarray(offset, offset + classes.length);
+    const confidence = step.reduce((highest, probability) => Math.max(highest, probability));
+    const character = classes[step.indexOf(confidence)]?.character ?? BLANK;
+    const spaceProbability = step.at(-1) ?? 0;
+    const lastRun = runs.at(-1);
+    if (lastRun?.character === character) {
+      lastRun.confidence = Math.max(lastRun.confidence, confidence);
+      lastRun.spaceProbability = Math.max(lastRun.spaceProbability, spaceProbability);
+    } else {
+      runs.push({ character, confidence, spaceProbability });
+    }
+  }
+  return runs;
+}
+
+function restoreSpace(run: Run, index: number, runs: Run[]): Run {
+  if (run.character !== BLANK || run.spaceProbability < MIN_SPACE_PROBABILITY) return run;
+  const neighbors = [runs[index - 1]?.character, runs[index + 1]?.character].join('');
+  return WORD_BOUNDARY.test(neighbors) ? { ...run, character: ' ' } : run;
+}
+
+/**
+ * Greedy CTC decoding. `probabilities` has one row per time step and one column per class, and the
+ * last class is the space.
+ */
+export function decodeText(probabilities: Float32Array, classes: CharacterClass[]): RecognizedText {
+  const characters = findRuns(probabilities, classes)
+    .map(restoreSpace)
+    .filter(({ character }) => character !== BLANK);
+  const trimmed = characters.slice(
+    characters.findIndex(({ character }) => character !== ' '),
+    characters.findLastIndex(({ character }) => character !== ' ') + 1,
+  );
+  return {
+    text: trimmed.map(({ character }) => character).join(''),
+    characterConfidences: trimmed.map(({ confidence }) => confidence),
+  };
+}
