@@ -10,6 +10,7 @@ CREATE TABLE "businesses" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"fields" jsonb NOT NULL,
+	"byte_count" integer GENERATED ALWAYS AS (octet_length(fields::text)) STORED NOT NULL,
 	"revision" bigint NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
 	"deleted_at" timestamp with time zone
@@ -19,6 +20,7 @@ CREATE TABLE "consumer_totals" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"fields" jsonb NOT NULL,
+	"byte_count" integer GENERATED ALWAYS AS (octet_length(fields::text)) STORED NOT NULL,
 	"revision" bigint NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
 	"deleted_at" timestamp with time zone,
@@ -26,10 +28,19 @@ CREATE TABLE "consumer_totals" (
 	"period" text GENERATED ALWAYS AS (fields ->> 'period') STORED NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "exchange_rates" (
+	"base" text NOT NULL,
+	"date" date NOT NULL,
+	"rate" numeric(10, 4) NOT NULL,
+	"fetched_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "exchange_rates_base_date_pk" PRIMARY KEY("base","date")
+);
+--> statement-breakpoint
 CREATE TABLE "export_jobs" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"fields" jsonb NOT NULL,
+	"byte_count" integer GENERATED ALWAYS AS (octet_length(fields::text)) STORED NOT NULL,
 	"revision" bigint NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
 	"deleted_at" timestamp with time zone,
@@ -73,6 +84,7 @@ CREATE TABLE "receipts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"fields" jsonb NOT NULL,
+	"byte_count" integer GENERATED ALWAYS AS (octet_length(fields::text)) STORED NOT NULL,
 	"revision" bigint NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
 	"deleted_at" timestamp with time zone,
@@ -96,6 +108,19 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store_id" text NOT NULL,
+	"subscription_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plan_id" text NOT NULL,
+	"has_access" boolean NOT NULL,
+	"is_replaced" boolean DEFAULT false NOT NULL,
+	"is_sandbox" boolean NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"next_check_at" timestamp with time zone,
+	CONSTRAINT "subscriptions_store_id_subscription_id_pk" PRIMARY KEY("store_id","subscription_id")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_subject" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -110,6 +135,7 @@ CREATE TABLE "voided_ncfs" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"fields" jsonb NOT NULL,
+	"byte_count" integer GENERATED ALWAYS AS (octet_length(fields::text)) STORED NOT NULL,
 	"revision" bigint NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
 	"deleted_at" timestamp with time zone,
@@ -129,6 +155,7 @@ ALTER TABLE "quota_claims" ADD CONSTRAINT "quota_claims_user_id_users_id_fk" FOR
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "voided_ncfs" ADD CONSTRAINT "voided_ncfs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "voided_ncfs" ADD CONSTRAINT "voided_ncfs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "businesses_user_id_revision_index" ON "businesses" USING btree ("user_id","revision");--> statement-breakpoint
@@ -146,5 +173,7 @@ CREATE INDEX "receipts_business_id_ncf_index" ON "receipts" USING btree ("busine
 CREATE INDEX "receipts_business_id_document_number_index" ON "receipts" USING btree ("business_id","document_number") WHERE "receipts"."document_number" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_next_check_at_index" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "voided_ncfs_user_id_revision_index" ON "voided_ncfs" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "voided_ncfs_business_id_period_id_index" ON "voided_ncfs" USING btree ("business_id","period","id");

@@ -4,6 +4,8 @@ export const LIMITS = {
   imagePixels: 64_000_000,
   pdfPages: 30,
   photosPerReceipt: 6,
+  /** All of one receipt's photos together. */
+  bytesPerReceipt: 30 * 1024 * 1024,
   filesPerBatch: 300,
   rowsPerImport: 10_000,
   jsonBytes: 1024 * 1024,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { COLLECTION_NAMES, COLLECTIONS } from '@cuadre/core';
 import { startDevServer } from '@cuadre/dev';
 import { afterAll, describe, expect, it } from 'vitest';
-import { buildReceiptInput, createAccount } from './support/api-client.ts';
+import { buildReceiptInput, createAccount, sendConcurrently } from './support/api-client.ts';
 import { RECORD_EXAMPLES } from './support/records.ts';
 
 const server = await startDevServer();
@@ -140,7 +140,7 @@ describe('paging', () => {
     expect(lastPage.nextCursor).toBeNull();
   });
 
-  it('ends a page of changes at the first full collection', async () => {
+  it('ends a page of changes at its size limit', async () => {
     const account = await createAccount(server);
     await createExportJobs(account, 25);
     await account.client.post('/receipts', buildReceiptInput(account.businessId));
@@ -148,6 +148,14 @@ describe('paging', () => {
     const lastPage = (await account.client.get(`/changes?cursor=${firstPage.cursor}`)).body;
     expect(firstPage).toMatchObject({ hasMore: true, exportJobs: { length: 20 }, receipts: [] });
     expect(lastPage).toMatchObject({ hasMore: false, exportJobs: { length: 5 }, receipts: [{}] });
+  });
+
+  it('ends a page at 300 records', async () => {
+    const { client, businessId } = await createAccount(server);
+    const { buildInput } = RECORD_EXAMPLES.voidedNcfs;
+    await sendConcurrently(301, () => client.post('/voided-ncfs', buildInput(businessId)));
+    const { body } = await client.get(`/voided-ncfs?businessId=${businessId}`);
+    expect(body).toMatchObject({ voidedNcfs: { length: 300 }, nextCursor: expect.any(String) });
   });
 
   it('skips no change while concurrent writes commit', async () => {

@@ -33,17 +33,17 @@ export interface RecordRow<Name extends CollectionName> {
   deletedAt: Date | null;
 }
 
-interface RecordQuery {
+export interface RecordQuery {
   userId: string;
   where?: SQL;
-  page?: { orderBy: 'id' | 'revision'; size: number };
+  orderBy?: 'id' | 'revision';
 }
 
 /** The only read of a record table, so every read is scoped to `userId`. */
 export async function selectRecords<Name extends CollectionName>(
   executor: Executor,
   name: Name,
-  { userId, where, page }: RecordQuery,
+  { userId, where, orderBy }: RecordQuery,
 ): Promise<RecordRow<Name>[]> {
   const table = RECORD_TABLES[name as CollectionName];
   const { id, fields, revision, updatedAt, deletedAt } = table;
@@ -51,7 +51,7 @@ export async function selectRecords<Name extends CollectionName>(
     .select({ id, userId: table.userId, fields, revision, updatedAt, deletedAt })
     .from(table)
     .where(and(eq(table.userId, userId), where));
-  const rows = await (page ? query.orderBy(table[page.orderBy]).limit(page.size) : query);
+  const rows = await (orderBy ? query.orderBy(table[orderBy]) : query);
   // `fields` is jsonb that only `upsertRecord` writes.
   return rows as RecordRow<Name>[];
 }

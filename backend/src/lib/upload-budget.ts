@@ -1,8 +1,8 @@
 import { LIMITS } from '@cuadre/core';
 import { ApiError } from './api-error.ts';
 
-const MAX_BYTES_PER_USER = LIMITS.fileBytes + LIMITS.jsonBytes;
-const MAX_BYTES_PER_PROCESS = 2 * MAX_BYTES_PER_USER;
+const MAX_BYTES_PER_PROCESS = LIMITS.bytesPerReceipt;
+const MAX_BYTES_PER_USER = LIMITS.fileBytes;
 
 /** Raises a request's allocation to `byteCount`, or throws `reader_busy`. */
 export type ReserveBytes = (byteCount: number) => void;
@@ -12,10 +12,8 @@ interface Allocation {
   byteCount: number;
 }
 
-// A request that is alone always fits, so every input within LIMITS can be served.
-function isOverBudget(byteCount: number, others: Allocation[], maxBytes: number): boolean {
-  const allocatedBytes = others.reduce((sum, other) => sum + other.byteCount, 0);
-  return allocatedBytes > 0 && allocatedBytes + byteCount > maxBytes;
+function sumBytes(allocations: Allocation[]): number {
+  return allocations.reduce((sum, { byteCount }) => sum + byteCount, 0);
 }
 
 /** Bounds the uploaded bytes in this process's memory, and one user's share of them. */
@@ -39,11 +37,10 @@ export class UploadBudget {
   private growAllocation(allocation: Allocation, byteCount: number): void {
     if (byteCount <= allocation.byteCount) return;
     const others = [...this.allocations].filter((other) => other !== allocation);
-    const othersOfUser = others.filter((other) => other.userId === allocation.userId);
-    if (
-      isOverBudget(byteCount, others, MAX_BYTES_PER_PROCESS) ||
-      isOverBudget(byteCount, othersOfUser, MAX_BYTES_PER_USER)
-    ) {
+    const userBytes = sumBytes(others.filter(({ userId }) => userId === allocation.userId));
+    // A user's only request may exceed their share, so that every input within LIMITS is served.
+    const exceedsUserShare = userBytes > 0 && userBytes + byteCount > MAX_BYTES_PER_USER;
+    if (exceedsUserShare || sumBytes(others) + byteCount > MAX_BYTES_PER_PROCESS) {
       throw new ApiError('reader_busy', 'Too many uploads are in progress');
     }
     allocation.byteCount = byteCount;

@@ -1,17 +1,16 @@
 import type { Business } from '@cuadre/core';
 import { isNull } from 'drizzle-orm';
-import { findRecord, selectRecords } from '../db/records.ts';
+import { findRecord, selectRecords, type RecordRow } from '../db/records.ts';
 import { businesses } from '../db/schema/businesses.ts';
 import { ApiError } from '../lib/api-error.ts';
 import type { AccountScope } from './account-scope.ts';
 
-export async function listActiveBusinesses({
+export function listActiveBusinesses({
   executor,
   userId,
-}: AccountScope): Promise<Business[]> {
+}: AccountScope): Promise<RecordRow<'businesses'>[]> {
   const where = isNull(businesses.deletedAt);
-  const rows = await selectRecords(executor, 'businesses', { userId, where });
-  return rows.map((row) => row.fields);
+  return selectRecords(executor, 'businesses', { userId, where });
 }
 
 /** Throws `not_found` for an unknown business, a deleted one and another user's alike. */

@@ -1,11 +1,9 @@
 import { Readable } from 'node:stream';
 import { COLLECTION_NAMES, type CollectionName, type User } from '@cuadre/core';
-import { gt } from 'drizzle-orm';
 import type { Context } from '../context.ts';
-import { RECORD_TABLES, selectRecords } from '../db/records.ts';
+import { selectRecordPage } from '../db/record-pages.ts';
 import { consumeRateLimits } from './rate-limiter.ts';
 import { serializeRecord } from './records/collection.ts';
-import { SERVER_COLLECTIONS } from './records/collections.ts';
 
 const FORMAT_VERSION = 1;
 
@@ -15,15 +13,13 @@ async function* generateArrayItems(
   userId: string,
   name: CollectionName,
 ): AsyncGenerator<string> {
-  const page = { orderBy: 'id', size: SERVER_COLLECTIONS[name].pageSize } as const;
-  let lastId: string | undefined;
+  let cursor: string | undefined;
   do {
-    const where = lastId ? gt(RECORD_TABLES[name].id, lastId) : undefined;
-    const rows = await selectRecords(context.database, name, { userId, where, page });
-    if (lastId && rows.length > 0) yield ',';
+    const { rows, nextCursor } = await selectRecordPage(context.database, name, { userId, cursor });
     yield rows.map((row) => `\n${JSON.stringify(serializeRecord(row))}`).join(',');
-    lastId = rows.at(-1)?.id;
-  } while (lastId);
+    if (nextCursor) yield ',';
+    cursor = nextCursor ?? undefined;
+  } while (cursor);
 }
 
 async function* generateDocument(context: Context, user: User): AsyncGenerator<string> {

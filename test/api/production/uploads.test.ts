@@ -134,6 +134,11 @@ describe('limits', async () => {
     expect((await extractMedia(account, mediaIds)).body.code).toBe('invalid_request');
   });
 
+  it('refuse photos that are too large together', async () => {
+    const mediaId = await uploadMedia(account, Buffer.alloc(LIMITS.bytesPerReceipt / 2 + 1));
+    expect((await extractMedia(account, [mediaId, mediaId])).body.code).toBe('file_too_large');
+  });
+
   it('refuse a second file in one request', async () => {
     const form = buildUploadForm('first');
     form.append('file', new Blob(['second']));

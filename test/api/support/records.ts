@@ -52,7 +52,8 @@ export const RECORD_EXAMPLES = {
       recordCount: 0,
       filePath: 'DGII_F_606_130999996_202612.TXT',
       layoutVersion: '1',
-      content: '',
+      // Twenty of these fill a page.
+      content: '0'.repeat(53_000),
       filedAt: null,
     }),
     patch: { filedAt: '2027-01-05T12:00:00.000Z' },

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, jsonb, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bigint, integer, jsonb, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { users } from './users.ts';
 
 /** Deleting a user deletes every row that has this column. */
@@ -14,6 +14,9 @@ export const recordColumns = {
   id: uuid('id').primaryKey(),
   ...ownerColumns,
   fields: jsonb('fields').notNull(),
+  byteCount: integer('byte_count')
+    .notNull()
+    .generatedAlwaysAs(sql`octet_length(fields::text)`),
   revision: bigint('revision', { mode: 'number' }).notNull(),
   updatedAt: timestamp('updated_at', { withTimezone: true }).notNull(),
   deletedAt: timestamp('deleted_at', { withTimezone: true }),

@@ -20,30 +20,37 @@ function createFileTooLargeError(): ApiError {
   return new ApiError('file_too_large', `file is larger than ${LIMITS.fileBytes} bytes`);
 }
 
+/** Returns 0 for a chunked request. */
+function getContentLength(request: FastifyRequest): number {
+  return Number(request.headers['content-length'] ?? 0);
+}
+
+// Copies into one buffer, because concatenating the chunks at the end would double the memory.
 async function readFile(
   stream: AsyncIterable<Buffer>,
+  capacity: number,
   reserveBytes: ReserveBytes,
 ): Promise<Buffer> {
-  const chunks = [];
+  const buffer = Buffer.allocUnsafe(capacity);
   let byteCount = 0;
   for await (const chunk of stream) {
-    byteCount += chunk.length;
-    if (byteCount > LIMITS.fileBytes) throw createFileTooLargeError();
+    if (byteCount + chunk.length > LIMITS.fileBytes) throw createFileTooLargeError();
+    byteCount += chunk.copy(buffer, byteCount);
     reserveBytes(byteCount);
-    chunks.push(chunk);
   }
   if (byteCount === 0) throw new ApiError('unreadable_file', 'file is empty');
-  return Buffer.concat(chunks);
+  return buffer.subarray(0, byteCount);
 }
 
 async function readParts(
   request: FastifyRequest,
   reserveBytes: ReserveBytes,
 ): Promise<MultipartBody> {
+  const capacity = getContentLength(request) || LIMITS.fileBytes;
   const fields: MultipartBody['fields'] = {};
   let file: Buffer | undefined;
   for await (const part of request.parts()) {
-    if (part.type === 'file') file = await readFile(part.file, reserveBytes);
+    if (part.type === 'file') file = await readFile(part.file, capacity, reserveBytes);
     else fields[part.fieldname] = part.value;
   }
   if (!file) throw new ApiError('invalid_request', 'The multipart body has no file');
@@ -58,7 +65,7 @@ export async function readMultipartBody(
   // The parser would wait forever on a request that closed before it subscribed.
   if (request.raw.destroyed) throw new ApiError('invalid_request', 'The caller disconnected');
 
-  const declaredBytes = Number(request.headers['content-length'] ?? 0);
+  const declaredBytes = getContentLength(request);
   if (declaredBytes > LIMITS.fileBytes + MULTIPART_OVERHEAD_BYTES) throw createFileTooLargeError();
   reserveBytes(declaredBytes);
 

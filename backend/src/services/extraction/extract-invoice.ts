@@ -1,4 +1,10 @@
-import { getToday, type Business, type ExtractRequest, type Reading } from '@cuadre/core';
+import {
+  getToday,
+  isChargeableReading,
+  type Business,
+  type ExtractRequest,
+  type Reading,
+} from '@cuadre/core';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../lib/api-error.ts';
@@ -11,9 +17,6 @@ import { claimQuota, confirmClaim, releaseClaim } from '../quota/claims.ts';
 export const READING_TIMEOUT_MS = 120_000;
 // Outlasts any reading, so a reservation expires only when its server has died.
 const RESERVATION_LIFETIME_MS = READING_TIMEOUT_MS + 30_000;
-
-/** A name or a date alone can be read from any page. */
-const CHARGEABLE_FIELDS = ['ncf', 'issuerTaxId', 'documentNumber', 'total'] as const;
 
 interface Extraction extends Omit<ExtractRequest, 'mediaIds'> {
   userId: string;
@@ -56,7 +59,7 @@ export async function extractInvoice(
       throw error;
     });
 
-  if (CHARGEABLE_FIELDS.some((fieldName) => reading.fields[fieldName])) {
+  if (isChargeableReading(reading)) {
     await runWithAccountLock(context, userId, (scope) => confirmClaim(scope, claimId));
   } else {
     await releaseReservation();

@@ -2,6 +2,7 @@ import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:
 import { idSchema, LIMITS } from '@cuadre/core';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import * as z from 'zod';
 import type { Context } from '../../context.ts';
 import { getFirstRow, runTransaction } from '../../db/database.ts';
 import { mediaChunks } from '../../db/schema/media-chunks.ts';
@@ -9,7 +10,6 @@ import { ApiError } from '../../lib/api-error.ts';
 import type { ReserveBytes } from '../../lib/upload-budget.ts';
 
 const CIPHER_ALGORITHM = 'aes-256-gcm';
-const CIPHER_OPTIONS = { authTagLength: 16 };
 // A constant IV is safe because each key encrypts exactly one message.
 const INITIALIZATION_VECTOR = Buffer.alloc(12);
 // PostgreSQL returns bytea as hexadecimal text, so reading a file whole would triple its memory.
@@ -17,6 +17,9 @@ const CHUNK_BYTES = 512 * 1024;
 // Expired rows are deleted every minute, so no file is stored for more than ten minutes.
 const MEDIA_LIFETIME_MINUTES = 9;
 const MAX_STORED_BYTES_PER_USER = 2 * LIMITS.photosPerReceipt * LIMITS.fileBytes;
+
+/** The storage id, then the 32-byte key and the 16-byte authentication tag in base64url. */
+const mediaIdPartsSchema = z.tuple([idSchema, z.base64url().length(43), z.base64url().length(22)]);
 
 /** The parts of a media id. The server stores only `storageId`. */
 interface MediaHandle {
@@ -34,8 +37,9 @@ function formatMediaId({ storageId, key, authTag }: MediaHandle): string {
 }
 
 function parseMediaId(mediaId: string): MediaHandle {
-  const [storageId = '', key = '', authTag = ''] = mediaId.split('.');
-  if (!idSchema.safeParse(storageId).success) throw createMediaNotFoundError();
+  const parts = mediaIdPartsSchema.safeParse(mediaId.split('.'));
+  if (!parts.success) throw createMediaNotFoundError();
+  const [storageId, key, authTag] = parts.data;
   return {
     storageId,
     key: Buffer.from(key, 'base64url'),
@@ -72,7 +76,7 @@ export async function storeMedia(context: Context, userId: string, file: Buffer)
 
   const storageId = randomUUID();
   const key = randomBytes(32);
-  const cipher = createCipheriv(CIPHER_ALGORITHM, key, INITIALIZATION_VECTOR, CIPHER_OPTIONS);
+  const cipher = createCipheriv(CIPHER_ALGORITHM, key, INITIALIZATION_VECTOR);
   const expiresAt = addMinutes(context.getNow(), MEDIA_LIFETIME_MINUTES);
   await runTransaction(context.database, async (transaction) => {
     for (let offset = 0; offset < file.length; offset += CHUNK_BYTES) {
@@ -89,33 +93,31 @@ export async function storeMedia(context: Context, userId: string, file: Buffer)
   return formatMediaId({ storageId, key, authTag: cipher.getAuthTag() });
 }
 
-async function readCiphertext(
+async function decryptFile(
   context: Context,
+  { key, authTag }: MediaHandle,
   where: SQL | undefined,
   byteCount: number,
 ): Promise<Buffer> {
-  const ciphertext = Buffer.alloc(byteCount);
+  const decipher = createDecipheriv(CIPHER_ALGORITHM, key, INITIALIZATION_VECTOR).setAuthTag(
+    authTag,
+  );
+  const file = Buffer.alloc(byteCount);
   for (let offset = 0; offset < byteCount; offset += CHUNK_BYTES) {
     const [chunk] = await context.database
       .select()
       .from(mediaChunks)
       .where(and(where, eq(mediaChunks.chunkIndex, offset / CHUNK_BYTES)));
     if (!chunk) throw createMediaNotFoundError();
-    chunk.ciphertext.copy(ciphertext, offset);
+    decipher.update(chunk.ciphertext).copy(file, offset);
   }
-  return ciphertext;
-}
-
-function decryptFile(ciphertext: Buffer, { key, authTag }: MediaHandle): Buffer {
   try {
-    const decipher = createDecipheriv(CIPHER_ALGORITHM, key, INITIALIZATION_VECTOR, CIPHER_OPTIONS);
-    const file = decipher.setAuthTag(authTag).update(ciphertext);
     decipher.final();
-    return file;
   } catch {
     // Authentication fails for a wrong key, and for the empty ciphertext of an unknown id.
     throw createMediaNotFoundError();
   }
+  return file;
 }
 
 /** Returns the files of `mediaIds` in order. It deletes them even when it fails. */
@@ -133,8 +135,14 @@ export async function takeMedia(
       const where = buildLiveChunkFilter(context, userId, handle.storageId);
       const byteCount = await countStoredBytes(context, where);
       totalBytes += byteCount;
+      if (totalBytes > LIMITS.bytesPerReceipt) {
+        throw new ApiError(
+          'file_too_large',
+          `mediaIds total more than ${LIMITS.bytesPerReceipt} bytes`,
+        );
+      }
       reserveBytes(totalBytes);
-      files.push(decryptFile(await readCiphertext(context, where, byteCount), handle));
+      files.push(await decryptFile(context, handle, where, byteCount));
     }
     return files;
   } finally {

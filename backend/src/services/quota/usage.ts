@@ -86,7 +86,7 @@ export async function listCurrentUsage(scope: AccountScope): Promise<UsageCounte
   const period = getQuotaPeriod(scope);
   const chargeCounts = await countCharges(scope, period);
   const businesses = await listActiveBusinesses(scope);
-  return businesses.map((business) =>
-    buildUsageCounter(scope.plan, business, period, chargeCounts),
+  return businesses.map(({ fields }) =>
+    buildUsageCounter(scope.plan, fields, period, chargeCounts),
   );
 }

@@ -7,7 +7,7 @@ import { serializeRecord, type Collection } from './collection.ts';
 
 async function assertSlotAvailable(scope: AccountScope, { isClient }: Business): Promise<void> {
   const businesses = await listActiveBusinesses(scope);
-  const usedSlotCount = businesses.filter((business) => business.isClient === isClient).length;
+  const usedSlotCount = businesses.filter(({ fields }) => fields.isClient === isClient).length;
   const { clientLimit } = PLANS[scope.plan];
   if (isClient && usedSlotCount >= clientLimit) {
     throw new ApiError(
@@ -29,7 +29,6 @@ export function serializeBusiness(row: RecordRow<'businesses'>): Resource<'busin
 }
 
 export const businessCollection: Collection<'businesses'> = {
-  pageSize: 100,
   buildFields: (input, now) => ({ ...input, createdAt: input.createdAt ?? now.toISOString() }),
   applyPatch: (fields, patch) => ({ ...fields, ...patch }),
   async authorizeWrite(scope, next, previous) {

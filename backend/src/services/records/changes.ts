@@ -1,55 +1,40 @@
 import { COLLECTION_NAMES, type Changes, type CollectionName } from '@cuadre/core';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, gt, lte } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { getFirstRow } from '../../db/database.ts';
+import { buildPageCandidates, findNextPageKey } from '../../db/record-pages.ts';
 import { RECORD_TABLES, selectRecords, type RecordRow } from '../../db/records.ts';
-import { users } from '../../db/schema/users.ts';
 import { runWithAccountSnapshot, type AccountScope } from '../account-scope.ts';
 import { listCurrentUsage } from '../quota/usage.ts';
 import { serializeUser } from '../users.ts';
 import { serializeBusiness } from './business-collection.ts';
 import { serializeRecord } from './collection.ts';
-import { SERVER_COLLECTIONS } from './collections.ts';
 
-/** Returns the highest revision up to which no collection exceeds its page size. */
-async function findLastRevision(
+/** Returns null when all of the changes after `cursor` fit in one page. */
+async function findLastRevisionOfPage(
   { executor, userId }: AccountScope,
   cursor: number,
-): Promise<number> {
-  const lastRevisionQueries = COLLECTION_NAMES.map((name) => {
-    const table = RECORD_TABLES[name];
-    return executor
-      .select({ revision: table.revision })
-      .from(table)
-      .where(and(eq(table.userId, userId), gt(table.revision, cursor)))
-      .orderBy(table.revision)
-      .offset(SERVER_COLLECTIONS[name].pageSize - 1)
-      .limit(1);
+): Promise<number | null> {
+  const candidates = COLLECTION_NAMES.map((name) => {
+    const where = gt(RECORD_TABLES[name].revision, cursor);
+    return buildPageCandidates(name, { userId, where, orderBy: 'revision' });
   });
-  // LEAST ignores the NULL of a collection that does not fill a page.
-  const revision = sql`least(${sql.join([users.revision, ...lastRevisionQueries], sql`, `)})`;
-  const rows = await executor
-    .select({ revision: revision.mapWith(Number) })
-    .from(users)
-    .where(eq(users.id, userId));
-  return getFirstRow(rows).revision;
+  const nextPageRevision = await findNextPageKey(executor, candidates);
+  return nextPageRevision === null ? null : Number(nextPageRevision) - 1;
 }
 
 export function getChanges(context: Context, userId: string, cursor: number): Promise<Changes> {
   return runWithAccountSnapshot(context, userId, async (scope, user) => {
     const isUpToDate = cursor >= user.revision;
-    const lastRevision = isUpToDate ? user.revision : await findLastRevision(scope, cursor);
+    const lastRevisionOfPage = isUpToDate ? null : await findLastRevisionOfPage(scope, cursor);
+    const nextCursor = lastRevisionOfPage ?? user.revision;
 
     async function selectChanged<Name extends CollectionName>(
       name: Name,
     ): Promise<RecordRow<Name>[]> {
       if (isUpToDate) return [];
       const { revision } = RECORD_TABLES[name];
-      return selectRecords(scope.executor, name, {
-        userId,
-        where: and(gt(revision, cursor), lte(revision, lastRevision)),
-        page: { orderBy: 'revision', size: SERVER_COLLECTIONS[name].pageSize },
-      });
+      const where = and(gt(revision, cursor), lte(revision, nextCursor));
+      return selectRecords(scope.executor, name, { userId, where, orderBy: 'revision' });
     }
 
     return {
@@ -60,8 +45,8 @@ export function getChanges(context: Context, userId: string, cursor: number): Pr
       exportJobs: (await selectChanged('exportJobs')).map(serializeRecord),
       user: serializeUser(user),
       usage: await listCurrentUsage(scope),
-      cursor: lastRevision,
-      hasMore: lastRevision < user.revision,
+      cursor: nextCursor,
+      hasMore: nextCursor < user.revision,
     };
   });
 }

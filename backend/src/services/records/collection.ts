@@ -4,8 +4,6 @@ import type { AccountScope } from '../account-scope.ts';
 
 /** What differs between the synchronized collections. */
 export interface Collection<Name extends CollectionName> {
-  /** The most records that one response holds. */
-  pageSize: number;
   buildFields(input: ResourceInput<Name>, now: Date): RecordFields[Name];
   applyPatch(fields: RecordFields[Name], patch: ResourcePatch<Name>): RecordFields[Name];
   /** Runs under the account lock, and throws to refuse the write. `previous` is absent on creation. */

@@ -26,8 +26,7 @@ const unmeteredCollection = {
 export const SERVER_COLLECTIONS: { [Name in CollectionName]: Collection<Name> } = {
   businesses: businessCollection,
   receipts: receiptCollection,
-  voidedNcfs: { ...unmeteredCollection, pageSize: 300 },
-  // A consumer total or an export job can be as large as the JSON body limit.
-  consumerTotals: { ...unmeteredCollection, pageSize: 20 },
-  exportJobs: { ...unmeteredCollection, pageSize: 20 },
+  voidedNcfs: unmeteredCollection,
+  consumerTotals: unmeteredCollection,
+  exportJobs: unmeteredCollection,
 };

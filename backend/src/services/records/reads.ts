@@ -1,9 +1,11 @@
 import type { CollectionName, Period, Resource } from '@cuadre/core';
-import { and, eq, gt, isNull, type SQL } from 'drizzle-orm';
-import { findRecord, RECORD_TABLES, selectRecords, type RecordRow } from '../../db/records.ts';
+import { and, eq, isNull } from 'drizzle-orm';
+import { selectRecordPage } from '../../db/record-pages.ts';
+import { findRecord, RECORD_TABLES, type RecordRow } from '../../db/records.ts';
 import { ApiError } from '../../lib/api-error.ts';
 import type { AccountScope } from '../account-scope.ts';
-import { getActiveBusiness } from '../businesses.ts';
+import { getActiveBusiness, listActiveBusinesses } from '../businesses.ts';
+import { serializeBusiness } from './business-collection.ts';
 import { SERVER_COLLECTIONS } from './collections.ts';
 
 export type PeriodCollectionName = Exclude<CollectionName, 'businesses'>;
@@ -11,7 +13,6 @@ export type PeriodCollectionName = Exclude<CollectionName, 'businesses'>;
 interface ListFilter {
   businessId: string;
   period?: Period;
-  /** The last id of the previous page. */
   cursor?: string;
 }
 
@@ -45,27 +46,10 @@ export async function getRecord<Name extends CollectionName>(
   return buildResource(scope, name, row);
 }
 
-async function selectPage<Name extends CollectionName>(
-  scope: AccountScope,
-  name: Name,
-  where?: SQL,
-): Promise<Page<Name>> {
-  const { pageSize, buildResources } = SERVER_COLLECTIONS[name];
-  const rows = await selectRecords(scope.executor, name, {
-    userId: scope.userId,
-    where: and(isNull(RECORD_TABLES[name].deletedAt), where),
-    // The extra row shows whether another page follows.
-    page: { orderBy: 'id', size: pageSize + 1 },
-  });
-  const pageRows = rows.slice(0, pageSize);
-  const nextCursor = rows.length > pageSize ? (pageRows.at(-1)?.id ?? null) : null;
-  return { resources: await buildResources(scope, pageRows), nextCursor };
-}
-
-/** Returns the active businesses, oldest first. Every plan's limit fits in one page. */
+/** Returns the active businesses, oldest first. */
 export async function listBusinesses(scope: AccountScope): Promise<Resource<'businesses'>[]> {
-  const { resources } = await selectPage(scope, 'businesses');
-  return resources.toSorted((left, right) => left.createdAt.localeCompare(right.createdAt));
+  const businesses = (await listActiveBusinesses(scope)).map(serializeBusiness);
+  return businesses.sort((left, right) => left.createdAt.localeCompare(right.createdAt));
 }
 
 export async function listPeriodRecords<Name extends PeriodCollectionName>(
@@ -74,11 +58,13 @@ export async function listPeriodRecords<Name extends PeriodCollectionName>(
   { businessId, period, cursor }: ListFilter,
 ): Promise<Page<Name>> {
   await getActiveBusiness(scope, businessId);
+  const { executor, userId } = scope;
   const table = RECORD_TABLES[name];
   const where = and(
     eq(table.businessId, businessId),
+    isNull(table.deletedAt),
     period ? eq(table.period, period) : undefined,
-    cursor ? gt(table.id, cursor) : undefined,
   );
-  return selectPage(scope, name, where);
+  const { rows, nextCursor } = await selectRecordPage(executor, name, { userId, where, cursor });
+  return { resources: await SERVER_COLLECTIONS[name].buildResources(scope, rows), nextCursor };
 }

@@ -69,7 +69,6 @@ async function buildReceiptResources(
 }
 
 export const receiptCollection: Collection<'receipts'> = {
-  pageSize: 300,
   buildFields: (input, now) =>
     parseDerivedReceipt(buildReceipt({ createdAt: now.toISOString(), ...input })),
   applyPatch: (fields, patch) => parseDerivedReceipt(applyReceiptPatch(fields, patch)),
