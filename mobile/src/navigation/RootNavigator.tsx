@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { BusinessSetupScreen } from '../screens/business-setup/BusinessSetupScreen.tsx';
+import { FileDropZone } from '../screens/capture/FileDropZone.tsx';
 import { SignInScreen } from '../screens/sign-in/SignInScreen.tsx';
 import { StartupScreen } from '../screens/startup/StartupScreen.tsx';
 import {
@@ -61,6 +62,7 @@ function AppStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
       documentTitle={{ formatter: formatDocumentTitle }}
       onReady={() => setIsReady(true)}
     >
+      {isSignedIn && hasBusiness && <FileDropZone />}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {isSignedIn && !hasBusiness && (

@@ -8,11 +8,21 @@ import { MonthPackageScreen } from '../screens/month-package/MonthPackageScreen.
 import { PaywallScreen } from '../screens/paywall/PaywallScreen.tsx';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
 import { SyncStatusScreen } from '../screens/sync-status/SyncStatusScreen.tsx';
+import { CameraScreen } from '../screens/camera/CameraScreen.tsx';
+import { CaptureScreen } from '../screens/capture/CaptureScreen.tsx';
+import { FormListScreen } from '../screens/form-list/FormListScreen.tsx';
+import { HomeScreen } from '../screens/home/HomeScreen.tsx';
+import { ReviewQueueScreen } from '../screens/review-queue/ReviewQueueScreen.tsx';
+import { ReviewScreen } from '../screens/review/ReviewScreen.tsx';
 import type { RouteName, ScreenProps } from './routes.ts';
 
 /** The screens of a signed-in user who has a business. */
 export const APP_SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> } = {
   Home: HomeScreen,
+  Capture: CaptureScreen,
+  Camera: CameraScreen,
+  Review: ReviewScreen,
+  ReviewQueue: ReviewQueueScreen,
   FormList: FormListScreen,
   Import: ImportScreen,
   MonthPackage: MonthPackageScreen,

@@ -16,7 +16,8 @@ export type RouteParams = {
   Home: undefined;
   Capture: { form?: ReceiptForm } | undefined;
   Camera: { form: ReceiptForm };
-  Review: { receiptId: string; from?: 'queue' };
+  /** `businessId` is the review queue's filter. */
+  Review: { receiptId: string; from?: 'queue'; businessId?: string };
   ReviewQueue: undefined;
   FormList: { form: ReceiptForm; filter?: ReceiptFilter };
   Export: { form: FilingForm };

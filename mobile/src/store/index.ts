@@ -4,7 +4,11 @@ export type { ArchivedFile, ReceiptFiles, ReceiptPage } from './archive/receipt-
 export { useReceiptFiles } from './archive/use-receipt-files.ts';
 export * from './businesses/business-selectors.ts';
 export * from './businesses/business-thunks.ts';
-export { selectBatchProgress, selectExtraction } from './capture/capture-selectors.ts';
+export {
+  selectBatchProgress,
+  selectExtraction,
+  selectIsServerReachable,
+} from './capture/capture-selectors.ts';
 export type { BatchProgress, Extraction } from './capture/capture-selectors.ts';
 export * from './capture/capture-thunks.ts';
 export * from './create-store.ts';
@@ -12,6 +16,8 @@ export * from './filings/export-thunks.ts';
 export * from './hooks.ts';
 export { selectIsPaywallRequested, selectUsage, type Usage } from './quota/usage.ts';
 export type { NewReceipt, ReceiptEdit } from './receipts/edit-receipt.ts';
+export * from './receipts/draft-moves.ts';
+export * from './receipts/draft-selectors.ts';
 export * from './receipts/receipt-selectors.ts';
 export * from './receipts/receipt-thunks.ts';
 export {

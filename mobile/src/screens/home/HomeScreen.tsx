@@ -12,6 +12,7 @@ import { useActiveMonth } from '../../hooks/use-active-month.ts';
 import { useOpenCapture } from '../../hooks/use-open-capture.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import { useIsWideLayout } from '../../theme/hooks.ts';
+import { ReviewQueueCard } from '../review-queue/ReviewQueueCard.tsx';
 import { DueMonthBanner } from './DueMonthBanner.tsx';
 import { EstimateCard } from './EstimateCard.tsx';
 import { FormCard } from './FormCard.tsx';
@@ -49,6 +50,7 @@ export function HomeScreen(): ReactNode {
       <View className={isWide ? 'flex-row items-start gap-6' : 'gap-4'}>
         <View className={columnClasses}>
           <PeriodPicker />
+          <ReviewQueueCard />
           {isEmpty ? (
             <Card>
               <EmptyState

@@ -1,0 +1,107 @@
+import { LIMITS, type ReceiptForm } from '@cuadre/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../components/ui/index.ts';
+import { useActiveBusiness } from '../../hooks/use-active-month.ts';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import {
+  captureReceipts,
+  createDraft,
+  selectActivePeriod,
+  selectUsage,
+  useAppDispatch,
+  useAppSelector,
+  type CaptureResult,
+} from '../../store/index.ts';
+import type { PickedReceipts } from './pick-files.ts';
+import { useOpenCaptured } from './use-open-captured.ts';
+
+export type NamedCaptureResult = CaptureResult & { fileName: string | null };
+
+export interface Capture {
+  /** Returns false, and opens the Paywall, when the quota is used up. */
+  checkQuota: () => boolean;
+  /** Stores `receipts` in the active business and month, and starts reading them. */
+  storeReceipts: (form: ReceiptForm, receipts: PickedReceipts) => Promise<NamedCaptureResult[]>;
+  /** Opens what was captured, or sets `report` when a file was skipped. */
+  showResults: (results: NamedCaptureResult[]) => void;
+  startManualEntry: (form: ReceiptForm) => Promise<void>;
+  report: NamedCaptureResult[] | null;
+  closeReport: () => void;
+}
+
+export function listCapturedIds(results: readonly CaptureResult[]): string[] {
+  return results.flatMap((result) => (result.status === 'captured' ? [result.receiptId] : []));
+}
+
+export function useCapture(): Capture {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const openCaptured = useOpenCaptured();
+  const businessId = useActiveBusiness().id;
+  const period = useAppSelector(selectActivePeriod);
+  const hasQuota = useAppSelector((state) => selectUsage(state, businessId).remaining > 0);
+  const [report, setReport] = useState<NamedCaptureResult[] | null>(null);
+
+  const checkQuota: Capture['checkQuota'] = () => {
+    if (!hasQuota) navigation.navigate('Paywall', { reason: 'quota' });
+    return hasQuota;
+  };
+
+  const storeReceipts: Capture['storeReceipts'] = async (form, receipts) => {
+    if (receipts.length > LIMITS.filesPerBatch) {
+      showToast({
+        tone: 'error',
+        message: t('capture.tooManyFiles', { limit: LIMITS.filesPerBatch }),
+      });
+      return [];
+    }
+    if (receipts.some((files) => files.length > LIMITS.photosPerReceipt)) {
+      showToast({
+        tone: 'error',
+        message: t('capture.tooManyPhotos', { limit: LIMITS.photosPerReceipt }),
+      });
+      return [];
+    }
+    const results = await dispatch(captureReceipts({ businessId, form, period, receipts }));
+    return results.map((result, index) => ({
+      ...result,
+      fileName: receipts[index]?.[0]?.name ?? null,
+    }));
+  };
+
+  const showResults: Capture['showResults'] = (results) => {
+    const [firstResult] = results;
+    const capturedIds = listCapturedIds(results);
+    if (!firstResult) return;
+    if (!navigation.isFocused()) {
+      // The user left while the files were being stored.
+      showToast({
+        tone: 'info',
+        message: t('capture.storedCount', { stored: capturedIds.length, total: results.length }),
+      });
+    } else if (capturedIds.length === results.length) {
+      openCaptured(capturedIds);
+    } else if (results.length === 1 && firstResult.status === 'duplicate') {
+      showToast({ tone: 'info', message: t('capture.duplicateOpened') });
+      openCaptured([firstResult.receiptId]);
+    } else {
+      setReport(results);
+    }
+  };
+
+  const startManualEntry: Capture['startManualEntry'] = async (form) => {
+    if (checkQuota()) openCaptured([await dispatch(createDraft({ businessId, form, period }))]);
+  };
+
+  return {
+    checkQuota,
+    storeReceipts,
+    showResults,
+    startManualEntry,
+    report,
+    closeReport: () => setReport(null),
+  };
+}

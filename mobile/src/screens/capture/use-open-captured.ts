@@ -1,0 +1,22 @@
+import { CommonActions } from '@react-navigation/native';
+import { useAppNavigation } from '../../navigation/routes.ts';
+
+/**
+ * Returns a function that opens Review for one receipt, or the review queue for several. It takes
+ * the capture screens off the stack, so that Back returns to where the capture began.
+ */
+export function useOpenCaptured(): (receiptIds: readonly string[]) => void {
+  const navigation = useAppNavigation();
+
+  return (receiptIds) => {
+    const target =
+      receiptIds.length === 1
+        ? { name: 'Review', params: { receiptId: receiptIds[0] } }
+        : { name: 'ReviewQueue' };
+    const removedNames = ['Capture', 'Camera', 'Review', target.name];
+    navigation.dispatch((state) => {
+      const routes = [...state.routes.filter(({ name }) => !removedNames.includes(name)), target];
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+  };
+}

@@ -1,0 +1,73 @@
+import { listDoubtfulFields } from '@cuadre/core';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { Text } from '../../components/ui/index.ts';
+import { SHORTCUTS, useShortcut } from '../../hooks/use-shortcut.ts';
+import type { ReceiptFiles } from '../../store/index.ts';
+import { useReceiptEditor } from './editor/use-receipt-editor.ts';
+import { KEYBOARD_BAR_HEIGHT } from './KeyboardBar.tsx';
+import { ArchiveSection } from './sections/ArchiveSection.tsx';
+import { DomesticSections } from './sections/DomesticSections.tsx';
+import { ForeignSections } from './sections/ForeignSections.tsx';
+import { MoreDetails } from './sections/MoreDetails.tsx';
+import { DestinationSuggestion, PeriodSuggestion } from './sections/MoveSuggestions.tsx';
+import { ReadingBanners } from './sections/ReadingBanners.tsx';
+import { SummaryCard } from './sections/SummaryCard.tsx';
+
+/** Space under a focused field for three lines of its issue. */
+const ISSUE_HEIGHT = 68;
+
+interface ReviewFormProps {
+  files: ReceiptFiles;
+  /** Focuses the first doubtful field on mount. */
+  shouldAutoFocus: boolean;
+}
+
+export function ReviewForm({ files, shouldAutoFocus }: ReviewFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { receipt, focusNextInput } = useReceiptEditor();
+  const isSaved = receipt.awaiting === null;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const focusNextDoubt = (): boolean => focusNextInput(listDoubtfulFields(receipt));
+  // A picker takes no focus. The doubtful ones of the 606 and the 607 are at the end of the form.
+  const showNextDoubt = (): void => {
+    if (!focusNextDoubt()) scrollRef.current?.scrollToEnd();
+  };
+  useShortcut(SHORTCUTS.nextDoubt, showNextDoubt);
+
+  const handleMount = useEffectEvent(() => {
+    if (shouldAutoFocus) focusNextDoubt();
+  });
+  useEffect(() => handleMount(), []);
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollRef}
+      style={{ flex: 1 }}
+      bottomOffset={KEYBOARD_BAR_HEIGHT + ISSUE_HEIGHT}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View className="w-full max-w-narrow gap-3 self-center px-4 pb-6">
+        {(isSaved || receipt.extractionConfidence !== null) && (
+          <SummaryCard onShowDoubt={showNextDoubt} />
+        )}
+        <ReadingBanners />
+        <DestinationSuggestion />
+        <PeriodSuggestion />
+        {receipt.form === '609' ? <ForeignSections /> : <DomesticSections />}
+        <MoreDetails />
+        <ArchiveSection files={files} />
+        {isSaved && (
+          <Text variant="caption" tone="muted" className="text-center">
+            {t('review.autosaved')}
+          </Text>
+        )}
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
