@@ -1,19 +1,18 @@
 import type { ComponentType } from 'react';
+import { BoardScreen } from '../screens/board/BoardScreen.tsx';
 import { BusinessDetailsScreen } from '../screens/business-details/BusinessDetailsScreen.tsx';
+import { CameraScreen } from '../screens/camera/CameraScreen.tsx';
+import { CaptureScreen } from '../screens/capture/CaptureScreen.tsx';
 import { ClientsScreen } from '../screens/clients/ClientsScreen.tsx';
 import { FormListScreen } from '../screens/form-list/FormListScreen.tsx';
 import { HomeScreen } from '../screens/home/HomeScreen.tsx';
 import { ImportScreen } from '../screens/import/ImportScreen.tsx';
 import { MonthPackageScreen } from '../screens/month-package/MonthPackageScreen.tsx';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen.tsx';
-import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
-import { SyncStatusScreen } from '../screens/sync-status/SyncStatusScreen.tsx';
-import { CameraScreen } from '../screens/camera/CameraScreen.tsx';
-import { CaptureScreen } from '../screens/capture/CaptureScreen.tsx';
-import { FormListScreen } from '../screens/form-list/FormListScreen.tsx';
-import { HomeScreen } from '../screens/home/HomeScreen.tsx';
 import { ReviewQueueScreen } from '../screens/review-queue/ReviewQueueScreen.tsx';
 import { ReviewScreen } from '../screens/review/ReviewScreen.tsx';
+import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
+import { SyncStatusScreen } from '../screens/sync-status/SyncStatusScreen.tsx';
 import type { RouteName, ScreenProps } from './routes.ts';
 
 /** The screens of a signed-in user who has a business. */
@@ -24,6 +23,7 @@ export const APP_SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name
   Review: ReviewScreen,
   ReviewQueue: ReviewQueueScreen,
   FormList: FormListScreen,
+  Board: BoardScreen,
   Import: ImportScreen,
   MonthPackage: MonthPackageScreen,
   Clients: ClientsScreen,

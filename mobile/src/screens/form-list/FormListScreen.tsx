@@ -1,4 +1,5 @@
 import { getMonthOverview, isReceiptInFiling } from '@cuadre/core';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -94,6 +95,11 @@ export function FormListScreen({ navigation, route }: ScreenProps<'FormList'>): 
     </View>
   );
 
+  const importAction = {
+    icon: FileSpreadsheet,
+    label: t('formList.import'),
+    onPress: () => navigation.navigate('Import', { form }),
+  };
   const emptyState = hasReceipts ? (
     <EmptyState
       icon={SearchX}
@@ -106,6 +112,7 @@ export function FormListScreen({ navigation, route }: ScreenProps<'FormList'>): 
       icon={ReceiptText}
       title={t('formList.emptyTitle', { form })}
       message={t(`formList.empty.${form}`)}
+      action={form === '609' ? undefined : importAction}
     />
   );
 

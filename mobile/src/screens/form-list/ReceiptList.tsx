@@ -9,7 +9,6 @@ import { useDeleteReceipts } from '../../hooks/use-delete-receipts.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import { usePeriodFormatters } from '../../i18n/hooks.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
-import { useIsWideLayout } from '../../theme/hooks.ts';
 import { SwipeToDelete } from './SwipeToDelete.tsx';
 import type { Selection } from './use-selection.ts';
 
@@ -31,27 +30,19 @@ const ListItem = memo(function ListItem({
   onDelete,
 }: ListItemProps): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWideLayout();
-  const row = (
-    <ReceiptRow
-      receipt={receipt}
-      note={note}
-      isSelected={isSelected}
-      onPress={() => onPress(receipt.id)}
-      onLongPress={() => onLongPress(receipt.id)}
-      accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-      onAccessibilityAction={() => onDelete(receipt.id)}
-    />
-  );
   return (
     <View className="px-4 pb-2">
-      {isWide ? (
-        row
-      ) : (
-        <SwipeToDelete isEnabled={isSelected === undefined} onDelete={() => onDelete(receipt.id)}>
-          {row}
-        </SwipeToDelete>
-      )}
+      <SwipeToDelete isEnabled={isSelected === undefined} onDelete={() => onDelete(receipt.id)}>
+        <ReceiptRow
+          receipt={receipt}
+          note={note}
+          isSelected={isSelected}
+          onPress={() => onPress(receipt.id)}
+          onLongPress={() => onLongPress(receipt.id)}
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={() => onDelete(receipt.id)}
+        />
+      </SwipeToDelete>
     </View>
   );
 });
