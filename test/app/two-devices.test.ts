@@ -10,6 +10,7 @@ import {
   selectRefusedWrites,
   updateReceipt,
 } from '../../mobile/src/store/index.ts';
+import { holdNextAnswer } from './support/interceptors.ts';
 import { createSignedInDevice } from './support/test-environment.ts';
 
 /** The phone captured a receipt, and both devices have it. */
@@ -72,6 +73,19 @@ it('restores a deleted receipt and its file when an edit arrives later', async (
   const receipt = phone.select(selectReceipt, id);
   expect(receipt.tip).toBe('5.00');
   expect([...phone.disk.files.keys()]).toEqual([receipt.filePath]);
+});
+
+it("does not undo the other device's edit when a write is repeated", async () => {
+  const { environment, phone, computer, id } = await createSharedReceipt();
+  phone.interceptor = holdNextAnswer('/receipts').interceptor;
+  await phone.dispatch(updateReceipt(id, { tip: '1.00' }));
+  await environment.waitForSync();
+  await computer.dispatch(updateReceipt(id, { tip: '2.00' }));
+  await environment.waitForSync();
+  await phone.restart();
+  await environment.waitForSync();
+
+  expect(phone.select(selectReceipt, id).tip).toBe('2.00');
 });
 
 it('removes a receipt that the other device deleted', async () => {

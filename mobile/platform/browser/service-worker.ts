@@ -1,4 +1,4 @@
-/** Caches the app's files, so that it opens offline. `npm run export:web` generates the script. */
+/** Caches the app's files, so that it opens offline. `npm run build` generates the script. */
 export function registerServiceWorker(): void {
   // A private window may refuse it. The app then needs the network to open, and nothing else changes.
   navigator.serviceWorker?.register('/sw.js').catch(() => undefined);
