@@ -1,5 +1,11 @@
 import { expect, it } from 'vitest';
-import { addRecords, selectReceipt, updateReceipt } from '../../mobile/src/store/index.ts';
+import {
+  addRecords,
+  createDraft,
+  selectReceipt,
+  updateReceipt,
+} from '../../mobile/src/store/index.ts';
+import { holdNextAnswer } from './support/interceptors.ts';
 import { createSignedInDevice } from './support/test-environment.ts';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -33,6 +39,21 @@ it('uses the rate of the latest earlier day', async () => {
     amountServices: '5910.00',
     exchangeRateDate: '2027-01-05',
   });
+});
+
+it('fetches at once the rate of a draft that was entered during a sync', async () => {
+  const { environment, device } = await createSignedInDevice();
+  environment.server.rates.push({ base: 'USD', date: '2027-01-07', rate: '60.00' });
+  const { interceptor, release } = holdNextAnswer('/rates');
+  device.interceptor = interceptor;
+  await environment.addReceipt(device, { ...PAYMENT, currency: 'EUR' });
+  await environment.advanceTime(1000);
+  const id = await device.dispatch(createDraft({ ...environment.target, ...PAYMENT }));
+  await environment.advanceTime(1000);
+  release();
+  await environment.advanceTime(1000);
+
+  expect(device.select(selectReceipt, id).amountServices).toBe('6000.00');
 });
 
 it('uses a cached rate offline', async () => {

@@ -43,6 +43,22 @@ describe('start-up', () => {
     expect(device.select(selectAppPhase)).toBe('ready');
   });
 
+  it("has the active business's receipts as soon as it is ready", async () => {
+    const { environment, device: firstDevice, businessId } = await createSignedInDevice();
+    await environment.addReceipt(firstDevice);
+    await environment.waitForSync();
+    const device = new TestDevice(environment);
+    await device.restart();
+    const shownCounts = new Set();
+    device.store.subscribe(() => {
+      if (device.select(selectAppPhase) !== 'ready') return;
+      shownCounts.add(device.select(selectReceipts, businessId).length);
+    });
+    await device.signIn();
+
+    expect([...shownCounts]).toEqual([1]);
+  });
+
   it('restores the preferences', async () => {
     const { device } = await createSignedInDevice();
     await device.dispatch(updatePreferences({ language: 'en' }));

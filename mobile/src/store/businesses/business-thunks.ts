@@ -9,7 +9,7 @@ import { documentsChanged } from '../data/data-reducer.ts';
 import { SINGLETON, type StoredDocument } from '../data/documents.ts';
 import { getLocalRecord, isSendable } from '../data/outbox-entry.ts';
 import { getScope } from '../data/records.ts';
-import { loadActiveBusiness, loadScopes, readScope } from '../records/load-scopes.ts';
+import { readActiveBusiness, loadScopes, readScope } from '../records/load-scopes.ts';
 import { commitEntries, createIdentity, parseRecord } from '../records/outbox.ts';
 import {
   createWriteThunk,
@@ -53,7 +53,7 @@ export function updateBusiness(id: string, edit: BusinessPatch): AppThunk {
 }
 
 export function deleteBusiness(id: string): AppThunk {
-  const write = createWriteThunk(async (context) => {
+  return createWriteThunk(async (context) => {
     await queueDeletions(context, 'businesses', [id]);
     const unsendable = Object.values(context.getState().data.outbox).filter(
       (entry) => !isSendable(entry) && getScope(getLocalRecord(entry)) === id,
@@ -62,10 +62,7 @@ export function deleteBusiness(id: string): AppThunk {
       context,
       unsendable.map((entry) => ({ ...entry, operations: [] })),
     );
-  });
-  return createAccountThunk(async (context) => {
-    await context.dispatch(write);
-    await loadActiveBusiness(context);
+    await readActiveBusiness(context);
   });
 }
 

@@ -1,5 +1,5 @@
 import { AppError } from '../../services/index.ts';
-import { createAccountThunk, readDocuments, type AccountContext } from '../account-context.ts';
+import { readDocuments, type AccountContext } from '../account-context.ts';
 import { deleteOrphanedFiles } from '../archive/local-files.ts';
 import {
   appendUpdate,
@@ -9,7 +9,7 @@ import {
 } from '../data/outbox-entry.ts';
 import { getPartition } from '../data/records.ts';
 import { selectUsage } from '../quota/usage.ts';
-import { loadScopes } from '../records/load-scopes.ts';
+import { readScope } from '../records/load-scopes.ts';
 import { commitEntries, openEntries } from '../records/outbox.ts';
 import { createWriteThunk, queueDeletions } from '../records/record-thunks.ts';
 import type { AppThunk } from '../state.ts';
@@ -57,16 +57,13 @@ function assertRoomForMove(
 }
 
 export function updateReceipts(ids: string[], edit: ReceiptEdit): AppThunk {
-  const write = createWriteThunk(async (context) => {
+  return createWriteThunk(async (context) => {
     const entries = await openEntries(context, 'receipts', ids);
-    if (edit.businessId) assertRoomForMove(context, entries, edit.businessId);
+    if (edit.businessId) {
+      assertRoomForMove(context, entries, edit.businessId);
+      await readScope(context, edit.businessId);
+    }
     await commitEntries(context, editReceiptEntries(context, entries, edit));
-  });
-  const { businessId } = edit;
-  if (!businessId) return write;
-  return createAccountThunk(async (context) => {
-    await loadScopes(context, [businessId]);
-    await context.dispatch(write);
   });
 }
 

@@ -17,7 +17,8 @@ export async function loadScopes(context: AccountContext, scopes: string[]): Pro
   for (const scope of scopes) await withStorageLock(context, () => readScope(context, scope));
 }
 
-export async function loadActiveBusiness(context: AccountContext): Promise<void> {
+/** Requires the storage lock. */
+export async function readActiveBusiness(context: AccountContext): Promise<void> {
   const business = selectActiveBusiness(context.getState());
-  if (business) await loadScopes(context, [business.id]);
+  if (business) await readScope(context, business.id);
 }

@@ -9,7 +9,7 @@ import { createAccountThunk, withStorageLock, type AccountContext } from '../acc
 import { accountChanged, documentsChanged } from '../data/data-reducer.ts';
 import { getDocumentKey, readDocumentsByPrefix } from '../data/documents.ts';
 import { ACCOUNT_SCOPE } from '../data/records.ts';
-import { loadActiveBusiness } from '../records/load-scopes.ts';
+import { readActiveBusiness } from '../records/load-scopes.ts';
 import type { AppThunk } from '../state.ts';
 import { scheduleSync } from '../sync/scheduler.ts';
 import { endSession, readToken } from './authorized-api.ts';
@@ -27,8 +27,8 @@ async function loadAccount(context: AccountContext): Promise<void> {
       getDocumentKey(userId, 'page', `${ACCOUNT_SCOPE}/`),
     ]);
     dispatch(documentsChanged({ userId, documents, loadedScopes: [ACCOUNT_SCOPE] }));
+    await readActiveBusiness(context);
   });
-  await loadActiveBusiness(context);
   dispatch(sessionStatusChanged({ status: 'signedIn' }));
   scheduleSync(context, 0);
 }

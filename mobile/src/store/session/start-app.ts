@@ -4,6 +4,7 @@ import { createAccountThunk, withStorageLock } from '../account-context.ts';
 import { connectivityChanged, syncFailed } from '../activity-slice.ts';
 import { documentsChanged } from '../data/data-reducer.ts';
 import { getAccountPrefix, readDocumentsByKey } from '../data/documents.ts';
+import { readActiveBusiness } from '../records/load-scopes.ts';
 import type { AppThunk } from '../state.ts';
 import { cancelScheduledSync, scheduleSync } from '../sync/scheduler.ts';
 import { todayChanged } from './session-slice.ts';
@@ -19,6 +20,7 @@ function reloadKeys(keys: string[]): AppThunk {
         const stored = await readDocumentsByKey(services.storage, accountKeys);
         const documents = stored.filter(({ kind }) => kind !== 'selection');
         dispatch(documentsChanged({ userId, documents }));
+        await readActiveBusiness(context);
       });
     } catch {
       if (context.isCurrent()) dispatch(syncFailed('storage_read_failed'));

@@ -9,6 +9,7 @@ import {
 } from '../account-context.ts';
 import { relocateFiles } from '../archive/relocate-files.ts';
 import { SINGLETON, type AccountStatus } from '../data/documents.ts';
+import { readActiveBusiness } from '../records/load-scopes.ts';
 import { convertResource, storeServerChanges } from './replica.ts';
 
 /**
@@ -37,6 +38,7 @@ async function storeChanges(context: AccountContext, changes: Changes): Promise<
   const { outbox, status: previousStatus } = context.getState().data;
   const settledChanges = serverChanges.filter(({ record }) => !(record.id in outbox));
   await relocateFiles(context, settledChanges);
+  if (!changes.hasMore) await readActiveBusiness(context);
 
   const status: AccountStatus = {
     user: changes.user,

@@ -23,13 +23,17 @@ export function cancelScheduledSync(runtime: Runtime): void {
 export function scheduleSync(context: AccountContext, delayMs: number): void {
   const { runtime, services, userId } = context;
   if (!runtime.isStarted || !context.isCurrent()) return;
-  const dueTime = services.clock.now().getTime() + delayMs;
-  if (runtime.syncTimer?.userId === userId && runtime.syncTimer.dueTime <= dueTime) return;
+  const now = services.clock.now().getTime();
+  const dueTime = now + delayMs;
+  const timer = runtime.syncTimer;
+  // A timer can be overdue, because timers do not run while the device sleeps.
+  if (timer?.userId === userId && timer.dueTime >= now && timer.dueTime <= dueTime) return;
   cancelScheduledSync(runtime);
   const cancel = services.clock.startTimer(() => {
     runtime.syncTimer = null;
-    // A sync in progress schedules the next one when it ends.
-    if (context.isCurrent() && !context.getState().activity.isSyncing) void runSync(context);
+    if (!context.isCurrent()) return;
+    if (context.getState().activity.isSyncing) requestSync(context);
+    else void runSync(context);
   }, delayMs);
   runtime.syncTimer = { userId, dueTime, cancel };
 }

@@ -3,7 +3,6 @@ import type { AccountContext } from '../account-context.ts';
 import { purgeOrphanedFiles } from '../archive/clean-up.ts';
 import { resumeWaitingWork } from '../quota/waiting-work.ts';
 import { refreshRates } from '../rates/refresh-rates.ts';
-import { loadActiveBusiness } from '../records/load-scopes.ts';
 import { renewToken, withAccountApi } from '../session/authorized-api.ts';
 import { pullChanges } from './pull.ts';
 import { pushOutbox } from './push.ts';
@@ -24,7 +23,6 @@ export function synchronize(context: AccountContext): Promise<number> {
     const editedIds = new Set(Object.keys(context.getState().data.outbox));
     const failedCount = await pushOutbox(context, api);
     await pullChanges(context, api);
-    await loadActiveBusiness(context);
     await resumeWaitingWork(context);
     await refreshRates(context, api, editedIds);
     await renewToken(context, api);
