@@ -4,9 +4,10 @@ import { readEcf } from './ecf/read-ecf.ts';
 import { ReadError, type ReadOptions } from './invoice-reader.ts';
 import { createReading } from './parsing/create-reading.ts';
 import { runFirstPass } from './parsing/first-pass.ts';
+import { runSecondPass } from './parsing/second-pass.ts';
 
 async function readPages(pages: DocumentPage[], options: ReadOptions): Promise<Reading> {
-  const pass = await runFirstPass(pages, options);
+  const pass = await runSecondPass(pages, await runFirstPass(pages, options), options);
   const readingPages: ReadingPage[] = [];
   for (const [index, page] of pages.entries()) {
     const rotation = pass.texts[index]?.rotation ?? 0;

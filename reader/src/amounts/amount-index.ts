@@ -16,7 +16,7 @@ export interface Evidence {
 /** The amounts that may be one field of the invoice. */
 export interface AmountIndex {
   /** Distinct values, the best labeled first. */
-  listValues(maxCount: number, minScore?: number): number[];
+  listValues(maxCount: number): number[];
   getEvidence(cents: number): Evidence;
 }
 
@@ -49,6 +49,9 @@ export function getSimilarity(amount: LabeledAmount, cents: number): number {
   if (decimalCount < 2 && digits === expected.slice(0, decimalCount - 2))
     return SIMILARITY.lostDecimals;
   if (!isRecognized(span)) return 0;
+
+  // "2.514" may be "2,514" without its decimals.
+  if (decimalCount === 3 && digits === expected.slice(0, -2)) return SIMILARITY.lostDecimals;
 
   if (digits === expected) return SIMILARITY.lostDecimals;
   if (/^[358]/.test(digits) && digits.slice(1) === expected) return SIMILARITY.misreadCurrencySign;
@@ -95,10 +98,8 @@ export function createAmountIndex(amounts: LabeledAmount[], roleScores: RoleWeig
   }
 
   return {
-    listValues(maxCount, minScore = 0) {
-      const values = entries
-        .filter(({ score }) => score > minScore)
-        .map(({ amount }) => amount.cents);
+    listValues(maxCount) {
+      const values = entries.filter(({ score }) => score > 0).map(({ amount }) => amount.cents);
       return [...new Set(values)].slice(0, maxCount);
     },
     getEvidence(cents) {

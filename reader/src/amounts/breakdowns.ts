@@ -19,8 +19,9 @@ export interface Breakdown extends Charges {
 export const CHARGE_NAMES = ['tip', 'isc', 'otherTaxes'] as const;
 export const GENERAL_RATE = Number(ITBIS_RATE);
 export const TIP_RATE = 0.1;
+const MAX_TAX_RATE = 0.5;
 
-const MAX_VALUE_COUNT = { total: 8, itbis: 6, subtotal: 3, charge: 2, unlabeled: 3 };
+const MAX_VALUE_COUNT = { total: 8, itbis: 6, net: 9, charge: 2, unlabeled: 3 };
 
 function sumCharges({ tip, isc, otherTaxes }: Charges): number {
   return tip + isc + otherTaxes;
@@ -34,13 +35,13 @@ function listDistinct(values: (number | undefined)[]): number[] {
   return [...new Set(values.filter((value) => value !== undefined).map(Math.round))];
 }
 
-function listCharges(figures: Figures, subtotals: number[]): Charges[] {
+function listCharges(figures: Figures): Charges[] {
   const listOptions = (name: keyof Charges): number[] => [
     0,
     ...figures[name].listValues(MAX_VALUE_COUNT.charge),
     sumCents(listDistinctValues(figures.amounts, name)),
   ];
-  const legalTips = subtotals.slice(0, 1).map((subtotal) => subtotal * TIP_RATE);
+  const legalTips = figures.labeledSubtotals.slice(0, 1).map((subtotal) => subtotal * TIP_RATE);
   return listDistinct([...listOptions('tip'), ...legalTips]).flatMap((tip) =>
     listDistinct(listOptions('isc')).flatMap((isc) =>
       listDistinct(listOptions('otherTaxes')).map((otherTaxes) => ({ tip, isc, otherTaxes })),
@@ -56,12 +57,16 @@ function listLargestValues({ amounts }: Figures): number[] {
     .slice(0, MAX_VALUE_COUNT.unlabeled);
 }
 
+/** Only ISC can come near the price itself. */
+function isPossible(breakdown: Breakdown): boolean {
+  const { itbis = 0, tip, otherTaxes } = breakdown;
+  return Math.max(itbis, tip, otherTaxes) <= getNetCents(breakdown) * MAX_TAX_RATE;
+}
+
 /** Combines the printed values with those that follow from them, in case one was misread. */
-export function listBreakdowns(figures: Figures, knownTotal?: number): Breakdown[] {
-  const subtotals = figures.subtotalValues.slice(0, MAX_VALUE_COUNT.subtotal);
-  const nets = subtotals.flatMap((subtotal) =>
-    figures.adjustments.slice(0, 4).map((term) => subtotal + term),
-  );
+export function listBreakdowns(figures: Figures): Breakdown[] {
+  const { knownTotal } = figures;
+  const nets = figures.printedNets.slice(0, MAX_VALUE_COUNT.net);
   const printedItbis = listDistinct([
     ...figures.itbis.listValues(MAX_VALUE_COUNT.itbis),
     figures.itbisRowSum,
@@ -89,11 +94,11 @@ export function listBreakdowns(figures: Figures, knownTotal?: number): Breakdown
     return [undefined, ...listDistinct([...printedItbis, ...computedValues])];
   }
 
-  return listCharges(figures, subtotals)
+  return listCharges(figures)
     .flatMap((charges) =>
       listTotals(sumCharges(charges)).flatMap((total) =>
         listItbisValues(total - sumCharges(charges)).map((itbis) => ({ total, itbis, ...charges })),
       ),
     )
-    .filter((breakdown) => getNetCents(breakdown) >= 0);
+    .filter(isPossible);
 }

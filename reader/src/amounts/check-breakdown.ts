@@ -1,129 +1,120 @@
-import { CHARGE_NAMES, GENERAL_RATE, getNetCents, TIP_RATE, type Breakdown } from './breakdowns.ts';
+import { GENERAL_RATE, getNetCents, TIP_RATE, type Breakdown } from './breakdowns.ts';
 import type { Figures } from './figures.ts';
 
-/** How well a breakdown agrees with the page. Each `…Fit` is from 0 to 1. */
-export interface CheckedBreakdown {
-  breakdown: Breakdown;
+/** The arithmetic that a breakdown satisfies. A fit runs from 0 to 1, and is 1 for exact text. */
+export interface Checks {
   /** The printed subtotal, ITBIS and charges add up to the printed total. */
   sumFit: number;
   /** ITBIS is 18% or 16% of the net amount or of a printed base. */
   rateFit: number;
   /** The items, or the payment less the change, come to the total. */
   isTotalConfirmed: boolean;
-  /** The ITBIS of the items, or of each rate, adds up to the ITBIS. */
-  isItbisSum: boolean;
+  /** The printed subtotal is the net amount with its ITBIS, as on a fiscal printer. */
+  hasGrossSubtotal: boolean;
+  isItbisRowSum: boolean;
+  isItbisColumnSum: boolean;
   isItbisExcessive: boolean;
-  score: number;
+  isLegalTip: boolean;
+  isTotalBelowItem: boolean;
 }
 
-const WEIGHTS = {
-  sumFit: 3,
-  rateFit: 2,
-  grossSubtotalFit: 0.8,
-  totalConfirmed: 1.5,
-  itbisRowSum: 3.3,
-  itbisColumnSum: 1.5,
-  excessiveItbis: -5,
-  unprintedValue: -0.6,
-  legalTip: 0.5,
-  zeroTotal: -2.5,
-  /** Of two totals with equal evidence, the larger includes the other. */
-  totalDigit: 0.15,
-};
 const ITBIS_RATES = [GENERAL_RATE, 0.16];
-/** A template prints "ITBIS 0.00" for each rate that it does not use. */
-const ZERO_ITBIS_FACTOR = 0.7;
 const UNLABELED_SUBTOTAL_FIT = 0.6;
-const ROUNDED_SUM_FACTOR = 0.85;
-/** Issuers round the ITBIS of each line. */
-const RATE_TOLERANCE_CENTS = 3;
+const ROUNDED_SUM_FIT = 0.85;
+const PRINTED_BASE_FIT = 0.9;
+const OTHER_LABEL_FIT = 0.4;
+
+// In centavos.
 const PESO = 100;
+const SUM_TOLERANCE = 2;
+/** Issuers round the ITBIS of each line. */
+const RATE_TOLERANCE = 3;
+
+/** A printed subtotal, after its adjustments, that differs from the net amount by rounding only. */
+export function findRoundedNet(figures: Figures, breakdown: Breakdown): number | undefined {
+  // Some tills round the total to whole pesos.
+  const tolerance = breakdown.total % PESO === 0 ? PESO - 1 : SUM_TOLERANCE;
+  const net = getNetCents(breakdown);
+  const nets = figures.printedNets.filter((printedNet) => Math.abs(printedNet - net) <= tolerance);
+  return nets.includes(net) ? undefined : nets[0];
+}
 
 function getSubtotalFit(figures: Figures, cents: number): number {
-  const { score, similarity, amount } = figures.subtotal.getEvidence(cents);
-  return Math.min(
-    similarity,
-    Math.max(score, amount?.cents === cents ? UNLABELED_SUBTOTAL_FIT : 0),
+  const { score, similarity } = figures.subtotal.getEvidence(cents);
+  return Math.min(similarity, Math.max(score, similarity === 1 ? UNLABELED_SUBTOTAL_FIT : 0));
+}
+
+function getNetFit(figures: Figures, breakdown: Breakdown): number {
+  const net = getNetCents(breakdown);
+  return Math.max(
+    findRoundedNet(figures, breakdown) === undefined ? 0 : ROUNDED_SUM_FIT,
+    ...figures.adjustments.map((adjustment) => getSubtotalFit(figures, net - adjustment)),
   );
 }
 
-/** How well a printed subtotal, after discounts and surcharges, gives `net`. */
-function getNetFit(figures: Figures, net: number, toleranceCents: number): number {
-  const fits = figures.adjustments.flatMap((adjustment) => [
-    getSubtotalFit(figures, net - adjustment),
-    ...figures.subtotalValues
-      .filter((subtotal) => Math.abs(subtotal + adjustment - net) <= toleranceCents)
-      .map((subtotal) => ROUNDED_SUM_FACTOR * getSubtotalFit(figures, subtotal)),
-  ]);
-  return Math.max(...fits);
+function isAtRate(tax: number, base: number, rate: number): boolean {
+  return tax >= PESO && Math.abs(base * rate - tax) <= RATE_TOLERANCE;
 }
 
-function isAtItbisRate(itbis: number, base: number): boolean {
-  return (
-    itbis > RATE_TOLERANCE_CENTS * 10 &&
-    ITBIS_RATES.some((rate) => Math.abs(base * rate - itbis) <= RATE_TOLERANCE_CENTS)
-  );
+function isAtItbisRate(itbis: number, bases: number[]): boolean {
+  return bases.some((base) => ITBIS_RATES.some((rate) => isAtRate(itbis, base, rate)));
 }
 
-function scoreCharges(figures: Figures, breakdown: Breakdown): number {
-  const isLegalTip =
-    breakdown.tip > 0 &&
-    Math.abs(getNetCents(breakdown) * TIP_RATE - breakdown.tip) <= RATE_TOLERANCE_CENTS;
-  return CHARGE_NAMES.filter((name) => breakdown[name] > 0)
-    .map((name) => 1.5 * figures[name].getEvidence(breakdown[name]).score + WEIGHTS.unprintedValue)
-    .reduce((sum, score) => sum + score, isLegalTip ? WEIGHTS.legalTip : 0);
+/** The items may be priced with or without ITBIS. */
+function matchesItems({ items, adjustments }: Figures, breakdown: Breakdown): boolean {
+  const net = getNetCents(breakdown);
+  const sums = adjustments.map((adjustment) => items.lineSum + adjustment);
+  return items.lineSum > 0 && (sums.includes(net) || sums.includes(net + (breakdown.itbis ?? 0)));
 }
 
-function scoreItbis(figures: Figures, itbis: number | undefined): number {
-  if (itbis === undefined) return 0;
-  const labelScore = figures.itbis.getEvidence(itbis).score;
-  const score =
-    Math.max(labelScore, itbis === figures.itbisRowSum ? WEIGHTS.itbisRowSum : 0) +
-    (itbis === figures.items.itbisSum ? WEIGHTS.itbisColumnSum : 0);
-  return (itbis === 0 ? ZERO_ITBIS_FACTOR * score : score) - 1;
+/** A discount or the change also completes a sum, so without the rate it says little. */
+function getItbisTermFit(figures: Figures, itbis: number): number {
+  const { amount, score } = figures.itbis.getEvidence(itbis);
+  const hasOtherLabel =
+    amount !== undefined && score < 1 && Object.values(amount.roles).includes(1);
+  return itbis > 0 && hasOtherLabel ? OTHER_LABEL_FIT : 1;
 }
 
-export function checkBreakdown(
-  figures: Figures,
-  breakdown: Breakdown,
-  isTotalKnown: boolean,
-): CheckedBreakdown {
-  const { total, itbis = 0, isc } = breakdown;
+export function checkBreakdown(figures: Figures, breakdown: Breakdown): Checks {
+  const { total, itbis = 0, isc, tip } = breakdown;
+  const { items, adjustments } = figures;
   const net = getNetCents(breakdown);
   const totalEvidence = figures.total.getEvidence(total);
-  const isItbisSum = itbis === figures.itbisRowSum || itbis === figures.items.itbisSum;
-  const isTotalConfirmed =
-    figures.netPayments.includes(total) ||
-    (totalEvidence.score > 0 && [total, net].includes(figures.items.lineSum));
+  const isNetPayment = figures.netPayments.includes(total);
+  const isItbisRowSum = breakdown.itbis !== undefined && itbis === figures.itbisRowSum;
+  const isItbisColumnSum = breakdown.itbis !== undefined && itbis === items.itbisSum;
 
-  const totalFit =
-    isTotalKnown || figures.netPayments.includes(total) ? 1 : totalEvidence.similarity;
-  const itbisFit = itbis === 0 || isItbisSum ? 1 : figures.itbis.getEvidence(itbis).similarity;
-  const netFit = getNetFit(figures, net, total % PESO === 0 ? PESO - 1 : 2);
-  const sumFit = net === total ? 0 : totalFit * itbisFit * netFit;
-
-  // Any two of the three figures give the third, so a rate means something only if two are printed.
+  const totalFit = isNetPayment || total === figures.knownTotal ? 1 : totalEvidence.similarity;
+  const isItbisImplied = itbis === 0 || isItbisRowSum || isItbisColumnSum;
+  const itbisFit = isItbisImplied ? 1 : figures.itbis.getEvidence(itbis).similarity;
+  const netFit = getNetFit(figures, breakdown);
+  // Any two of the three figures give the third, so a rate counts only if two are printed.
   const pairFit = Math.max(totalFit * itbisFit, totalFit * netFit, itbisFit * netFit);
-  const rateFit = Math.max(
-    isAtItbisRate(itbis, net) || isAtItbisRate(itbis, net + isc) ? pairFit : 0,
-    figures.subtotalValues.some((base) => base < total && isAtItbisRate(itbis, base))
-      ? 0.9 * itbisFit
-      : 0,
-  );
-  const isItbisExcessive = itbis > (net + isc) * GENERAL_RATE * 1.01 + PESO;
-  const hasGrossSubtotal = figures.adjustments.some((adjustment) =>
-    figures.labeledSubtotals.includes(net + itbis - adjustment),
-  );
+  const printedBases = figures.subtotalValues.filter((base) => base < net);
 
-  const score =
-    (totalFit > 0 ? totalEvidence.score : WEIGHTS.unprintedValue) +
-    scoreItbis(figures, breakdown.itbis) +
-    scoreCharges(figures, breakdown) +
-    WEIGHTS.sumFit * sumFit +
-    WEIGHTS.rateFit * rateFit +
-    (hasGrossSubtotal ? WEIGHTS.grossSubtotalFit : 0) +
-    (isTotalConfirmed ? WEIGHTS.totalConfirmed : 0) +
-    (isItbisExcessive ? WEIGHTS.excessiveItbis * (1 - 0.6 * sumFit) : 0) +
-    (total === 0 ? WEIGHTS.zeroTotal : WEIGHTS.totalDigit * Math.log10(total));
-  return { breakdown, sumFit, rateFit, isTotalConfirmed, isItbisSum, isItbisExcessive, score };
+  const rateFit = Math.max(
+    isAtItbisRate(itbis, [net, net + isc]) ? pairFit : 0,
+    isAtItbisRate(itbis, printedBases) ? PRINTED_BASE_FIT * itbisFit : 0,
+  );
+  const termFit = rateFit > 0 ? 1 : getItbisTermFit(figures, itbis);
+  // With no tax and no adjustment, there is no sum to check.
+  const hasTerms =
+    net < total ||
+    figures.labeledSubtotals.some((cents) => cents !== net && adjustments.includes(net - cents));
+
+  return {
+    sumFit: hasTerms ? totalFit * itbisFit * netFit * termFit : 0,
+    rateFit,
+    isTotalConfirmed: isNetPayment || (totalEvidence.score > 0 && matchesItems(figures, breakdown)),
+    hasGrossSubtotal: adjustments.some((adjustment) =>
+      figures.labeledSubtotals.includes(net + itbis - adjustment),
+    ),
+    isItbisRowSum,
+    isItbisColumnSum,
+    isItbisExcessive: itbis > (net + isc) * GENERAL_RATE + PESO,
+    isLegalTip: isAtRate(tip, net, TIP_RATE),
+    isTotalBelowItem: items.lineTotals.some(
+      ({ cents }) => cents + Math.min(...adjustments) > total,
+    ),
+  };
 }

@@ -9,6 +9,8 @@ import { labelAmounts, listAmountsWithRole, type LabeledAmount } from './label-a
 export interface Figures {
   amounts: LabeledAmount[];
   items: ItemTable;
+  /** The total in the QR code. */
+  knownTotal?: number;
   total: AmountIndex;
   itbis: AmountIndex;
   subtotal: AmountIndex;
@@ -21,6 +23,8 @@ export interface Figures {
   labeledSubtotals: number[];
   /** What may lie between a subtotal and the net amount: discounts, freight, exempt goods. */
   adjustments: number[];
+  /** The likeliest subtotals after each adjustment. */
+  printedNets: number[];
   /** The sum of the ITBIS rows, where each rate has its own. */
   itbisRowSum?: number;
   /** Each payment less the change. */
@@ -39,17 +43,20 @@ const TOTAL_SCORES = {
   cash: 1,
   subtotal: 1,
 };
-const ITBIS_SCORES = { itbis: 3, itbisColumn: 2.2, grossTotal: 1 };
+const ITBIS_SCORES = { totalItbis: 3.5, itbis: 3, itbisColumn: 2.2, grossTotal: 1 };
 const SUBTOTAL_SCORES = {
   subtotal: 1,
   taxed: 1,
   exempt: 0.9,
   net: 0.9,
-  total: 0.8,
-  amount: 0.8,
+  total: 0.9,
+  amount: 0.9,
   grandTotal: 0.6,
 };
 const MAX_SUBTOTAL_COUNT = 5;
+const MAX_NET_BASE_COUNT = 3;
+/** "18.00%" and "16.00%" with the percent sign misread. */
+const RATES_AS_CENTS = [1800, 1600];
 const MAX_ADJUSTMENT_COUNT = 4;
 
 export function listDistinctValues(amounts: LabeledAmount[], ...roles: AmountRole[]): number[] {
@@ -76,23 +83,34 @@ function listNetPayments(amounts: LabeledAmount[]): number[] {
     .map((payment) => payment - change);
 }
 
-export function collectFigures(rows: Row[]): Figures {
+export function collectFigures(rows: Row[], knownTotal?: number): Figures {
   const amounts = labelAmounts(rows);
-  const itbisRows = listDistinctValues(amounts, 'itbis');
+  const itbisRows = listDistinctValues(amounts, 'itbis').filter(
+    (cents) => !RATES_AS_CENTS.includes(cents),
+  );
   const subtotal = createAmountIndex(amounts, SUBTOTAL_SCORES);
+  const subtotalValues = subtotal.listValues(MAX_SUBTOTAL_COUNT).filter((cents) => cents > 0);
+  const adjustments = listAdjustments(amounts);
   return {
     amounts,
+    knownTotal,
     items: readItemTable(rows, amounts),
     total: createAmountIndex(amounts, TOTAL_SCORES),
     itbis: createAmountIndex(amounts, ITBIS_SCORES),
     subtotal,
-    subtotalValues: subtotal.listValues(MAX_SUBTOTAL_COUNT).filter((cents) => cents > 0),
+    subtotalValues,
     labeledSubtotals: listDistinctValues(amounts, 'subtotal', 'taxed', 'exempt'),
     tip: createAmountIndex(amounts, { tip: 1 }),
     isc: createAmountIndex(amounts, { isc: 1 }),
     otherTaxes: createAmountIndex(amounts, { otherTaxes: 1 }),
-    adjustments: listAdjustments(amounts),
-    itbisRowSum: itbisRows.length === 2 ? sumCents(itbisRows) : undefined,
+    adjustments,
+    printedNets: adjustments
+      .flatMap((adjustment) =>
+        subtotalValues.slice(0, MAX_NET_BASE_COUNT).map((cents) => cents + adjustment),
+      )
+      .filter((cents) => cents > 0),
+    itbisRowSum:
+      itbisRows.length > 1 ? sumCents(itbisRows.slice(0, RATES_AS_CENTS.length)) : undefined,
     netPayments: listNetPayments(amounts),
   };
 }

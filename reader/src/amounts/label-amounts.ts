@@ -20,8 +20,6 @@ import { findPrintedAmounts, type PrintedAmount } from './printed-amounts.ts';
 export interface LabeledAmount extends PrintedAmount {
   /** From 0 to 1: how firmly the layout ties the amount to a label of each role. */
   roles: RoleWeights;
-  /** Whether it follows a description instead of a known label. */
-  isItem: boolean;
 }
 
 /** Words, and the amounts that follow them on their row. Either part may be missing. */
@@ -39,21 +37,26 @@ const LINK_WEIGHTS = {
   nearbyUnusedLabel: 0.7,
   nearbyUsedLabel: 0.3,
 };
-const WHOLE_NUMBER_FACTOR = 0.6;
+/** A bare whole number, or one with three decimals, is often a quantity or a misreading. */
+const UNUSUAL_SHAPE_FACTOR = 0.6;
 const MAX_NEARBY_DISTANCE = 1.4;
 const NEARBY_ROW_COUNT = 2;
 /** More letters than this make a sentence or a product's name. */
 const MAX_LABEL_LETTER_COUNT = 45;
-const CURRENCY_MARK = /\b(R[D0O] ?[$S58]?|US ?[$SD]|DOP|EUR)(?![A-Z])/g;
+const CURRENCY_MARK = /(R[D0O] ?\$|(?<!CA)RD[S58]?|\bR[0O]?S|US ?[$D]|DOP|\bEUR)(?![A-Z])/g;
 
 function hasWords(span: Span): boolean {
   return countLetters(getText(span).replace(CURRENCY_MARK, '')) >= 2;
 }
 
+function hasCurrencySign({ row, start }: Span): boolean {
+  return /[$€£] ?$/.test(row.text.slice(0, start));
+}
+
 /** A whole number is usually a quantity or a code, unless it is marked as money or ends its row. */
 function isLikelyMoney({ decimalCount, span }: PrintedAmount): boolean {
   const { row, start, end } = span;
-  if (decimalCount > 0 || /[$€£] ?$/.test(row.text.slice(0, start))) return true;
+  if (decimalCount > 0 || hasCurrencySign(span)) return true;
   if (/[A-Z]/.test(row.text.charAt(start - 1) + row.text.charAt(start))) return false;
   return (
     getText(span).includes(',') || (/^\W*$/.test(row.text.slice(end)) && !/\d[.,]\d/.test(row.text))
@@ -72,8 +75,13 @@ function listLabels(row: Row, start: number, end: number): Span[] {
     .filter(hasWords);
 }
 
+/** On a narrow or curved page, the headings of the items take more than one row. */
+function isInItemHeading(rows: Row[], { index, text }: Row): boolean {
+  if (/\d[.,]\d\d/.test(text)) return false;
+  return rows.slice(Math.max(0, index - 1), index + 2).some((row) => isItemHeading(row.text));
+}
+
 function splitIntoEntries(row: Row): Entry[] {
-  if (isItemHeading(row.text)) return [];
   const entries: Entry[] = [{ amounts: [] }];
   let position = 0;
   for (const amount of findPrintedAmounts(row).filter(isLikelyMoney)) {
@@ -121,16 +129,17 @@ function listHeadingLinks(rows: Row[], entriesByRow: Entry[][], { span }: Printe
   return role ? [[role, LINK_WEIGHTS.heading]] : [];
 }
 
-function combineLinks(links: Link[], { decimalCount }: PrintedAmount): RoleWeights {
+function combineLinks(links: Link[], { decimalCount, span }: PrintedAmount): RoleWeights {
   const roles: RoleWeights = {};
-  const factor = decimalCount === 0 ? WHOLE_NUMBER_FACTOR : 1;
+  const isUsualShape = decimalCount === 0 ? hasCurrencySign(span) : decimalCount !== 3;
+  const factor = isUsualShape ? 1 : UNUSUAL_SHAPE_FACTOR;
   for (const [role, weight] of links) roles[role] = Math.max(roles[role] ?? 0, weight * factor);
   return roles;
 }
 
 /** Finds every amount, and the labels that it may belong to. */
 export function labelAmounts(rows: Row[]): LabeledAmount[] {
-  const entriesByRow = rows.map(splitIntoEntries);
+  const entriesByRow = rows.map((row) => (isInItemHeading(rows, row) ? [] : splitIntoEntries(row)));
   return entriesByRow.flat().flatMap((entry) =>
     entry.amounts.map((amount) => {
       const links = [
@@ -138,8 +147,8 @@ export function labelAmounts(rows: Row[]): LabeledAmount[] {
         ...listNearbyLinks(entriesByRow, amount),
         ...listHeadingLinks(rows, entriesByRow, amount),
       ];
-      const isItem = entry.label !== undefined && entry.role === undefined;
-      return { ...amount, roles: combineLinks(links, amount), isItem };
+
+      return { ...amount, roles: combineLinks(links, amount) };
     }),
   );
 }
@@ -149,7 +158,11 @@ export function listAmountsWithRole(
   amounts: LabeledAmount[],
   ...roles: AmountRole[]
 ): LabeledAmount[] {
-  return amounts.filter((amount) =>
-    roles.some((role) => (amount.roles[role] ?? 0) > LINK_WEIGHTS.earlierInRow),
-  );
+  return amounts.filter((amount) => {
+    const bestWeight = Math.max(...Object.values(amount.roles));
+    return (
+      bestWeight > LINK_WEIGHTS.earlierInRow &&
+      roles.some((role) => amount.roles[role] === bestWeight)
+    );
+  });
 }

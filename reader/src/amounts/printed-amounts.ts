@@ -9,9 +9,23 @@ export interface PrintedAmount {
   span: Span;
 }
 
-/** Digits with separators. OCR may put a space beside a separator, or in place of a comma. */
-const NUMBER =
-  /(?:(?<![\dA-Z.])\.)?\d+(?:[.,]\d+|(?<![.,]\d\d)(?:[.,] | [.,]|[.,]{2})\d{2,3}(?!\d))*/g;
+const NUMBER = new RegExp(
+  [
+    // Two amounts that OCR joined: "80.86530.00".
+    /[\d,]+\.\d\d(?=[\d,]{2,}\.\d\d(?![\d.]))/,
+    // A colon for the decimal point, where it cannot be a time: "RD$25:00" and "1,180:00".
+    /(?:(?<=\$ ?)\d{1,2}|(?<![\d/.:-])(?:\d{1,3}[,:]?)?\d{3}|(?<![\d:])0):\d\d(?![\d:])/,
+    // A space or a dash for the decimal point, in a cell that holds nothing else: "359 95".
+    /(?<=^|[\t$] ?)\d{1,3}(?:[.,]?\d{3})?[ -]\d\d(?=\t|$)/,
+    // A space or a colon for the comma, at the start of a cell: "1 180.00".
+    /(?<=^|[\t$:] ?)[1-9]\d{0,2}[ :]\d{3}[.,]\d\d(?!\d)/,
+    // Digits with separators, beside which OCR may put a space.
+    /(?:(?<![\dA-Z.])\.(?=\d\d(?![\d.,])))?\d+(?:[.,]\d+|(?<![.,]\d\d)(?:[.,] | [.,]|[.,]{2})\d{2,3}(?!\d))*/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'g',
+);
 /** Marks a number as a rate, a time, a date, a phone number or a code. */
 const NON_AMOUNT_SUFFIX = /^(\s?%|[:/-]\d)/;
 const NON_AMOUNT_PREFIX = /(\d[:/-]|[#*X]{2,} ?|#)$/;
@@ -30,7 +44,9 @@ function readAmount(span: Span): PrintedAmount | undefined {
   const { numericText } = span.row;
   if (NON_AMOUNT_SUFFIX.test(numericText.slice(span.end))) return undefined;
 
-  const text = numericText.slice(span.start, span.end).replace(/ |[.,](?=[.,])/g, '');
+  const text = numericText
+    .slice(span.start, span.end)
+    .replace(/\D+/g, (separator) => (separator.includes(',') ? ',' : '.'));
   const match = AMOUNT_SHAPES.map((shape) => shape.exec(text)).find(Boolean);
   if (!match) return undefined;
   const [, integerPart = '', decimals = ''] = match;

@@ -1,44 +1,131 @@
-import { CONFIDENCE, rankByScore, type Finding, type Findings } from '../fields/finding.ts';
+import {
+  CONFIDENCE,
+  applyVerdict,
+  type Finding,
+  type Findings,
+  type Verdict,
+} from '../fields/finding.ts';
 import { getLowestConfidence } from '../layout/spans.ts';
 import type { Evidence } from './amount-index.ts';
 import type { AmountRole } from './amount-roles.ts';
-import { CHARGE_NAMES, getNetCents, listBreakdowns } from './breakdowns.ts';
+import { CHARGE_NAMES, getNetCents } from './breakdowns.ts';
 import { convertToMoney } from './cents.ts';
-import { checkBreakdown, type CheckedBreakdown } from './check-breakdown.ts';
+import { findRoundedNet } from './check-breakdown.ts';
 import type { Figures } from './figures.ts';
 import { listAmountsWithRole } from './label-amounts.ts';
+import { rankBreakdowns, type ScoredBreakdown } from './rank-breakdowns.ts';
 
 /** Below this, no label and no arithmetic shows that any amount is the total. */
-const MIN_SCORE = 1.8;
+const MIN_SCORE = 2;
 const MIN_SCORE_MARGIN = 1;
 const MIN_CLEAR_LABEL_SCORE = 2;
-const MIN_SUM_FIT = 0.75;
+/** A sum that holds only within rounding fits less, since it cannot confirm the last digit. */
+const MIN_CONFIRMING_FIT = 0.88;
 
-interface Verdict {
-  isCorroborated: boolean;
-  isContested: boolean;
+function createFinding(cents: number, { amount }: Evidence, verdict: Verdict): Finding {
+  const textConfidence =
+    amount?.cents === cents ? getLowestConfidence(amount.span) : CONFIDENCE.doubtful;
+  return {
+    value: convertToMoney(cents),
+    span: amount?.span,
+    ...applyVerdict(textConfidence, verdict),
+  };
 }
 
-function createFinding(cents: number, evidence: Evidence, verdict: Verdict): Finding {
-  const span = evidence.amount?.span;
-  const isPrinted = span !== undefined && evidence.amount?.cents === cents;
-  const textConfidence = isPrinted ? getLowestConfidence(span) : CONFIDENCE.doubtful;
-  const confidence = Math.min(
-    Math.max(textConfidence, verdict.isCorroborated ? CONFIDENCE.corroborated : 0),
-    verdict.isContested ? CONFIDENCE.ambiguous : 1,
-  );
-  return { value: convertToMoney(cents), confidence, span };
-}
-
-function hasCloseRival([best, ...others]: CheckedBreakdown[], name: 'total' | 'itbis'): boolean {
+function hasCloseRival(
+  best: ScoredBreakdown,
+  others: ScoredBreakdown[],
+  name: 'total' | 'itbis',
+): boolean {
   const rival = others.find(
-    ({ breakdown }) => (breakdown[name] ?? 0) !== (best?.breakdown[name] ?? 0),
+    ({ breakdown }) => (breakdown[name] ?? 0) !== (best.breakdown[name] ?? 0),
   );
-  return best !== undefined && rival !== undefined && best.score - rival.score < MIN_SCORE_MARGIN;
+  return rival !== undefined && best.score - rival.score < MIN_SCORE_MARGIN;
 }
 
-function findLabeledAmount(figures: Figures, role: AmountRole): Finding | undefined {
-  const amount = listAmountsWithRole(figures.amounts, role).findLast(
+function describeTotal(
+  figures: Figures,
+  best: ScoredBreakdown,
+  others: ScoredBreakdown[],
+): Finding {
+  const { breakdown, checks } = best;
+  const evidence = figures.total.getEvidence(breakdown.total);
+  if (figures.knownTotal !== undefined) {
+    return createFinding(breakdown.total, evidence, { isCorroborated: true, isContested: false });
+  }
+  const isCorroborated =
+    checks.sumFit >= MIN_CONFIRMING_FIT || checks.isTotalConfirmed || evidence.isRepeated;
+  const isProven = evidence.score > 0 && checks.sumFit === 1 && checks.rateFit === 1;
+  const contradictsSubtotal =
+    figures.labeledSubtotals.length > 0 && checks.sumFit === 0 && !checks.hasGrossSubtotal;
+  const isUnclear =
+    evidence.score < MIN_CLEAR_LABEL_SCORE ||
+    checks.isTotalBelowItem ||
+    contradictsSubtotal ||
+    evidence.amount?.decimalCount !== 2;
+  return createFinding(breakdown.total, evidence, {
+    isCorroborated,
+    isContested:
+      hasCloseRival(best, others, 'total') ||
+      (evidence.score <= 1 && !isProven) ||
+      (isUnclear && !isCorroborated),
+  });
+}
+
+function describeItbis(
+  figures: Figures,
+  best: ScoredBreakdown,
+  others: ScoredBreakdown[],
+): Finding | undefined {
+  const { breakdown, checks } = best;
+  if (breakdown.itbis === undefined) return undefined;
+  const evidence = figures.itbis.getEvidence(breakdown.itbis);
+  const isCorroborated =
+    checks.sumFit >= MIN_CONFIRMING_FIT ||
+    evidence.isRepeated ||
+    (evidence.similarity === 1 &&
+      (checks.rateFit >= MIN_CONFIRMING_FIT || checks.isItbisRowSum || checks.isItbisColumnSum));
+  const isUnclear = evidence.score < MIN_CLEAR_LABEL_SCORE || evidence.amount?.decimalCount !== 2;
+  return createFinding(breakdown.itbis, evidence, {
+    isCorroborated,
+    isContested:
+      hasCloseRival(best, others, 'itbis') ||
+      checks.isItbisExcessive ||
+      (evidence.score < 1 && checks.sumFit * checks.rateFit < MIN_CONFIRMING_FIT) ||
+      (isUnclear && !isCorroborated),
+  });
+}
+
+function describeCharges(figures: Figures, { breakdown, checks }: ScoredBreakdown): Findings {
+  const addsUp = checks.sumFit >= MIN_CONFIRMING_FIT;
+  const charges: Findings = {};
+  for (const name of CHARGE_NAMES.filter((charge) => breakdown[charge] > 0)) {
+    const evidence = figures[name].getEvidence(breakdown[name]);
+    charges[name] = createFinding(breakdown[name], evidence, {
+      isCorroborated: addsUp && evidence.score > 0,
+      isContested: checks.sumFit === 0 && checks.rateFit < 1,
+    });
+  }
+  return charges;
+}
+
+/** The net amount follows from the other amounts, so it is as sure as the least sure of them. */
+function describeSubtotal(
+  figures: Figures,
+  { breakdown }: ScoredBreakdown,
+  parts: Findings,
+): Finding {
+  const net = findRoundedNet(figures, breakdown) ?? getNetCents(breakdown);
+  return {
+    value: convertToMoney(net),
+    confidence: Math.min(...Object.values(parts).map((part) => part?.confidence ?? 1)),
+    span: figures.subtotal.getEvidence(net).amount?.span ?? parts.total?.span,
+  };
+}
+
+/** No arithmetic confirms these, so they always need review. */
+function findLabeledAmount(figures: Figures, ...roles: AmountRole[]): Finding | undefined {
+  const amount = listAmountsWithRole(figures.amounts, ...roles).findLast(
     ({ cents, decimalCount }) => cents > 0 && decimalCount === 2,
   );
   if (!amount) return undefined;
@@ -46,62 +133,20 @@ function findLabeledAmount(figures: Figures, role: AmountRole): Finding | undefi
   return { value: convertToMoney(amount.cents), confidence, span: amount.span };
 }
 
-/** Picks the amounts that fit together best. `knownTotal`, in centavos, comes from a QR code. */
-export function selectAmounts(figures: Figures, knownTotal?: number): Findings {
-  const isTotalKnown = knownTotal !== undefined;
-  const ranking = rankByScore(
-    listBreakdowns(figures, knownTotal).map((breakdown) =>
-      checkBreakdown(figures, breakdown, isTotalKnown),
-    ),
-  );
-  const [best] = ranking;
-  if (!best || (best.score < MIN_SCORE && !isTotalKnown)) {
-    return { itbis: findLabeledAmount(figures, 'itbis') };
+/** Picks the amounts that fit together best. */
+export function selectAmounts(figures: Figures): Findings {
+  const [best, ...others] = rankBreakdowns(figures);
+  if (!best || (best.score < MIN_SCORE && figures.knownTotal === undefined)) {
+    return { itbis: findLabeledAmount(figures, 'itbis', 'totalItbis') };
   }
-
-  const { breakdown, sumFit, rateFit } = best;
-  const addsUp = sumFit >= MIN_SUM_FIT;
-  const totalEvidence = figures.total.getEvidence(breakdown.total);
-  const isTotalCorroborated =
-    isTotalKnown || addsUp || best.isTotalConfirmed || totalEvidence.isRepeated;
-  const total = createFinding(breakdown.total, totalEvidence, {
-    isCorroborated: isTotalCorroborated,
-    isContested:
-      hasCloseRival(ranking, 'total') ||
-      (totalEvidence.score === 0 && !isTotalKnown) ||
-      (!isTotalCorroborated && totalEvidence.score < MIN_CLEAR_LABEL_SCORE),
-  });
-  const findings: Findings = { total };
-
-  if (breakdown.itbis !== undefined) {
-    const evidence = figures.itbis.getEvidence(breakdown.itbis);
-    const isCorroborated =
-      addsUp || rateFit >= 0.9 || evidence.isRepeated || (best.isItbisSum && evidence.score > 0);
-    findings.itbis = createFinding(breakdown.itbis, evidence, {
-      isCorroborated,
-      isContested:
-        hasCloseRival(ranking, 'itbis') ||
-        best.isItbisExcessive ||
-        (!isCorroborated && evidence.score < MIN_CLEAR_LABEL_SCORE),
-    });
-  }
-  for (const name of CHARGE_NAMES.filter((charge) => breakdown[charge] > 0)) {
-    const evidence = figures[name].getEvidence(breakdown[name]);
-    findings[name] = createFinding(breakdown[name], evidence, {
-      isCorroborated: addsUp && evidence.score > 0,
-      isContested: !addsUp && rateFit < 1,
-    });
-  }
-
-  const net = getNetCents(breakdown);
-  const subtotal = {
-    value: convertToMoney(net),
-    confidence: Math.min(...Object.values(findings).map(({ confidence }) => confidence)),
-    span: figures.subtotal.getEvidence(net).amount?.span ?? total.span,
+  const parts = {
+    total: describeTotal(figures, best, others),
+    itbis: describeItbis(figures, best, others),
+    ...describeCharges(figures, best),
   };
   return {
-    ...findings,
-    subtotal,
+    subtotal: describeSubtotal(figures, best, parts),
+    ...parts,
     itbisWithheld: findLabeledAmount(figures, 'itbisWithheld'),
     isrWithheld: findLabeledAmount(figures, 'isrWithheld'),
   };

@@ -18,22 +18,24 @@ const ALIASES: Record<string, string[]> = {
 };
 
 /** A state's abbreviation and a ZIP code. */
-const US_ADDRESS = /, ?[A-Z]{2},? \d{5}(-\d{4})?$/;
+const US_ADDRESS = /[A-Z], ?(?!CP)[A-Z]{2},? \d{5}(-\d{4})?$/;
 
-function joinWords(foldedText: string): string {
-  return (foldedText.match(/[A-Z]+/g) ?? []).map((word) => ` ${word}`).join('');
+function removeNonLetters(foldedText: string): string {
+  return foldedText.replace(/^\s*THE |[^A-Z]/g, '');
 }
 
-const COUNTRY_NAMES = COUNTRIES.flatMap(({ code, alpha2, name }) =>
-  [name.es, name.en, ...(ALIASES[alpha2] ?? [])].map((text) => ({
-    code,
-    words: joinWords(foldText(text)),
-  })),
-).sort((a, b) => b.words.length - a.words.length);
+const CODES_BY_NAME = new Map(
+  COUNTRIES.flatMap(({ code, alpha2, name }) =>
+    [name.es, name.en, ...(ALIASES[alpha2] ?? [])].map((text) => [
+      removeNonLetters(foldText(text)),
+      code,
+    ]),
+  ),
+);
 
-/** Returns the numeric code of the country with which an address line ends. */
+/** Returns the numeric code of the country that is the last part of an address line. */
 export function findCountryCode(foldedText: string): string | undefined {
-  const words = joinWords(foldedText);
-  const country = COUNTRY_NAMES.find((name) => words.endsWith(name.words));
-  return country?.code ?? (US_ADDRESS.test(foldedText) ? UNITED_STATES_CODE : undefined);
+  if (US_ADDRESS.test(foldedText)) return UNITED_STATES_CODE;
+  const names = [foldedText, foldedText.split(/[,:(\d·|-]/).at(-1) ?? ''];
+  return names.map((name) => CODES_BY_NAME.get(removeNonLetters(name))).find(Boolean);
 }

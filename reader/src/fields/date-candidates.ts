@@ -14,25 +14,25 @@ export interface DateCandidate {
 
 const classifyMonth = createClassifier({
   1: 'ENERO, ENE, JANUARY, JAN',
-  2: 'FEBRERO, FEB, FEBRUARY',
-  3: 'MARZO, MAR, MARCH',
+  2: 'FEBRERO, FEB, FEH, FEBRUARY',
+  3: 'MARZO, MAR, NAR, MARCH',
   4: 'ABRIL, ABR, APRIL, APR',
-  5: 'MAYO, MAY',
+  5: 'MAYO, MAY, NAY',
   6: 'JUNIO, JUN, JUNE',
   7: 'JULIO, JUL, JULY',
   8: 'AGOSTO, AGO, AUGUST, AUG',
   9: 'SEPTIEMBRE, SEP, SEPT, SET, 8EP, SEPTEMBER',
   10: 'OCTUBRE, OCT, OCTOBER',
-  11: 'NOVIEMBRE, NOV, NOVEMBER',
+  11: 'NOVIEMBRE, NOV, NOY, MOV, NOVEMBER',
   12: 'DICIEMBRE, DIC, DECEMBER, DEC',
 });
 
 const DAY = '(?<day>[0-3]?\\d)';
 const MONTH = '(?<month>[0-3]?\\d)';
-const MONTH_NAME = '(?<monthName>[A-Z058][A-Z01][A-Z0][A-Z]{0,7}?)';
+const MONTH_NAME = '(?<monthName>[A-Z058][A-Z018][A-Z08][A-Z]{0,7}?)';
 const FULL_YEAR = '(?<year>20[0-4]\\d)';
 /** OCR often drops the space between the year and the time. */
-const YEAR = '(?<year>20[0-4]\\d|[0-4]\\d(?=\\D|$|\\d\\d?[:.]\\d\\d))';
+const YEAR = '(?<year>20[0-4]\\d|[0-4]\\d(?=\\D|$|\\d\\d?[:.-]\\d\\d|\\d{4}:))';
 const GAP = '[\\s.,/-]{0,3}';
 
 function compilePatterns(sources: string[]): RegExp[] {
@@ -42,9 +42,10 @@ function compilePatterns(sources: string[]): RegExp[] {
 const YEAR_FIRST = `(?<!\\d)${FULL_YEAR}[/.-](?<isoMonth>[01]?\\d)[/.-]${DAY}`;
 const NUMERIC_PATTERNS = compilePatterns([
   YEAR_FIRST,
-  `(?<!\\d)${DAY} ?[/-] ?${MONTH} ?[/-] ?${YEAR}`,
+  `(?<!\\d)${DAY} ?[/-] ?${MONTH} ?[/-] ?${YEAR}(?!\\d-\\d)`,
   `(?<![\\d.,])${DAY}\\.${MONTH}\\.${YEAR}`,
   `(?<day>[0-3]\\d)[/.-]${MONTH}[/.-]${FULL_YEAR}`,
+  `(?<day>[0-3]\\d)/${MONTH}/${YEAR}`,
 ]);
 const NAMED_MONTH_PATTERNS = compilePatterns([
   `(?<!\\d)${DAY}${GAP}(?:DIAS DEL MES )?(?:DE ?)?${MONTH_NAME}${GAP}(?:DEL? ?)?(?:ANO )?${YEAR}`,
@@ -67,6 +68,10 @@ function readDate({ span, groups }: SpanMatch, isDamaged: boolean): DateCandidat
   return { dayFirst, monthFirst, span, isDamaged };
 }
 
+function isOnCalendar({ dayFirst, monthFirst }: DateCandidate): boolean {
+  return dayFirst !== null || monthFirst !== null;
+}
+
 function findRowDates(row: Row): DateCandidate[] {
   const matchDates = (patterns: RegExp[], text: string, isDamaged: boolean): DateCandidate[] =>
     patterns
@@ -74,10 +79,10 @@ function findRowDates(row: Row): DateCandidate[] {
       .map((match) => readDate(match, isDamaged));
   const dates = [
     ...matchDates(NUMERIC_PATTERNS, row.numericText, false),
-    ...matchDates(NAMED_MONTH_PATTERNS, row.text, false),
-    ...matchDates(NAMED_MONTH_PATTERNS, row.numericText, false),
-    ...matchDates(DAMAGED_PATTERNS, row.numericText, true),
-  ].filter(({ dayFirst, monthFirst }) => dayFirst ?? monthFirst);
+    ...matchDates(NAMED_MONTH_PATTERNS, row.text, false).filter(isOnCalendar),
+    ...matchDates(NAMED_MONTH_PATTERNS, row.numericText, false).filter(isOnCalendar),
+    ...matchDates(DAMAGED_PATTERNS, row.numericText, true).filter(isOnCalendar),
+  ];
 
   // Where patterns overlap, the stricter one comes first.
   return dates
@@ -85,6 +90,7 @@ function findRowDates(row: Row): DateCandidate[] {
       (date) =>
         dates.find(({ span }) => span.start < date.span.end && span.end > date.span.start) === date,
     )
+    .filter(isOnCalendar)
     .sort((a, b) => a.span.start - b.span.start);
 }
 

@@ -6,6 +6,8 @@ export interface Finding<Value = string> {
   value: Value;
   confidence: number;
   span?: Span;
+  /** Whether a check digit, arithmetic or a second occurrence confirms the value. */
+  isCorroborated?: boolean;
 }
 
 export type FieldName = keyof ReadingFields;
@@ -19,15 +21,31 @@ export interface ParsedInvoice {
 export const CONFIDENCE = {
   /** From an XML file or a QR code. */
   exact: 1,
-  /** Confirmed by a check digit, by arithmetic or by a second occurrence. */
+
   corroborated: 0.98,
   /** A field below this needs review. */
   trusted: 0.9,
-  /** Another candidate is about as likely, or nothing confirms that this is the right one. */
+
   ambiguous: 0.7,
   /** Differs from the text that was read, or fails a check. */
   doubtful: 0.5,
 } as const;
+
+export interface Verdict {
+  isCorroborated: boolean;
+  /** Whether another candidate is about as likely, or nothing shows that this is the field. */
+  isContested: boolean;
+}
+
+/** Corroboration outweighs unsure characters, but not doubt about which value is the field. */
+export function applyVerdict(
+  textConfidence: number,
+  { isCorroborated, isContested }: Verdict,
+): Pick<Finding, 'confidence' | 'isCorroborated'> {
+  const confidence = Math.max(textConfidence, isCorroborated ? CONFIDENCE.corroborated : 0);
+  if (isContested) return { confidence: Math.min(confidence, CONFIDENCE.ambiguous) };
+  return { confidence, isCorroborated };
+}
 
 export function createExactFinding<Value>(value?: Value | null): Finding<Value> | undefined {
   return value ? { value, confidence: CONFIDENCE.exact } : undefined;
@@ -40,13 +58,13 @@ export function rankByScore<Candidate extends { score: number }>(
   return candidates.toSorted((a, b) => b.score - a.score);
 }
 
-/** Adds the weights of the features that hold. */
+/** Adds the weight of each feature, times its value if that is a number. */
 export function sumWeights<Feature extends string>(
   weights: Record<Feature, number>,
-  features: Record<Feature, boolean>,
+  features: Record<Feature, boolean | number>,
 ): number {
   const names = Object.keys(weights) as Feature[];
-  return names.reduce((sum, name) => sum + (features[name] ? weights[name] : 0), 0);
+  return names.reduce((sum, name) => sum + weights[name] * Number(features[name]), 0);
 }
 
 export function omitAbsent(findings: Findings): Findings {

@@ -40,6 +40,12 @@ function listIdentifiers(row: Row): Span[] {
     .filter(({ start }) => !dates.some(({ span }) => start >= span.start && start < span.end));
 }
 
+/** A European VAT number starts with a country's two letters, sometimes set apart. */
+function extendOverCountryPrefix(span: Span): Span {
+  const prefix = /(?<=: ?)[A-Z]{2} $/.exec(span.row.text.slice(0, span.start));
+  return { ...span, start: prefix?.index ?? span.start };
+}
+
 function findCountry(rows: Row[]): Finding | undefined {
   const countries = rows.flatMap(listCells).flatMap((span) => {
     const value = findCountryCode(getText(span));
@@ -68,7 +74,7 @@ export function findForeignSupplier(
     identifiers.find(({ label }) => label === 'invoiceNumber') ??
     identifiers.find(({ label }) => label === 'otherNumber');
   return {
-    issuerTaxId: createIdentifierFinding(taxId?.span),
+    issuerTaxId: createIdentifierFinding(taxId && extendOverCountryPrefix(taxId.span)),
     documentNumber: createIdentifierFinding(documentNumber?.span),
     country: findCountry(rows),
   };

@@ -1,9 +1,16 @@
 import { countDaysBetween, type Day } from '@cuadre/core';
 import { createClassifier } from '../layout/keywords.ts';
 import type { Row } from '../layout/rows.ts';
-import { getHeadingText, getLeadingText, getLowestConfidence, type Span } from '../layout/spans.ts';
+import {
+  getHeadingText,
+  getLeadingText,
+  getLowestConfidence,
+  getText,
+  isRecognized,
+  type Span,
+} from '../layout/spans.ts';
 import { findDateCandidates, type DateCandidate } from './date-candidates.ts';
-import { CONFIDENCE, rankByScore, sumWeights, type Findings } from './finding.ts';
+import { applyVerdict, rankByScore, sumWeights, type Findings } from './finding.ts';
 
 type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -16,12 +23,14 @@ interface DateOptions {
 const classifyLabel = createClassifier({
   modified: 'MODIFICA, AFECTA, FACTURA ORIGINAL',
   unrelated: `VENCE, VENCIMIENTO, VENC, VCTO, VTO, FV, VALIDO, VALIDA, VALIDEZ, HASTA, DESDE, VIGENCIA,
-    EXPIRA, CADUCA, LIMITE, ANTES DE, RES, RESOLUCION, DGII, ENTREGA, PERIODO, ANTERIOR, ULTIMO,
+    EXPIRA, CADUCA, LIMITE, ANTES DE, RES, RES DGII, RESOLUCION, ENTREGA, PERIODO, ANTERIOR, ULTIMO,
     PROXIMO, NACIMIENTO, LLEGADA, GARANTIA, LOTE, DUE, EXPIRES, PERIOD, DELIVERY, RENEWS`,
   secondary: 'FIRMA, IMPRESION, IMPRESO, IMP, RECIBIDO, PEDIDO, ORDEN, PAGO, CORTE, PAID, ORDER',
   issue: `EMISION, EMITIDO, EMITIDA, EXPEDICION, FECHA FACTURA, FECHA DE FACTURA, FECHA DE LA FACTURA,
     FACTURACION, INVOICE DATE, ISSUE, ISSUED`,
-  date: 'FECHA, FEC, FCH, DATE, DIA',
+  date: 'FECHA, FEC, FCH, DATE, DIA, MES, ANO',
+  // These only keep similar words from being taken for an expiry.
+  none: 'VALIDO PARA, VALIDA PARA, VENDE',
 });
 
 interface LabeledDate {
@@ -37,15 +46,28 @@ const LABEL_SCORES = { issue: 4, date: 3, secondary: 0, unrelated: -6, modified:
 const WEIGHTS = {
   hasTime: 1.5,
   isRepeated: 1,
-  isDamaged: -1.5,
+  isDamaged: -0.8,
+  /** Bare digits may as well be an invoice number. */
+  hasNoSeparator: -0.8,
   /** NCF sequences expire on the last day of a year. */
   isYearEnd: -2.5,
   isFuture: -2.5,
   isLongBeforeOthers: -1.5,
 };
-const MIN_SCORE_MARGIN = 1.5;
+type DateFeatures = Record<keyof typeof WEIGHTS, boolean>;
+
+interface ScoredDate extends LabeledDate {
+  features: DateFeatures;
+  confidence: number;
+  score: number;
+}
+
+const MIN_SCORE = 0.2;
+const MIN_CLEAR_SCORE = 2;
+const MIN_SCORE_MARGIN = 1.4;
 const MAX_PLAUSIBLE_AGE_DAYS = 3 * 365;
-const TIME = /^\W{0,3}(HORA\W*)?\d\d?[:.]\d\d/;
+const YEAR_END = '-12-31';
+const TIME = /^\W{0,3}(HORA\W*)?\d\d?(:\d\d|\.\d\d\.\d\d)/;
 
 function getLabel(rows: Row[], span: Span): LabeledDate['label'] {
   return classifyLabel(getLeadingText(span)) ?? classifyLabel(getHeadingText(rows, span));
@@ -66,32 +88,49 @@ function labelDates(rows: Row[], { today, defaultOrder = 'dayFirst' }: DateOptio
     const readings = [candidate[order], dayFirst, monthFirst].filter((day) => day !== null);
     const value = readings.find((day) => !today || day <= today) ?? readings[0];
     if (!value) return [];
-    const isOrderUncertain = value !== (candidate[defaultOrder] ?? value);
+    // One misread digit can make a date valid in the unusual order only.
+    const usualValue = candidate[defaultOrder];
+    const isOrderUncertain = usualValue === null ? isRecognized(span) : value !== usualValue;
     return [{ value, span, isDamaged, isOrderUncertain, label: getLabel(rows, span) }];
   });
 }
 
-function isRepeated(date: LabeledDate, dates: LabeledDate[]): boolean {
-  return dates.some(({ value, span }) => value === date.value && span !== date.span);
+function getFeatures(date: LabeledDate, dates: LabeledDate[], today?: Day): DateFeatures {
+  const { value, span, isDamaged } = date;
+  const hasTime = TIME.test(span.row.numericText.slice(span.end));
+  const others = dates.filter((other) => other !== date && !other.isDamaged);
+  return {
+    hasTime,
+    isRepeated: others.some((other) => other.value === value),
+    isDamaged,
+    hasNoSeparator: isDamaged && !getText(span).includes('/'),
+    isYearEnd: value.endsWith(YEAR_END) && !hasTime,
+    isFuture: today !== undefined && value > today,
+    // A fiscal printer also prints the date of the resolution that authorized it.
+    isLongBeforeOthers:
+      date.label !== 'issue' &&
+      others
+        .filter((other) => other.label !== 'unrelated' && !other.value.endsWith(YEAR_END))
+        .some((other) => countDaysBetween(value, other.value) > MAX_PLAUSIBLE_AGE_DAYS),
+  };
 }
 
-function getFeatures(
-  date: LabeledDate,
-  dates: LabeledDate[],
-  today?: Day,
-): Record<keyof typeof WEIGHTS, boolean> {
-  const { value, span } = date;
-  const otherDays = [...dates.filter(({ isDamaged }) => !isDamaged).map((other) => other.value)];
-  return {
-    hasTime: TIME.test(span.row.numericText.slice(span.end)),
-    isRepeated: isRepeated(date, dates),
-    isDamaged: date.isDamaged,
-    isYearEnd: value.endsWith('-12-31'),
-    isFuture: today !== undefined && value > today,
-    isLongBeforeOthers: otherDays.some(
-      (day) => countDaysBetween(value, day) > MAX_PLAUSIBLE_AGE_DAYS,
-    ),
-  };
+function scoreDate(date: LabeledDate, dates: LabeledDate[], today?: Day): ScoredDate {
+  const features = getFeatures(date, dates, today);
+  const confidence = getLowestConfidence(date.span);
+  const score = LABEL_SCORES[date.label ?? 'none'] + sumWeights(WEIGHTS, features) + confidence;
+  return { ...date, features, confidence, score };
+}
+
+function isContested(best: ScoredDate, others: ScoredDate[]): boolean {
+  const { features } = best;
+  const rival = others.find(({ value }) => value !== best.value);
+  const hasCloseRival = rival !== undefined && best.score - rival.score < MIN_SCORE_MARGIN;
+  const isUnclear = best.isDamaged || best.label === 'secondary' || best.score < MIN_CLEAR_SCORE;
+  const isImplausible = features.isFuture || features.isLongBeforeOthers;
+  return (
+    hasCloseRival || isImplausible || best.isOrderUncertain || (isUnclear && !features.isRepeated)
+  );
 }
 
 /** A statement lists many dates. Its own are among the first. */
@@ -102,29 +141,14 @@ export function findDates(
   options: DateOptions,
 ): Pick<Findings, 'issueDate' | 'modifiedIssueDate'> {
   const dates = labelDates(rows, options).slice(0, MAX_DATE_COUNT);
-  const ranking = rankByScore(
-    dates.map((date) => {
-      const features = getFeatures(date, dates, options.today);
-      const score =
-        LABEL_SCORES[date.label ?? 'none'] +
-        sumWeights(WEIGHTS, { ...features, isYearEnd: features.isYearEnd && !features.hasTime });
-      return { ...date, features, score, confidence: getLowestConfidence(date.span) };
-    }),
-  );
+  const ranking = rankByScore(dates.map((date) => scoreDate(date, dates, options.today)));
   const modifiedIssueDate = ranking.find(({ label }) => label === 'modified');
-  const [best] = ranking;
-  if (!best || best.score < 0) return { modifiedIssueDate };
+  const [best, ...others] = ranking;
+  if (!best || best.score < MIN_SCORE) return { modifiedIssueDate };
 
-  const rival = ranking.find(({ value }) => value !== best.value);
-  const isAmbiguous =
-    (rival !== undefined && best.score - rival.score < MIN_SCORE_MARGIN) ||
-    best.isOrderUncertain ||
-    best.features.isFuture ||
-    best.features.isLongBeforeOthers ||
-    ((best.isDamaged || best.label === 'secondary' || best.score < 1) && !best.features.isRepeated);
-  const confidence = Math.min(
-    Math.max(best.confidence, best.features.isRepeated ? CONFIDENCE.corroborated : 0),
-    isAmbiguous ? CONFIDENCE.ambiguous : 1,
-  );
-  return { issueDate: { ...best, confidence }, modifiedIssueDate };
+  const rating = applyVerdict(best.confidence, {
+    isCorroborated: best.features.isRepeated,
+    isContested: isContested(best, others),
+  });
+  return { issueDate: { ...best, ...rating }, modifiedIssueDate };
 }

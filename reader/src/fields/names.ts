@@ -20,7 +20,7 @@ const classifyLine = createClassifier({
   other: `RNC, NCF, NIF, TEL, TELEFONO, FAX, EMAIL, WWW, COM, AV, AVE, AVENIDA, CALLE, CARRETERA, AUTOPISTA,
     ESQ, KM, ENSANCHE, SANTO DOMINGO, REPUBLICA DOMINICANA, REP DOM, DIRECCION, DIR, SUCURSAL, FACTURA,
     COMPROBANTE, CREDITO, CONTADO, CONSUMIDOR, FECHA, HORA, VALIDO, VENCE, VENCIMIENTO, DGII, ORIGINAL, COPIA,
-    PAGINA, CODIGO, VENDEDOR, CAJERO, GRACIAS, BIENVENIDO, DESCRIPCION, TOTAL, INVOICE, RECEIPT, PAGE,
+    PAGINA, CODIGO, VENDEDOR, CAJERO, GRACIAS, BIENVENIDO, DESCRIPCION, PRECIO, TOTAL, INVOICE, RECEIPT, PAGE,
     DATE, STREET, PHONE, PAID`,
   trade: `SUPERMERCADO, HIPERMERCADO, MARKET, COLMADO, FERRETERIA, FARMACIA, RESTAURANT, CAFETERIA, ESTACION,
     ALMACEN, COMERCIAL, DISTRIBUIDORA, IMPORTADORA, INVERSIONES, GRUPO, TIENDA, PAPELERIA, REPUESTOS,
@@ -29,10 +29,24 @@ const classifyLine = createClassifier({
 
 const LEGAL_FORM =
   /(S\.? ?R\.? ?L|E\.?I\.?R\.?L|[ ,](S\.? ?A\.?(S| DE C\.?V)?|C\.? ?(POR|X) ?A|S\.?L\.?U?|INC|LLC|LTDA?|LIMITED|CORP(ORATION)?|GMBH|B\.?V))\.?$/;
-const NAME_LABEL = /^([^:]{0,32}:|(NOMBRE|RAZON SOCIAL|CLIENTE|SENORES)\b\.?) */;
+/** A label, and the customer number that may follow it. */
+const NAME_LABEL = /^([^:]{0,32}:|(NOMBRE|RAZON SOCIAL|CLIENTE|SENORES)\b\.?) *(\d+ ?- ?)?/;
 
-const WEIGHTS = { hasLegalForm: 3, hasTradeWord: 1.5, isFirst: 1, isTallest: 1, isAboveTaxId: 2 };
+const WEIGHTS = {
+  hasLegalForm: 3,
+  hasTradeWord: 1.5,
+  hasSeveralWords: 1,
+  isFirst: 1,
+  isTallest: 0.5,
+  taxIdProximity: 3,
+  textConfidence: 1,
+};
+const MIN_SCORE = 2.6;
+const MIN_CERTAIN_SCORE = 4.5;
 const LETTERHEAD_ROW_COUNT = 12;
+const MAX_NAME_ROW_DISTANCE = 3;
+/** In line heights. A cell further to the right belongs to another column. */
+const MAX_LABEL_GAP = 9;
 const MIN_NAME_LETTER_COUNT = 3;
 
 function isPossibleName(span: Span): boolean {
@@ -56,17 +70,23 @@ function listLabeledNames(rows: Row[], label: Span): Span[] {
   const inlineName = removeLabel(label);
   if (inlineName.start > label.start && inlineName.start < label.end) return [inlineName];
   const nextCell = listCells(label.row)
-    .filter(({ start }) => start > label.end)
+    .filter((cell) => cell.start > label.end && getColumnOverlap(label, cell) > -MAX_LABEL_GAP)
     .slice(0, 1);
   const cellsBelow = listCellsInColumn(rows, label, 'below').slice(0, 1);
   return getText(label).endsWith(':') ? [...nextCell, ...cellsBelow] : [...cellsBelow, ...nextCell];
+}
+
+function isBuyerLabel(cell: Span, taxId: Span | undefined): boolean {
+  const party = classifyParty(getText(cell).split(':')[0] ?? '');
+  const rowDistance = Math.abs(cell.row.index - (taxId?.row.index ?? Infinity));
+  return party === 'buyer' || (party === 'name' && rowDistance <= MAX_NAME_ROW_DISTANCE);
 }
 
 export function findBuyerName(rows: Row[], { buyerTaxId, total }: Findings): Finding | undefined {
   const labeledName = rows
     .slice(0, total?.span?.row.index)
     .flatMap(listCells)
-    .filter((cell) => classifyParty(getText(cell).split(':')[0] ?? '') === 'buyer')
+    .filter((cell) => isBuyerLabel(cell, buyerTaxId?.span))
     .flatMap((label) => listLabeledNames(rows, label))
     .find(isPossibleName);
   if (labeledName) return createNameFinding(labeledName, true);
@@ -88,30 +108,40 @@ function listLetterheadNames(
   const lastRowIndex = Math.max(LETTERHEAD_ROW_COUNT, (issuerTaxId?.span?.row.index ?? 0) + 1);
   return rows
     .slice(0, Math.min(lastRowIndex, buyerRowIndex, 2 * LETTERHEAD_ROW_COUNT) + 1)
+    .filter(({ text }) => !/\d\.\d\d$/.test(text))
     .flatMap(listCells)
-    .map((cell) => (classifyParty(getText(cell)) === 'issuer' ? removeLabel(cell) : cell))
+    .map((cell) =>
+      ['issuer', 'name'].includes(classifyParty(getText(cell)) ?? '') ? removeLabel(cell) : cell,
+    )
     .filter((span) => isPossibleName(span) && getPrintedText(span).trim() !== buyerName?.value)
     .filter((span) => !isInBuyerBlock(rows, span));
 }
 
+/** From 1 for the line above the tax id, down toward 0 for distant ones. */
+function getTaxIdProximity(name: Span, taxId: Span | undefined): number {
+  if (!taxId || getColumnOverlap(name, getCell(taxId)) < -1) return 0;
+  const rowCount = taxId.row.index - name.row.index;
+  return rowCount < 0 ? 0 : 1 / Math.sqrt(Math.max(1, rowCount));
+}
+
 export function findIssuerName(rows: Row[], findings: Findings): Finding | undefined {
-  const taxIdSpan = findings.issuerTaxId?.span;
   const names = listLetterheadNames(rows, findings);
   const maxHeight = Math.max(...names.map(getLineHeight));
   const [best] = rankByScore(
-    names.map((span, index) => {
+    names.map((span) => {
+      const text = getText(span);
       const score = sumWeights(WEIGHTS, {
-        hasLegalForm: LEGAL_FORM.test(getText(span)),
-        hasTradeWord: classifyLine(getText(span)) === 'trade',
-        isFirst: index === 0,
+        hasLegalForm: LEGAL_FORM.test(text),
+        hasTradeWord: classifyLine(text) === 'trade',
+        hasSeveralWords: text.includes(' '),
+        isFirst: span.row.index === 0,
         isTallest: getLineHeight(span) === maxHeight,
-        isAboveTaxId:
-          taxIdSpan !== undefined &&
-          span.row.index <= taxIdSpan.row.index &&
-          getColumnOverlap(span, getCell(taxIdSpan)) > 0,
+        taxIdProximity: getTaxIdProximity(span, findings.issuerTaxId?.span),
+        textConfidence: getLowestConfidence(span),
       });
       return { span, score };
     }),
   );
-  return best && createNameFinding(best.span, best.score >= WEIGHTS.hasLegalForm + 1);
+  if (!best || best.score < MIN_SCORE) return undefined;
+  return createNameFinding(best.span, best.score >= MIN_CERTAIN_SCORE);
 }

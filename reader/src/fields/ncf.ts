@@ -1,7 +1,7 @@
 import { getNcfKind } from '@cuadre/core';
-import { getText, isRecognized } from '../layout/spans.ts';
+import { isRecognized } from '../layout/spans.ts';
 import type { DocumentTitle } from './document-title.ts';
-import { CONFIDENCE, rankByScore, sumWeights, type Findings } from './finding.ts';
+import { applyVerdict, rankByScore, sumWeights, type Findings } from './finding.ts';
 import type { NcfCandidate } from './ncf-candidates.ts';
 
 const WEIGHTS = {
@@ -28,7 +28,7 @@ function scoreCandidate(candidate: NcfCandidate, titles: DocumentTitle[]): numbe
     hasNcfLabel: candidate.label === 'ncf',
     hasModifiedLabel: candidate.label === 'modified',
     hasOtherLabel: candidate.label === 'other',
-    hasSeriesLetter: getText(candidate.span).startsWith(candidate.value.charAt(0)),
+    hasSeriesLetter: candidate.hasSeriesLetter,
     isRepaired: candidate.isRepaired,
     matchesTitle: matchesTitle(candidate, titles),
   });
@@ -55,7 +55,8 @@ export function selectNcfs(
   }
 
   const elsewhere = others.filter(
-    ({ span }) => span.row !== best.span.row || span.end !== best.span.end,
+    ({ span }) =>
+      span.row !== best.span.row || span.start >= best.span.end || span.end <= best.span.start,
   );
   const rivals = elsewhere.filter(({ value }) => value !== best.value);
   const modifiedNcf = isNoteNcf(best.value)
@@ -67,9 +68,9 @@ export function selectNcfs(
   );
   const isRepeated = !best.isRepaired && elsewhere.some(({ value }) => value === best.value);
 
-  const confidence = Math.min(
-    Math.max(best.confidence, isRepeated ? CONFIDENCE.corroborated : 0),
-    hasCloseRival || contradictsTitle(best, titles) ? CONFIDENCE.ambiguous : 1,
-  );
-  return { ncf: { ...best, confidence }, modifiedNcf };
+  const rating = applyVerdict(best.confidence, {
+    isCorroborated: isRepeated,
+    isContested: hasCloseRival || contradictsTitle(best, titles),
+  });
+  return { ncf: { ...best, ...rating }, modifiedNcf };
 }

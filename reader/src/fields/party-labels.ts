@@ -7,8 +7,10 @@ export const classifyParty = createClassifier({
     ORIGINAL CLIENTE, ESTIMADO CLIENTE, NOMBRE COMERCIAL, CUSTOMER SERVICE, CUSTOMER SUPPORT`,
   issuer: 'EMISOR, PROVEEDOR, SUPLIDOR, SUPPLIER, SELLER, SOLD BY',
   buyer: `CLIENTE, CLI, CLTE, CTE, COMPRADOR, RECEPTOR, ADQUIRIENTE, FACTURADO A, FACTURAR A, VENDIDO A,
-    SENORES, SENOR, SRES, RAZON SOCIAL, NOMBRE, ASEGURADO, CONTRATANTE, TITULAR, PACIENTE,
+    SENORES, SENOR, SRES, ASEGURADO, CONTRATANTE, TITULAR, PACIENTE,
     CONSIGNATARIO, HUESPED, BILL TO, BILLED TO, SOLD TO, INVOICE TO, CUSTOMER`,
+  // Usually the buyer's, but some letterheads use the same words.
+  name: 'RAZON SOCIAL, NOMBRE',
 });
 
 /** In line heights: a name and a short address may lie between a heading and its tax id. */
@@ -22,9 +24,16 @@ export function extendOverLabel(span: Span): Span {
   return { ...cell, start: labelCell?.start ?? cell.start };
 }
 
-/** Whether the nearest heading at or above `span` introduces the buyer. */
-export function isInBuyerBlock(rows: Row[], span: Span): boolean {
+/** The nearest heading at or above `span` that names a party or, failing that, a name's label. */
+export function findBlockHeading(rows: Row[], span: Span): ReturnType<typeof classifyParty> {
   const cells = [span, ...listCellsInColumn(rows, span, 'above', MAX_BLOCK_HEIGHT)];
-  const parties = cells.map((cell) => classifyParty(getText(cell)));
-  return parties.find((party) => party === 'issuer' || party === 'buyer') === 'buyer';
+  const headings = cells.map((cell) => classifyParty(getText(cell)));
+  return (
+    headings.find((kind) => kind === 'issuer' || kind === 'buyer') ??
+    headings.find((kind) => kind === 'name')
+  );
+}
+
+export function isInBuyerBlock(rows: Row[], span: Span): boolean {
+  return findBlockHeading(rows, span) === 'buyer';
 }

@@ -1,11 +1,11 @@
-import { PAYMENT_METHOD, type Money } from '@cuadre/core';
+import { PAYMENT_METHOD, ROUNDING_TOLERANCE, type Money } from '@cuadre/core';
 import { PAYMENT_KEYWORDS } from '../amounts/amount-roles.ts';
 import { convertToCents, convertToMoney, sumCents } from '../amounts/cents.ts';
 import { listDistinctValues } from '../amounts/figures.ts';
 import type { LabeledAmount } from '../amounts/label-amounts.ts';
 import { createClassifier } from '../layout/keywords.ts';
 import type { Row } from '../layout/rows.ts';
-import { getHeadingText, getLeadingText, getText, listCells, type Span } from '../layout/spans.ts';
+import { getHeadingText, getText, listCells, type Span } from '../layout/spans.ts';
 import { CONFIDENCE } from './finding.ts';
 import { describePayments, type PaymentFindings } from './payment-split.ts';
 
@@ -16,7 +16,7 @@ const classifyTerms = createClassifier({
   card: PAYMENT_KEYWORDS.card,
   transfer: PAYMENT_KEYWORDS.transfer,
   cash: PAYMENT_KEYWORDS.cash,
-  credit: 'CREDITO, DIAS',
+  credit: 'CREDITO, DIAS, POR COBRAR, X COBRAR, CXC',
 });
 const TERMS_LABEL = /PAGO|PAGADO|CONDICI|TERMINO|PLAZO|(VENTA|FACTURA) ?A ?CREDITO|PAYMENT METHOD/;
 const MAX_TERMS_LENGTH = 50;
@@ -31,7 +31,9 @@ function readTenders(amounts: LabeledAmount[], total: Money): PaymentFindings {
 
   const totalCents = convertToCents(total);
   const isSettled = sumCents(tenders.map(({ cents }) => cents)) === totalCents;
-  const fullTenders = tenders.filter(({ cents }) => cents + change >= totalCents - 100).slice(0, 1);
+  const fullTenders = tenders
+    .filter(({ cents }) => cents + change >= totalCents - convertToCents(ROUNDING_TOLERANCE))
+    .slice(0, 1);
   const payments = (isSettled ? tenders : fullTenders).map(({ means, cents }) => ({
     means,
     amount: convertToMoney(cents),
@@ -43,9 +45,9 @@ function readTerms(rows: Row[], cell: Span): PaymentFindings['paymentMethod'] {
   const text = getText(cell);
   const means = text.length <= MAX_TERMS_LENGTH && classifyTerms(text);
   if (!means || means === 'unrelated' || /\b0[.,]00$/.test(cell.row.text)) return undefined;
-  const isLabeled = TERMS_LABEL.test(
-    [text, getLeadingText(cell), getHeadingText(rows, cell)].join(),
-  );
+  const isLabeled =
+    TERMS_LABEL.test(cell.row.text.slice(0, cell.end)) ||
+    TERMS_LABEL.test(getHeadingText(rows, cell));
   return isLabeled
     ? { value: PAYMENT_METHOD[means], confidence: CONFIDENCE.trusted, span: cell }
     : undefined;

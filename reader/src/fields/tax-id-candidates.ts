@@ -9,13 +9,14 @@ import {
   matchSpans,
   type Span,
 } from '../layout/spans.ts';
-import { CONFIDENCE } from './finding.ts';
+import { applyVerdict, CONFIDENCE } from './finding.ts';
 
 export interface TaxIdCandidate {
   value: string;
   confidence: number;
   span: Span;
   isLabeled: boolean;
+  isCorroborated?: boolean;
 }
 
 const classifyLabel = createClassifier({
@@ -37,6 +38,8 @@ const RNC_PREFIX = /^(1[0-3]|4[0-3]|5[0-3])/;
 const CONFUSED_DIGITS = ['0689', '568', '38', '17', '27', '14', '35', '39', '59'];
 /** A wrong digit passes the check one time in ten, so very unsure text still needs review. */
 const MIN_CHECKED_CONFIDENCE = 0.4;
+/** Some registered numbers fail the check, so a clearly printed digit is never replaced. */
+const MAX_REPLACEABLE_CONFIDENCE = 0.98;
 
 function isPlausibleTaxId(digits: string): boolean {
   return hasValidCheckDigit(digits) && (digits.length === 11 || RNC_PREFIX.test(digits));
@@ -46,7 +49,7 @@ function isPlausibleTaxId(digits: string): boolean {
 function listSubstitutions(digits: string, confidences: number[]): string[] {
   return [...digits]
     .map((digit, index) => ({ digit, index, confidence: confidences[index] ?? 1 }))
-    .filter(({ confidence }) => confidence < CONFIDENCE.trusted)
+    .filter(({ confidence }) => confidence < MAX_REPLACEABLE_CONFIDENCE)
     .sort((a, b) => a.confidence - b.confidence)
     .flatMap(({ digit, index }) =>
       [...CONFUSED_DIGITS.filter((group) => group.includes(digit)).join('')].map(
@@ -59,7 +62,8 @@ function listRepairs(digits: string, span: Span): string[] {
   // A colon and a leading 1 are read as each other.
   if (digits.length === 8) return [`1${digits}`];
   if (digits.length === 10) return [digits.slice(1), digits.slice(0, -1)];
-  if (digits.length > 11) return [];
+  // The number is joined to a date or a phone number.
+  if (digits.length > 11) return [digits.slice(0, 9)];
   return listSubstitutions(digits, listConfidences(span));
 }
 
@@ -79,11 +83,13 @@ function listPrefixes(span: Span): Span[] {
 
 function createCheckedCandidate(span: Span, isLabeled: boolean): TaxIdCandidate {
   const textConfidence = getLowestConfidence(span);
-  const confidence =
-    textConfidence < MIN_CHECKED_CONFIDENCE
-      ? CONFIDENCE.ambiguous
-      : Math.max(textConfidence, CONFIDENCE.corroborated);
-  return { value: getDigits(span), confidence, span, isLabeled };
+  // An invoice number after its prefix passes the check one time in ten.
+  const isJoinedToWord = !isLabeled && /[A-Z]/.test(span.row.text.charAt(span.start - 1));
+  const rating = applyVerdict(textConfidence, {
+    isCorroborated: true,
+    isContested: isJoinedToWord || textConfidence < MIN_CHECKED_CONFIDENCE,
+  });
+  return { value: getDigits(span), span, isLabeled, ...rating };
 }
 
 function readLabeledNumber(prefixes: Span[]): TaxIdCandidate | undefined {
@@ -103,9 +109,9 @@ function readLabeledNumber(prefixes: Span[]): TaxIdCandidate | undefined {
 function readUnlabeledNumber(prefixes: Span[]): TaxIdCandidate | undefined {
   const span = prefixes.find((prefix) => PRINTED_SHAPE.test(getNumberText(prefix)));
   if (!span || !isPlausibleTaxId(getDigits(span))) return undefined;
-  const isPartOfCode = /[A-Z]/.test(span.row.text.charAt(span.start - 1));
+
   const isProductCode = /^\d{11}$/.test(getNumberText(span)) || /\d\.\d\d\b/.test(span.row.text);
-  return isPartOfCode || isProductCode ? undefined : createCheckedCandidate(span, false);
+  return isProductCode ? undefined : createCheckedCandidate(span, false);
 }
 
 function readCandidate(rows: Row[], span: Span): TaxIdCandidate | undefined {

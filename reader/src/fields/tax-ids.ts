@@ -2,8 +2,15 @@ import { getNcfKind, type NcfKind } from '@cuadre/core';
 import type { ReadOptions } from '../invoice-reader.ts';
 import type { Row } from '../layout/rows.ts';
 import { getCell, getColumnOverlap, getLabelText, type Span } from '../layout/spans.ts';
-import { CONFIDENCE, rankByScore, sumWeights, type Finding, type Findings } from './finding.ts';
-import { classifyParty, extendOverLabel, isInBuyerBlock } from './party-labels.ts';
+import {
+  applyVerdict,
+  CONFIDENCE,
+  rankByScore,
+  sumWeights,
+  type Finding,
+  type Findings,
+} from './finding.ts';
+import { classifyParty, extendOverLabel, findBlockHeading } from './party-labels.ts';
 import type { TaxIdCandidate } from './tax-id-candidates.ts';
 
 interface TaxIdContext extends Pick<ReadOptions, 'form' | 'filerTaxId'> {
@@ -28,7 +35,9 @@ const ISSUER_WEIGHTS = {
   hasIssuerLabel: 4,
   hasBuyerLabel: -3,
   isInBuyerBlock: -3,
+  isUnderNameLabel: -1.5,
   isFirst: 1.5,
+  isInLetterhead: 0.5,
   isBelowNcf: -1.2,
   isBelowDate: -0.8,
   isInFooter: 3,
@@ -38,6 +47,7 @@ const ISSUER_WEIGHTS = {
 };
 const PRESENCE_WEIGHTS = { isAssigned: 1, isLabeled: 2, isTrusted: 1 };
 const MIN_SCORE_MARGIN = 1.5;
+const MIN_LONE_SCORE_MARGIN = 3.2;
 const SELF_ISSUED_KINDS: (NcfKind | null)[] = ['informalPurchase', 'minorExpense', 'paymentAbroad'];
 /** In line heights. Centered and left-aligned lines of one ticket count as one column. */
 const MAX_COLUMN_GAP = 3;
@@ -52,6 +62,7 @@ function scoreAsIssuer(candidate: TaxIdCandidate, isFirst: boolean, context: Tax
   const { rows, findings, form, filerTaxId } = context;
   const span = candidate.isLabeled ? extendOverLabel(candidate.span) : getCell(candidate.span);
   const party = classifyParty(getLabelText(rows, candidate.span));
+  const blockHeading = findBlockHeading(rows, span);
   const ncfKind = getNcfKind(findings.ncf?.value ?? null);
   const isFiler = candidate.value === filerTaxId;
   const isIssuedByFiler = form === '607' || SELF_ISSUED_KINDS.includes(ncfKind);
@@ -59,8 +70,10 @@ function scoreAsIssuer(candidate: TaxIdCandidate, isFirst: boolean, context: Tax
     isKnownIssuer: candidate.value === findings.issuerTaxId?.value,
     hasIssuerLabel: party === 'issuer',
     hasBuyerLabel: party === 'buyer',
-    isInBuyerBlock: isInBuyerBlock(rows, span),
+    isInBuyerBlock: blockHeading === 'buyer',
+    isUnderNameLabel: blockHeading === 'name',
     isFirst,
+    isInLetterhead: isFirst && span.row.index <= (findings.issueDate?.span?.row.index ?? Infinity),
     isBelowNcf: isBelow(span, findings.ncf?.span),
     isBelowDate: isBelow(span, findings.issueDate?.span),
     isInFooter: span.row.index > (findings.total?.span?.row.index ?? Infinity),
@@ -96,9 +109,11 @@ function createFinding(role: 'issuer' | 'buyer', ranking: Assignment[]): Finding
   const candidate = best?.[role];
   if (!candidate) return undefined;
   const rival = ranking.find((assignment) => assignment[role]?.value !== candidate.value);
-  const isAmbiguous = rival !== undefined && best.score - rival.score < MIN_SCORE_MARGIN;
-  const confidence = Math.min(candidate.confidence, isAmbiguous ? CONFIDENCE.ambiguous : 1);
-  return { value: candidate.value, span: candidate.span, confidence };
+  // With one tax id on the page, the other may be illegible or out of frame.
+  const minMargin = best.issuer && best.buyer ? MIN_SCORE_MARGIN : MIN_LONE_SCORE_MARGIN;
+  const isContested = rival !== undefined && best.score - rival.score < minMargin;
+  const { value, span, confidence, isCorroborated = false } = candidate;
+  return { value, span, ...applyVerdict(confidence, { isCorroborated, isContested }) };
 }
 
 /** An invoice has two parties. More candidates than this are a list of something else. */

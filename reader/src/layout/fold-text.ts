@@ -12,6 +12,7 @@ const DIGITS_BY_LOOKALIKE: Record<string, string> = {
   S: '5',
   G: '6',
   B: '8',
+  T: '7',
 };
 
 /** The letters that OCR reads in place of digits, for use in a character class. */
@@ -22,6 +23,7 @@ const LOOKALIKES_IN_NUMBER = new RegExp(
     `(?<=\\d[.,/-]?)[${DIGIT_LOOKALIKES}]{1,2}(?=[.,/-]?\\d)`,
     '(?<=\\d[.,/-]?)[OSB]{1,3}(?![A-Z])',
     '(?<![A-Z])[OI](?=[.,/-]?\\d)',
+    '(?<![A-Z])B(?=\\d{0,2}[.,]\\d\\d)',
     '(?<![A-Z])O[.,]OO(?![A-Z])',
   ].join('|'),
   'g',

@@ -12,7 +12,7 @@ interface KeywordMatch<Kind> {
   keyword: Keyword<Kind>;
   start: number;
   end: number;
-  score: number;
+  errorCount: number;
 }
 
 /** Text without spaces or punctuation, which OCR drops and inserts freely. */
@@ -21,7 +21,18 @@ interface CompactText {
   wordBoundaries: Set<number>;
 }
 
-const CANONICAL_LETTERS: Record<string, string> = { 0: 'O', 1: 'I', L: 'I', 5: 'S', 8: 'B' };
+/** Characters that OCR reads as each other are compared as one. */
+const CANONICAL_LETTERS: Record<string, string> = {
+  0: 'O',
+  D: 'O',
+  Q: 'O',
+  1: 'I',
+  L: 'I',
+  5: 'S',
+  8: 'B',
+  G: 'C',
+  H: 'M',
+};
 
 /** A keyword up to this length must be a whole word, without errors. */
 const MAX_SHORT_LENGTH = 4;
@@ -32,7 +43,7 @@ function compactText(foldedText: string): CompactText {
   let letters = '';
   const wordBoundaries = new Set([0]);
   for (const word of foldedText.match(/[A-Z]+|\d+/g) ?? []) {
-    letters += word.replace(/[01L58]/g, (character) => CANONICAL_LETTERS[character] ?? character);
+    letters += word.replace(/./g, (character) => CANONICAL_LETTERS[character] ?? character);
     wordBoundaries.add(letters.length);
   }
   return { letters, wordBoundaries };
@@ -66,14 +77,23 @@ function matchKeyword<Kind>(text: CompactText, keyword: Keyword<Kind>): KeywordM
       keyword,
       start,
       end,
-      score: length - ERROR_PENALTY * errors,
+      errorCount: errors,
     }));
 }
 
+function getScore<Kind>({ keyword, errorCount }: KeywordMatch<Kind>): number {
+  return keyword.letters.length - ERROR_PENALTY * errorCount;
+}
+
+/** An exact match yields only to one that contains it, as "TOTAL" does to "SUBTOTAL". */
 function isOutscored<Kind>(match: KeywordMatch<Kind>, matches: KeywordMatch<Kind>[]): boolean {
-  return matches.some(
-    ({ start, end, score }) => start < match.end && end > match.start && score > match.score,
-  );
+  return matches
+    .filter((other) => getScore(other) > getScore(match))
+    .some(({ start, end }) =>
+      match.errorCount === 0
+        ? start <= match.start && end >= match.end
+        : start < match.end && end > match.start,
+    );
 }
 
 /**

@@ -23,11 +23,12 @@ export interface Row {
   glyphs: Glyph[];
 }
 
-// All four are in line heights.
+// In line heights.
 const MAX_NEIGHBOR_OFFSET = 0.55;
 const MAX_ROW_OFFSET = 0.8;
 const MAX_OVERLAP = 1;
 const MIN_CELL_GAP = 0.7;
+const MIN_SHARED_CHARACTER_OVERLAP = 0.25;
 
 const COST_PER_GAP = 0.01;
 
@@ -82,20 +83,28 @@ function listGlyphs(line: TextLine): Glyph[] {
   }));
 }
 
+/** Where detection splits an amount, both halves hold the character between them: "62.9", "99". */
+function repeatsLastCharacter(previous: TextLine, line: TextLine): boolean {
+  const lastCharacter = /\d\.\d?$/.exec(previous.segment.text)?.[0].at(-1);
+  const isOverlapping = getHorizontalGap(previous, line) < -MIN_SHARED_CHARACTER_OVERLAP;
+  return isOverlapping && line.segment.text.charAt(0) === lastCharacter;
+}
+
 function joinLines(lines: TextLine[]): Pick<Row, 'printedText' | 'text' | 'glyphs'> {
   let printedText = '';
   let text = '';
   const glyphs: Glyph[] = [];
   for (const line of lines) {
     const lastGlyph = glyphs.at(-1);
-    if (lastGlyph) {
+    const start = lastGlyph && repeatsLastCharacter(lastGlyph.line, line) ? 1 : 0;
+    if (lastGlyph && start === 0) {
       printedText += ' ';
       text += getHorizontalGap(lastGlyph.line, line) < MIN_CELL_GAP ? ' ' : '\t';
       glyphs.push({ ...lastGlyph, confidence: 1 });
     }
-    printedText += line.segment.text;
-    text += foldText(line.segment.text);
-    glyphs.push(...listGlyphs(line));
+    printedText += line.segment.text.slice(start);
+    text += foldText(line.segment.text.slice(start));
+    glyphs.push(...listGlyphs(line).slice(start));
   }
   return { printedText, text, glyphs };
 }

@@ -17,7 +17,7 @@ export interface SpanMatch {
 
 /** Columns side by side interleave their rows, so a neighbor may be several rows away. */
 const ROWS_PER_LINE_HEIGHT = 3;
-const MAX_HEADING_DISTANCE = 2.4;
+const MAX_HEADING_DISTANCE = 3;
 
 export function getText({ row, start, end }: Span): string {
   return row.text.slice(start, end);

@@ -45,11 +45,11 @@ export function parseDominicanInvoice(
 ): ParsedInvoice {
   const qrFindings = qrLink?.findings ?? {};
   const titles = findTitles(rows);
-  const figures = collectFigures(rows);
+  const figures = collectFigures(rows, qrFindings.total && convertToCents(qrFindings.total.value));
   const values = {
     ...selectNcfs(findNcfCandidates(rows), titles),
     ...findDates(rows, options),
-    ...selectAmounts(figures, qrFindings.total && convertToCents(qrFindings.total.value)),
+    ...selectAmounts(figures),
   };
   const taxIds = assignTaxIds(findTaxIdCandidates(rows), {
     ...options,

@@ -63,19 +63,24 @@ async function recognizePages(pages: DocumentPage[]): Promise<OrientedPageText[]
   return texts;
 }
 
-/** A value from the QR code has no span, and says nothing about the text layer. */
-function hasPrintedKeyFields({ findings }: Pass, options: ReadOptions): boolean {
-  return (
-    listKeyFields(options).every((name) => findings[name]) && findings.total?.span !== undefined
-  );
+/** A picture may hold the letterhead or the whole invoice, and a font may have no readable text. */
+function needsRecognition(
+  { findings }: Pass,
+  pages: DocumentPage[],
+  options: ReadOptions,
+): boolean {
+  // A total without a span came from the QR code.
+  if (!findings.total?.span || !findings.issueDate) return true;
+  const lacksKeyField = listKeyFields(options).some((name) => !findings[name]);
+  return lacksKeyField && pages.some((page) => page.hasWideImage());
 }
 
-/** Reads a PDF's text layer. OCR takes over if there is none, or if it lacks a key field. */
+/** Reads a PDF's text layer. OCR takes over if there is none, or if it holds no whole invoice. */
 export async function runFirstPass(pages: DocumentPage[], options: ReadOptions): Promise<Pass> {
   const layers = pages.map((page) => page.readTextLayer() ?? BLANK_PAGE);
   const hasTextLayer = layers.some((layer) => layer !== BLANK_PAGE);
   const textPass = hasTextLayer ? await parseWithQrCode(pages, layers, options) : undefined;
-  if (textPass && hasPrintedKeyFields(textPass, options)) return textPass;
+  if (textPass && !needsRecognition(textPass, pages, options)) return textPass;
 
   const ocrPass = await parseWithQrCode(pages, await recognizePages(pages), options);
   const isTextBetter =

@@ -9,6 +9,8 @@ import type { PageText } from '../page-text.ts';
 import { parseDominicanInvoice } from './dominican-invoice.ts';
 import { parseForeignInvoice } from './foreign-invoice.ts';
 
+const DOMINICAN_MARK = /ITBIS|NCF|RD\$|DOP/;
+
 /** The first invoice ends before the first page that has another NCF of its own. */
 function countFirstInvoicePages(rows: Row[], pageCount: number): number {
   if (pageCount === 1) return 1;
@@ -24,16 +26,27 @@ function countFirstInvoicePages(rows: Row[], pageCount: number): number {
   return nextInvoiceIndex === -1 ? pageCount : nextInvoiceIndex;
 }
 
+function parseIfForeign(rows: Row[], options: ReadOptions): ParsedInvoice | undefined {
+  const isExpected = options.form === '609';
+  if (!isExpected && rows.some(({ text }) => DOMINICAN_MARK.test(text))) return undefined;
+  // The payer's own B17 or E47 also belongs on the 609, and it is a Dominican document.
+  if (findNcfCandidates(rows).some(({ hasSeriesLetter }) => hasSeriesLetter)) return undefined;
+
+  const findings = parseForeignInvoice(rows, options);
+  if (isExpected) return { findings, notices: [] };
+  const { country, currency, documentNumber } = findings;
+  return country && currency && documentNumber && { findings, notices: ['notFiscalDocument'] };
+}
+
 export function parsePages(
   pages: PageText[],
   options: ReadOptions = {},
   qrLink?: QrLink,
 ): ParsedInvoice {
   const allRows = buildRows(pages);
-  // The payer's own B17 or E47 also belongs on the 609, and it is a Dominican document.
-  if (options.form === '609' && !qrLink && findNcfCandidates(allRows).length === 0) {
-    return { findings: parseForeignInvoice(allRows, options), notices: [] };
-  }
+  const foreignInvoice = qrLink ? undefined : parseIfForeign(allRows, options);
+  if (foreignInvoice) return foreignInvoice;
+
   const pageCount = countFirstInvoicePages(allRows, pages.length);
   if (pageCount === pages.length) return parseDominicanInvoice(allRows, qrLink, options);
 

@@ -1,0 +1,74 @@
+import { addDays, formatDay } from '@cuadre/core';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { parseText } from '../../../test/fixtures/page-text.ts';
+
+const value = '2026-09-07';
+
+describe('issue date', () => {
+  it.each([
+    'Fecha: 07/09/2026',
+    'Fecha: 7-9-26',
+    'Fecha: 07.09.2026',
+    'Fecha: 2026-09-07',
+    'Fecha: 2026-09-07T10:58:00',
+    'Fecha: 07-Sep-2026',
+    'Fecha: 07-8ep-2026',
+    'Fecha: 07SEP26',
+    'Fecha: sept. 7, 2026',
+    'Fecha: lunes, 7 de septiembre del 2026',
+    'Fecha:7deseptiembrede2026',
+    'FEGHA:O7/O9/2026',
+    '07/09/202610:58',
+    '07/09/2610:58:02',
+  ])('trusts %j', (text) => {
+    expect(parseText(text).fields.issueDate).toMatchObject({ value, needsReview: false });
+  });
+
+  it.each([
+    'Válido hasta: 31/12/2027\nFecha: 07/09/2026',
+    '31/12/2027\n07/09/2026',
+    'Res. DGII 14-2019 del 03/04/2019\n07/09/2026 10:58',
+    'Vence: 07/10/2026 Fecha: 07/09/2026',
+    'Vencimiento     Fecha\n07/10/2026      07/09/2026',
+    'Fecha de firma: 08/09/2026 09:00\nFecha de emisión: 07/09/2026',
+    'Periodo: 01/08/2026 al 31/08/2026\nFecha factura: 07/09/2026',
+    'VALIDA PARA CREDITO FISCAL\n07/09/2026 10:58',
+    'DIA   MES   AÑO\n07    09    2026',
+    'Santo Domingo, 7 de septiembre de 2026',
+  ])('picks it out of %j', (text) => {
+    expect(parseText(text).values.issueDate).toBe(value);
+  });
+
+  it.each([
+    ['an unsure digit', 'Fecha: 0{7}/09/2026'],
+    ['a lost slash', 'Fecha: 7/92026'],
+    ['a slash read as 1', 'Fecha: 07/0912026'],
+    ['the month first, as in another date', 'Fecha: 09/07/2026\nVence: 10/22/2026'],
+    ['only a signature date', 'Fecha de firma: 07/09/2026'],
+  ])('flags a date with %s', (_, text) => {
+    expect(parseText(text).fields.issueDate).toMatchObject({ value, needsReview: true });
+  });
+
+  it('swaps the day and the month of a date that would be in the future', () => {
+    const { issueDate } = parseText('Fecha: 03/11/2026', { today: '2026-04-01' }).fields;
+    expect(issueDate).toMatchObject({ value: '2026-03-11', needsReview: true });
+  });
+
+  it.each(['Válido hasta: 31/12/2027', 'Fecha: 30/02/2026 18:24', 'RNC 1-01-20255-3'])(
+    'finds none in %j',
+    (text) => {
+      expect(parseText(text).values.issueDate).toBeUndefined();
+    },
+  );
+
+  it('reads any day beside its due date', () => {
+    fc.assert(
+      fc.property(fc.nat(4000), fc.nat(90), (dayOffset, termDays) => {
+        const day = addDays('2018-05-01', dayOffset);
+        const text = `Vence: ${formatDay(addDays(day, termDays))}\nFecha: ${formatDay(day)}`;
+        expect(parseText(text).values.issueDate).toBe(day);
+      }),
+    );
+  });
+});

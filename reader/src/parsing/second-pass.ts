@@ -1,0 +1,77 @@
+import type { DocumentPage } from '../documents/index.ts';
+import { CONFIDENCE, type FieldName } from '../fields/finding.ts';
+import type { ReadOptions } from '../invoice-reader.ts';
+import type { CropName } from '../ocr/recognize-line.ts';
+import type { OrientedPageText, TextSegment } from '../page-text.ts';
+import { listDoubtfulFields, listDoubtfulSegments, mayHaveMissedLines } from './doubts.ts';
+import { createPass, type Pass } from './first-pass.ts';
+import { mergePasses } from './merge-passes.ts';
+
+type PageReviser = (page: DocumentPage, text: OrientedPageText) => Promise<OrientedPageText>;
+
+const CROP_NAMES: CropName[] = ['wide', 'tight', 'padded'];
+
+async function revisePages(
+  pages: DocumentPage[],
+  { texts }: Pass,
+  revisePage: PageReviser,
+): Promise<OrientedPageText[]> {
+  const revisedTexts: OrientedPageText[] = [];
+  for (const [index, text] of texts.entries()) {
+    const page = pages[index];
+    revisedTexts.push(page && text.source === 'ocr' ? await revisePage(page, text) : text);
+  }
+  return revisedTexts;
+}
+
+function createRereader(doubtfulSegments: TextSegment[], cropName: CropName): PageReviser {
+  return async (page, text) => {
+    const segments: TextSegment[] = [];
+    for (const segment of text.segments) {
+      const isDoubtful = doubtfulSegments.includes(segment);
+      segments.push(isDoubtful ? await page.rereadSegment(segment, cropName) : segment);
+    }
+    return { ...text, segments };
+  };
+}
+
+/** Whether every pass so far gave the same value, so that another one would not help. */
+function isStable(name: FieldName, { findings }: Pass, laterPasses: Pass[]): boolean {
+  const value = findings[name]?.value;
+  const isUnanimous = laterPasses.every((pass) => pass.findings[name]?.value === value);
+  return (
+    isUnanimous &&
+    laterPasses.length >= ((findings[name]?.confidence ?? 0) > CONFIDENCE.doubtful ? 1 : 2)
+  );
+}
+
+/**
+ * Reads the lines of doubtful fields again under other crops, until no field is doubtful. If a key
+ * field is still missing, it looks for the lines that detection missed.
+ */
+export async function runSecondPass(
+  pages: DocumentPage[],
+  firstPass: Pass,
+  options: ReadOptions,
+): Promise<Pass> {
+  if (!firstPass.texts.some(({ source }) => source === 'ocr')) return firstPass;
+  const laterPasses: Pass[] = [];
+  let result = firstPass;
+  async function addPass(revisePage: PageReviser): Promise<void> {
+    const texts = await revisePages(pages, firstPass, revisePage);
+    laterPasses.push(createPass(texts, firstPass.qrLink, options));
+    result = mergePasses(firstPass, laterPasses);
+  }
+
+  for (const cropName of CROP_NAMES) {
+    const names = listDoubtfulFields(result, options).filter(
+      (name) => !isStable(name, firstPass, laterPasses),
+    );
+    const segments = listDoubtfulSegments(firstPass, names);
+    if (segments.length > 0) await addPass(createRereader(segments, cropName));
+  }
+  if (mayHaveMissedLines(result, options)) {
+    await addPass((page, text) => page.recognizeText('close', text.segments));
+  }
+  return result;
+}
