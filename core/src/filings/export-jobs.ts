@@ -60,5 +60,5 @@ export function getExportState(
   const jobs = listFilingExports(exportJobs, filing);
   const filedJob = jobs.find(({ filedAt }) => filedAt !== null);
   if (filedJob) return isExportCurrent(filedJob, filing) ? 'filed' : 'needsCorrection';
-  return jobs[0] && isExportCurrent(jobs[0], filing) ? 'exported' : null;
+  return jobs[0] && !filing.isZero && isExportCurrent(jobs[0], filing) ? 'exported' : null;
 }

@@ -27,7 +27,7 @@ export type FilingBlocker =
 
 export interface Filing extends FilingKey {
   fileName: string;
-  /** Empty when the filing is blocked, or has no rows and is declared "en cero". */
+  /** Empty when the filing is blocked or has no rows. */
   content: string;
   recordCount: number;
   layoutVersion: string;
@@ -35,6 +35,8 @@ export interface Filing extends FilingKey {
   /** The rows of the records that are reviewed and free of errors. */
   rows: FilingRow[];
   totals: FilingTotals;
+  /** Whether the month is complete and has no rows, so that it is declared "en cero". */
+  isZero: boolean;
   isBlocked: boolean;
   blockers: FilingBlocker[];
   /** The user confirms these before the file is shared. */
@@ -131,6 +133,7 @@ export function buildFiling(ledger: Ledger, { form, period }: FilingKey): Filing
     layoutVersion: layout.version,
     columns: layout.columns,
     ...body,
+    isZero: !isBlocked && recordCount === 0,
     isBlocked,
     blockers,
     warnings: records

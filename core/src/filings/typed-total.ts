@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import type { Issue } from '../receipts/issue.ts';
+import { checkItbisRate } from '../receipts/rules/amounts.ts';
 import { consumerSummarySchema, type ConsumerSummary } from '../records/consumer-total.ts';
 import { subtractMoney, sumMoney, ZERO, type Money } from '../values/money.ts';
 
@@ -11,6 +13,11 @@ export function balanceWithCash(summary: ConsumerSummary): ConsumerSummary {
   const nonCashTotal = sumMoney(Object.values({ ...summary.payments, cash: ZERO }));
   const cash = subtractMoney(getSummaryTotal(summary), nonCashTotal);
   return { ...summary, payments: { ...summary.payments, cash } };
+}
+
+export function listTypedTotalWarnings(summary: ConsumerSummary): Issue[] {
+  const issue = checkItbisRate({ ...summary, amountGoods: summary.amount, amountServices: ZERO });
+  return issue ? [issue] : [];
 }
 
 const { invoiceCount, amount } = consumerSummarySchema.shape;

@@ -2,7 +2,7 @@ import { isIssuedByFiler } from '../receipts/classification.ts';
 import { createError, createWarning } from '../receipts/describe-issue.ts';
 import type { ValidatedReceipt } from '../receipts/issue.ts';
 import type { Receipt } from '../receipts/receipt.ts';
-import { checkIssueDateRange } from '../receipts/rules/dates.ts';
+import { checkIssueDate } from '../receipts/rules/dates.ts';
 import { getLocationParams } from '../receipts/rules/duplicates.ts';
 import { checkNcfFormat } from '../receipts/rules/ncf.ts';
 import { collectIssues } from '../receipts/validate-receipt.ts';
@@ -38,7 +38,7 @@ export function validateVoidedNcfs(input: {
         : createError('duplicate', 'ncf', getLocationParams({ ...earliest, form: '608' })),
       issued ? createError('voidedNcfInUse', 'ncf', getLocationParams(issued)) : null,
       isElectronicNcf(record.ncf) ? createWarning('voidedNcfElectronic', 'ncf') : null,
-      checkIssueDateRange(record.issueDate, record.period, input.today),
+      checkIssueDate(record, input),
     ];
     return { ...record, ...collectIssues(results) };
   });

@@ -4,8 +4,8 @@ import type { ItbisUse, Receipt } from './receipt.ts';
 
 export const PAYMENT_COLUMN_LABELS: Record<keyof PaymentSplit, LocalizedText> = {
   cash: { es: 'Efectivo', en: 'Cash' },
-  transfer: { es: 'Cheque/Transferencia/Depósito', en: 'Check/transfer/deposit' },
-  card: { es: 'Tarjeta Débito/Crédito', en: 'Debit/credit card' },
+  transfer: { es: 'Cheque, transferencia o depósito', en: 'Check, transfer or deposit' },
+  card: { es: 'Tarjeta de débito o crédito', en: 'Debit or credit card' },
   credit: { es: 'Venta a crédito', en: 'Sale on credit' },
   giftVoucher: { es: 'Bonos o certificados de regalo', en: 'Gift vouchers' },
   barter: { es: 'Permuta', en: 'Barter' },

@@ -47,6 +47,12 @@ export function formatDay(day: Day): string {
   return day.split('-').reverse().join('/');
 }
 
+/** Formats an ISO 8601 instant in Santo Domingo's time, as "07/01/2027 14:05". */
+export function formatTimestamp(timestamp: string): string {
+  const shifted = addHours(new Date(timestamp), SANTO_DOMINGO_UTC_OFFSET_HOURS);
+  return `${formatDay(getUtcDay(shifted))} ${shifted.toISOString().slice(11, 16)}`;
+}
+
 const TYPED_DAY_PATTERNS = [
   /^(?<day>\d{1,2})[-/. ](?<month>\d{1,2})[-/. ](?<year>\d{4}|\d{2})$/,
   /^(?<year>\d{4})[-/.](?<month>\d{1,2})[-/.](?<day>\d{1,2})$/,

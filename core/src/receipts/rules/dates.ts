@@ -12,7 +12,8 @@ import type { Issue } from '../issue.ts';
 import { getPaymentPeriod, hasWithholding } from '../payment.ts';
 import type { Rule } from './rule.ts';
 
-export function checkIssueDateRange(issueDate: Day, period: Period, today: Day): Issue | null {
+export function checkIssueDate({ issueDate, period }: { issueDate: Day | null; period: Period }, { today }: { today: Day }): Issue | null {
+  if (!issueDate) return createError('issueDateMissing', 'issueDate');
   if (issueDate > today) return createError('dateInFuture', 'issueDate');
   if (getPeriod(issueDate) <= period) return null;
   return createError('issueDateAfterPeriod', 'issueDate', {
@@ -20,11 +21,6 @@ export function checkIssueDateRange(issueDate: Day, period: Period, today: Day):
     datePeriod: formatNumericPeriod(getPeriod(issueDate)),
   });
 }
-
-export const checkIssueDate: Rule = ({ issueDate, period }, { today }) =>
-  issueDate === null
-    ? createError('issueDateMissing', 'issueDate')
-    : checkIssueDateRange(issueDate, period, today);
 
 export const checkInvoiceAge: Rule = (receipt) => {
   if (receipt.issueDate === null) return null;

@@ -1,0 +1,64 @@
+import { describeIssue, formatDay, validateVoidedNcfs, VOID_REASON_LABELS, type ValidatedVoidedNcf } from '@cuadre/core';
+import FileX from 'lucide-react-native/icons/file-x';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PagedRows } from '../../components/PagedRows.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { Button, EmptyState, FieldMessageLine, Row } from '../../components/ui/index.ts';
+import { useActiveMonth } from '../../hooks/use-active-month.ts';
+import { useLanguage } from '../../i18n/hooks.ts';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
+
+const INITIAL_ROW_COUNT = 50;
+
+function VoidedNcfRow({ record }: { record: ValidatedVoidedNcf }): ReactNode {
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const [issue] = record.issues;
+  return (
+    <View>
+      <Row
+        title={record.ncf}
+        description={`${formatDay(record.issueDate)} · ${VOID_REASON_LABELS[record.reason][language]}`}
+        onPress={() => navigation.navigate('VoidedNcf', { voidedNcfId: record.id })}
+      />
+      {issue && (
+        <View className="px-4 pb-3">
+          <FieldMessageLine severity={issue.severity} text={describeIssue(issue, language)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function VoidedNcfsScreen({ navigation }: ScreenProps<'VoidedNcfs'>): ReactNode {
+  const { t } = useTranslation();
+  const month = useActiveMonth();
+  const records = useMemo(() => validateVoidedNcfs(month).filter(({ period }) => period === month.period).reverse(), [month]);
+  const errorCount = records.filter(({ status }) => status === 'error').length;
+
+  const footer = (
+    <>
+      {errorCount > 0 && <FieldMessageLine severity="error" text={t('export.blockedByErrors', { count: errorCount })} />}
+      <View className="flex-row gap-2">
+        <Button variant="secondary" icon={Plus} label={t('voidedNcfs.add')} className="flex-1" onPress={() => navigation.navigate('VoidedNcf')} />
+        <Button icon={Share} label={t('formList.export')} className="flex-1" isDisabled={errorCount > 0} onPress={() => navigation.navigate('Export', { form: '608', start: 'now' })} />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen title={`608 · ${t('forms.608')}`} subtitle={month.subtitle} footer={footer}>
+      {records.length === 0 && <EmptyState icon={FileX} title={t('voidedNcfs.emptyTitle')} message={t('voidedNcfs.emptyMessage')} />}
+      <PagedRows
+        title={t('voidedNcfs.count', { count: records.length })}
+        items={records}
+        initialCount={INITIAL_ROW_COUNT}
+        renderRow={(record) => <VoidedNcfRow key={record.id} record={record} />}
+      />
+    </Screen>
+  );
+}
