@@ -33,7 +33,7 @@ function mapParties(fields: ReadingFields, receipt: Receipt, business: Filer): R
     return {
       counterpartyTaxId: fields.issuerTaxId,
       counterpartyName: fields.issuerName,
-      ...mapPrintedFiler(fields.buyerTaxId, fields.buyerName, business),
+      ...mapPrintedFiler(fields.buyerTaxId ?? fields.buyerForeignId, fields.buyerName, business),
     };
   }
   // On types 41 and 47, the document's "buyer" is the supplier.
@@ -73,7 +73,8 @@ function mapDomesticFields(fields: ReadingFields, receipt: Receipt): ReadReceipt
   const mapped: ReadReceiptFields = {
     ...splitNetAmount(fields),
     ...{ itbis, isc, otherTaxes, tip, printedTotal: total },
-    ...(receipt.form === '607' && { incomeType, paymentSplit }),
+    // Only a sale uses these, but a purchase may yet be moved to the 607.
+    ...{ incomeType, paymentSplit },
   };
   if (receipt.currency === 'DOP') return mapped;
 

@@ -67,6 +67,7 @@ function suggestOppositeSide(receipt: Receipt, businessId: string): MoveSuggesti
     form,
     counterpartyTaxId: receipt.printedFilerTaxId,
     counterpartyName: receipt.printedFilerName,
+    isPassport: form === '607' && /[A-Za-z]/.test(receipt.printedFilerTaxId ?? ''),
     printedFilerTaxId: receipt.counterpartyTaxId,
     printedFilerName: receipt.counterpartyName,
   };

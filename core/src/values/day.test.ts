@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, countDaysBetween, formatDay, getToday, parseDay } from './day.ts';
+import { addDays, countDaysBetween, formatDay, formatTimestamp, getToday, parseDay } from './day.ts';
 import { addMonths } from './period.ts';
 
 test.each([
@@ -48,4 +48,8 @@ test.each([
   ['202701', -13, '202512'],
 ])('%s plus %i months is %s', (period, monthCount, expected) => {
   expect(addMonths(period, monthCount)).toBe(expected);
+});
+
+it("formats an instant in Santo Domingo's time", () => {
+  expect(formatTimestamp('2027-01-07T02:05:00.000Z')).toBe('06/01/2027 22:05');
 });

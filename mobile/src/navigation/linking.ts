@@ -29,6 +29,7 @@ export const linking: LinkingOptions<RouteParams> = {
         parse: { form: (text: string) => filingFormSchema.catch('606').parse(text) },
       },
       VoidedNcfs: 'anulados',
+      VoidedNcf: 'anulado/:voidedNcfId?',
       ConsumerTotal: 'consumo',
       AnnexA: 'anexo-a',
       Import: { path: 'importar', parse },

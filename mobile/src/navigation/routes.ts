@@ -20,8 +20,11 @@ export type RouteParams = {
   Review: { receiptId: string; from?: 'queue'; businessId?: string };
   ReviewQueue: undefined;
   FormList: { form: ReceiptForm; filter?: ReceiptFilter };
-  Export: { form: FilingForm };
+  /** With `start`, the screen exports at once if there is nothing to confirm. */
+  Export: { form: FilingForm; start?: 'now' };
   VoidedNcfs: undefined;
+  /** Without `voidedNcfId`, the screen adds one. */
+  VoidedNcf: { voidedNcfId?: string } | undefined;
   ConsumerTotal: undefined;
   AnnexA: undefined;
   Import: { form?: ReceiptForm } | undefined;

@@ -39,7 +39,7 @@ export function ExportBar({
           label={t('formList.export')}
           className="flex-1"
           isDisabled={errorCount > 0}
-          onPress={() => navigation.navigate('Export', { form })}
+          onPress={() => navigation.navigate('Export', { form, start: 'now' })}
         />
       </View>
     </>
