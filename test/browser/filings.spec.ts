@@ -1,13 +1,27 @@
 import { checkFile, parseRows } from '../dgii-checker/check-file.ts';
-import { expectNoSeriousViolations, getButton, getField, getText, getTextbox, openFormList, openHome, seedReceipts, waitForDownload } from './support/actions.ts';
+import {
+  expectNoSeriousViolations,
+  getButton,
+  getField,
+  getText,
+  getTextbox,
+  openFormList,
+  openHome,
+  seedReceipts,
+  waitForDownload,
+} from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const SALE = { form: '607' };
 const CONSUMER_PURCHASE = { ncf: 'E320000000123', amountGoods: '500.00', itbis: '90.00' };
 
-const downloadWithButton = (page, name) => waitForDownload(page, () => getButton(page, name).click());
+const downloadWithButton = (page, name) =>
+  waitForDownload(page, () => getButton(page, name).click());
 
-test('acceptance 7: one tap exports three sales as a 607 with three records', async ({ page, server }) => {
+test('acceptance 7: one tap exports three sales as a 607 with three records', async ({
+  page,
+  server,
+}) => {
   await openHome(page, server, { receipts: [SALE, SALE, SALE] });
   await openFormList(page, '607');
 
@@ -20,7 +34,10 @@ test('acceptance 7: one tap exports three sales as a 607 with three records', as
   await expectNoSeriousViolations(page);
 });
 
-test('a warning is confirmed before export, and a consumer purchase is left out', async ({ page, server }) => {
+test('a warning is confirmed before export, and a consumer purchase is left out', async ({
+  page,
+  server,
+}) => {
   await openHome(page, server, { receipts: [{}, CONSUMER_PURCHASE] });
   await openFormList(page, '606');
   await getButton(page, 'Exportar').click();
@@ -51,7 +68,10 @@ test("export includes another device's receipt", async ({ page, server }) => {
   expect(parseRows(content)).toHaveLength(2);
 });
 
-test('a filed month that changes needs correcting and keeps its first file', async ({ page, server }) => {
+test('a filed month that changes needs correcting and keeps its first file', async ({
+  page,
+  server,
+}) => {
   const account = await openHome(page, server, { receipts: [{}] });
   await openFormList(page, '606');
   const filed = await downloadWithButton(page, 'Exportar');
@@ -65,7 +85,11 @@ test('a filed month that changes needs correcting and keeps its first file', asy
   expect(await downloadWithButton(page, /^Compartir el archivo del/)).toEqual(filed);
 });
 
-test('a typed consumer total gives a summary to copy and a 607 "en cero"', async ({ page, context, server }) => {
+test('a typed consumer total gives a summary to copy and a 607 "en cero"', async ({
+  page,
+  context,
+  server,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openHome(page, server);
   await openFormList(page, '607');
@@ -85,7 +109,11 @@ test('a typed consumer total gives a summary to copy and a 607 "en cero"', async
   await expect(page.getByRole('checkbox', { name: 'Presentado en la DGII' })).toBeChecked();
 });
 
-test('a voided NCF is checked, saved and exported as a 608 while offline', async ({ page, context, server }) => {
+test('a voided NCF is checked, saved and exported as a 608 while offline', async ({
+  page,
+  context,
+  server,
+}) => {
   await openHome(page, server);
   await getButton(page, '608 · Anulados').click();
   await context.setOffline(true);

@@ -105,7 +105,9 @@ describe('applyReading', () => {
 
   it('keeps the payment split of a sale that was captured as a purchase', () => {
     const paymentSplit = { cash: '180.00', card: '1000.00' };
-    expect(prefillReceipt({ ...OWN_INVOICE, paymentMethod: '07', paymentSplit })).toMatchObject({ paymentSplit });
+    expect(prefillReceipt({ ...OWN_INVOICE, paymentMethod: '07', paymentSplit })).toMatchObject({
+      paymentSplit,
+    });
   });
 
   it('never takes dollars for pesos', () => {

@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, countDaysBetween, formatDay, formatTimestamp, getToday, parseDay } from './day.ts';
+import {
+  addDays,
+  countDaysBetween,
+  formatDay,
+  formatTimestamp,
+  getToday,
+  parseDay,
+} from './day.ts';
 import { addMonths } from './period.ts';
 
 test.each([

@@ -17,7 +17,19 @@ export function CopyButton({ label, value, tone = 'muted' }: CopyButtonProps): R
   const showToast = useToast();
   const copyAction = useAction(async () => {
     const isCopied = await setStringAsync(value);
-    showToast(isCopied ? { message: t('copy.done', { value }) } : { tone: 'error', message: t('copy.failed') });
+    showToast(
+      isCopied
+        ? { message: t('copy.done', { value }) }
+        : { tone: 'error', message: t('copy.failed') },
+    );
   });
-  return <IconButton icon={Copy} tone={tone} label={t('copy.label', { label })} className="-mx-2" onPress={copyAction.run} />;
+  return (
+    <IconButton
+      icon={Copy}
+      tone={tone}
+      label={t('copy.label', { label })}
+      className="-mx-2"
+      onPress={copyAction.run}
+    />
+  );
 }

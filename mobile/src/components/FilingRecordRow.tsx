@@ -16,7 +16,13 @@ interface FilingRecordRowProps {
 }
 
 /** One line of a breakdown, which opens the record behind it. */
-export function FilingRecordRow({ record, amount, note, noteTone = 'secondary', group }: FilingRecordRowProps): ReactNode {
+export function FilingRecordRow({
+  record,
+  amount,
+  note,
+  noteTone = 'secondary',
+  group,
+}: FilingRecordRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const receipt = 'form' in record ? record : null;
@@ -25,18 +31,32 @@ export function FilingRecordRow({ record, amount, note, noteTone = 'secondary', 
     else navigation.popTo('VoidedNcfs');
   };
   return (
-    <Pressable role="button" onPress={group?.onPress ?? openRecord} className="min-h-14 flex-row items-center gap-2 py-3 pl-4 pr-3 hover:bg-subtle active:bg-subtle">
+    <Pressable
+      role="button"
+      onPress={group?.onPress ?? openRecord}
+      className="min-h-14 flex-row items-center gap-2 py-3 pl-4 pr-3 hover:bg-subtle active:bg-subtle"
+    >
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="label" isNumeric className="shrink">
             {group?.title ?? record.ncf ?? receipt?.documentNumber ?? t('receiptRow.noNumber')}
           </Text>
-          {amount !== undefined && <Text variant="label" isNumeric>{formatMoney(amount)}</Text>}
+          {amount !== undefined && (
+            <Text variant="label" isNumeric>
+              {formatMoney(amount)}
+            </Text>
+          )}
         </View>
         {!group && receipt?.counterpartyName && (
-          <Text variant="caption" tone="muted" numberOfLines={1}>{receipt.counterpartyName}</Text>
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {receipt.counterpartyName}
+          </Text>
         )}
-        {note !== undefined && <Text variant="small" tone={noteTone}>{note}</Text>}
+        {note !== undefined && (
+          <Text variant="small" tone={noteTone}>
+            {note}
+          </Text>
+        )}
       </View>
       <Icon icon={ChevronRight} tone="muted" />
     </Pressable>

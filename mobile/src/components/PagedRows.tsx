@@ -10,7 +10,10 @@ interface Pagination<Item> {
   moreButton: ReactNode;
 }
 
-export function usePagination<Item>(items: readonly Item[], initialCount: number): Pagination<Item> {
+export function usePagination<Item>(
+  items: readonly Item[],
+  initialCount: number,
+): Pagination<Item> {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(initialCount);
   const nextCount = Math.min(items.length - visibleCount, PAGE_SIZE);
@@ -18,7 +21,12 @@ export function usePagination<Item>(items: readonly Item[], initialCount: number
     visibleItems: items.slice(0, visibleCount),
     moreButton:
       nextCount > 0 ? (
-        <Button variant="ghost" isCompact label={t('pagedRows.showMore', { count: nextCount })} onPress={() => setVisibleCount(visibleCount + nextCount)} />
+        <Button
+          variant="ghost"
+          isCompact
+          label={t('pagedRows.showMore', { count: nextCount })}
+          onPress={() => setVisibleCount(visibleCount + nextCount)}
+        />
       ) : null,
   };
 }
@@ -32,7 +40,12 @@ interface PagedRowsProps<Item> {
 }
 
 /** A group of rows within a scrolling page, which shows its first few. It is absent when empty. */
-export function PagedRows<Item>({ title, items, renderRow, initialCount = 5 }: PagedRowsProps<Item>): ReactNode {
+export function PagedRows<Item>({
+  title,
+  items,
+  renderRow,
+  initialCount = 5,
+}: PagedRowsProps<Item>): ReactNode {
   const { visibleItems, moreButton } = usePagination(items, initialCount);
   if (items.length === 0) return null;
   return (

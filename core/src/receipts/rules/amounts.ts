@@ -10,7 +10,12 @@ import {
   type Money,
 } from '../../values/money.ts';
 import { getNcfType } from '../../values/ncf.ts';
-import { getNetAmount, getTotalAmount, INVOICE_AMOUNT_FIELDS, type InvoiceAmounts } from '../amounts.ts';
+import {
+  getNetAmount,
+  getTotalAmount,
+  INVOICE_AMOUNT_FIELDS,
+  type InvoiceAmounts,
+} from '../amounts.ts';
 import { getInvoiceKind, isCreditNote, isNote, isTextCorrection } from '../classification.ts';
 import { createError, createWarning } from '../describe-issue.ts';
 import type { Issue } from '../issue.ts';
@@ -66,7 +71,12 @@ export const checkAmountSize: Rule = (receipt) => {
 };
 
 /** The ISC on alcohol and tobacco is part of the ITBIS base. */
-export const checkItbisRate = ({ amountGoods, amountServices, isc, itbis }: InvoiceAmounts): Issue | null => {
+export const checkItbisRate = ({
+  amountGoods,
+  amountServices,
+  isc,
+  itbis,
+}: InvoiceAmounts): Issue | null => {
   if (itbis === ZERO) return null;
   const maxItbis = multiplyMoney(sumMoney([amountGoods, amountServices, isc]), ITBIS_RATE);
   if (compareMoney(itbis, maxItbis) <= 0 || isWithinTolerance(itbis, maxItbis, ROUNDING_TOLERANCE))

@@ -12,7 +12,10 @@ import type { Issue } from '../issue.ts';
 import { getPaymentPeriod, hasWithholding } from '../payment.ts';
 import type { Rule } from './rule.ts';
 
-export function checkIssueDate({ issueDate, period }: { issueDate: Day | null; period: Period }, { today }: { today: Day }): Issue | null {
+export function checkIssueDate(
+  { issueDate, period }: { issueDate: Day | null; period: Period },
+  { today }: { today: Day },
+): Issue | null {
   if (!issueDate) return createError('issueDateMissing', 'issueDate');
   if (issueDate > today) return createError('dateInFuture', 'issueDate');
   if (getPeriod(issueDate) <= period) return null;

@@ -1,4 +1,11 @@
-import { ANNEX_A_LABELS, formatAmount, ZERO, type AnnexA, type AnnexABox, type BoxAmounts } from '@cuadre/core';
+import {
+  ANNEX_A_LABELS,
+  formatAmount,
+  ZERO,
+  type AnnexA,
+  type AnnexABox,
+  type BoxAmounts,
+} from '@cuadre/core';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,18 +34,30 @@ function BoxRow({ box, amounts, isTotal }: BoxRowProps): ReactNode {
   return (
     <View className="flex-row items-start gap-3">
       <View className="rounded-md bg-subtle px-1.5 py-0.5">
-        <Text variant="tag" tone="secondary" isNumeric>{box}</Text>
+        <Text variant="tag" tone="secondary" isNumeric>
+          {box}
+        </Text>
       </View>
       <View className="flex-1 gap-0.5">
         <View className="flex-row gap-3">
-          <Text variant={variant} tone={isTotal ? 'primary' : 'secondary'} className="flex-1">{ANNEX_A_LABELS[box][language]}</Text>
-          <Text selectable variant={variant} tone={isUsed ? 'primary' : 'muted'} isNumeric={amounts !== undefined}>
+          <Text variant={variant} tone={isTotal ? 'primary' : 'secondary'} className="flex-1">
+            {ANNEX_A_LABELS[box][language]}
+          </Text>
+          <Text
+            selectable
+            variant={variant}
+            tone={isUsed ? 'primary' : 'muted'}
+            isNumeric={amounts !== undefined}
+          >
             {amounts ? formatAmount(amounts.total) : t('annexA.computedOnPortal')}
           </Text>
         </View>
         {isUsed && (
           <Text selectable variant="caption" tone="muted">
-            {t('annexA.columnAmounts', { goods: formatAmount(amounts.goods), services: formatAmount(amounts.services) })}
+            {t('annexA.columnAmounts', {
+              goods: formatAmount(amounts.goods),
+              services: formatAmount(amounts.services),
+            })}
           </Text>
         )}
       </View>
@@ -53,12 +72,19 @@ export function AllBoxesCard({ boxes }: Pick<AnnexA, 'boxes'>): ReactNode {
       {SECTIONS.map((section) => (
         <Fragment key={section[0]}>
           {section.map((box, index) => (
-            <BoxRow key={box} box={box} amounts={boxes[box]} isTotal={index === section.length - 1} />
+            <BoxRow
+              key={box}
+              box={box}
+              amounts={boxes[box]}
+              isTotal={index === section.length - 1}
+            />
           ))}
           <Divider />
         </Fragment>
       ))}
-      <Text variant="caption" tone="muted">{t('annexA.limits')}</Text>
+      <Text variant="caption" tone="muted">
+        {t('annexA.limits')}
+      </Text>
     </Card>
   );
 }

@@ -19,12 +19,16 @@ export function AnnexAScreen(): ReactNode {
   const month = useActiveMonth();
   const isWide = useIsWideLayout();
   const { boxes, entries, leftOut } = useMemo(() => annexA(month), [month]);
-  const unresolvedCount = leftOut.filter(({ reason }) => reason === 'draft' || reason === 'error').length;
+  const unresolvedCount = leftOut.filter(
+    ({ reason }) => reason === 'draft' || reason === 'error',
+  ).length;
   const allBoxes = <AllBoxesCard boxes={boxes} />;
 
   return (
     <Screen title={t('annexA.title')} subtitle={month.subtitle} width="wide">
-      {unresolvedCount > 0 && <Banner tone="warning" message={t('annexA.incomplete', { count: unresolvedCount })} />}
+      {unresolvedCount > 0 && (
+        <Banner tone="warning" message={t('annexA.incomplete', { count: unresolvedCount })} />
+      )}
       <TwoColumns
         first={
           <>
@@ -37,20 +41,33 @@ export function AnnexAScreen(): ReactNode {
         }
         second={
           <>
-            {entries.length + leftOut.length === 0 && <EmptyState icon={Calculator} title={t('annexA.emptyTitle')} message={t('annexA.emptyMessage')} />}
+            {entries.length + leftOut.length === 0 && (
+              <EmptyState
+                icon={Calculator}
+                title={t('annexA.emptyTitle')}
+                message={t('annexA.emptyMessage')}
+              />
+            )}
             {BREAKDOWN_BOXES.map((box) => (
               <PagedRows
                 key={box}
                 title={t('annexA.breakdown', { box })}
                 items={entries.filter((entry) => entry.box === box)}
-                renderRow={({ receipt, total }) => <FilingRecordRow key={receipt.id} record={receipt} amount={total} />}
+                renderRow={({ receipt, total }) => (
+                  <FilingRecordRow key={receipt.id} record={receipt} amount={total} />
+                )}
               />
             ))}
             <PagedRows
               title={t('annexA.leftOut.title')}
               items={leftOut}
               renderRow={({ receipt, reason, itbis }) => (
-                <FilingRecordRow key={receipt.id} record={receipt} amount={itbis} note={t(`annexA.leftOut.${reason}`)} />
+                <FilingRecordRow
+                  key={receipt.id}
+                  record={receipt}
+                  amount={itbis}
+                  note={t(`annexA.leftOut.${reason}`)}
+                />
               )}
             />
             {!isWide && allBoxes}

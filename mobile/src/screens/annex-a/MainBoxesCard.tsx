@@ -15,15 +15,29 @@ function MainBox({ box, amounts }: { box: '50' | '51'; amounts: BoxAmounts }): R
   return (
     <View role="group" aria-label={title} className="-mb-2">
       <View className="gap-1 pb-1">
-        <Text role="heading" aria-level={2} variant="overline" tone="inverse-muted">{title}</Text>
-        <Text variant="title" tone="inverse">{formatMoney(amounts.total)}</Text>
-        <Text variant="caption" tone="inverse-muted">{ANNEX_A_LABELS[box][language]}</Text>
+        <Text role="heading" aria-level={2} variant="overline" tone="inverse-muted">
+          {title}
+        </Text>
+        <Text variant="title" tone="inverse">
+          {formatMoney(amounts.total)}
+        </Text>
+        <Text variant="caption" tone="inverse-muted">
+          {ANNEX_A_LABELS[box][language]}
+        </Text>
       </View>
       {COLUMNS.map((column) => (
         <View key={column} className="flex-row items-center gap-3">
-          <Text variant="small" tone="inverse" className="flex-1">{t(`annexA.columns.${column}`)}</Text>
-          <Text variant="label" tone="inverse" isNumeric>{formatMoney(amounts[column])}</Text>
-          <CopyButton tone="inverse" label={`${title}, ${t(`annexA.columns.${column}`)}`} value={amounts[column]} />
+          <Text variant="small" tone="inverse" className="flex-1">
+            {t(`annexA.columns.${column}`)}
+          </Text>
+          <Text variant="label" tone="inverse" isNumeric>
+            {formatMoney(amounts[column])}
+          </Text>
+          <CopyButton
+            tone="inverse"
+            label={`${title}, ${t(`annexA.columns.${column}`)}`}
+            value={amounts[column]}
+          />
         </View>
       ))}
     </View>

@@ -1,9 +1,36 @@
-import { balanceWithCash, compareMoney, describeIssue, formatMoney, getSummaryTotal, listTypedTotalWarnings, PAYMENT_COLUMN_LABELS, PAYMENT_COLUMNS, ZERO, type ConsumerSummary, type Money } from '@cuadre/core';
+import {
+  balanceWithCash,
+  compareMoney,
+  describeIssue,
+  formatMoney,
+  getSummaryTotal,
+  listTypedTotalWarnings,
+  PAYMENT_COLUMN_LABELS,
+  PAYMENT_COLUMNS,
+  ZERO,
+  type ConsumerSummary,
+  type Money,
+} from '@cuadre/core';
 import type { ReactNode } from 'react';
-import { useController, useFormState, useWatch, type Control, type FieldPathByValue } from 'react-hook-form';
+import {
+  useController,
+  useFormState,
+  useWatch,
+  type Control,
+  type FieldPathByValue,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Divider, FieldMessageLine, MoneyField, Text, TextField, ValueRow, type FieldMessage } from '../../components/ui/index.ts';
+import {
+  Card,
+  Divider,
+  FieldMessageLine,
+  MoneyField,
+  Text,
+  TextField,
+  ValueRow,
+  type FieldMessage,
+} from '../../components/ui/index.ts';
 import { useLanguage } from '../../i18n/hooks.ts';
 
 const MAX_COUNT_DIGITS = 8;
@@ -25,8 +52,15 @@ interface AmountFieldProps extends FieldsProps {
   messages?: FieldMessage[];
 }
 
-function AmountField({ control, name, onValidityChange, ...fieldProps }: AmountFieldProps): ReactNode {
-  const { field: { ref, value, onChange } } = useController({ control, name });
+function AmountField({
+  control,
+  name,
+  onValidityChange,
+  ...fieldProps
+}: AmountFieldProps): ReactNode {
+  const {
+    field: { ref, value, onChange },
+  } = useController({ control, name });
   return (
     <MoneyField
       {...fieldProps}
@@ -41,7 +75,10 @@ function AmountField({ control, name, onValidityChange, ...fieldProps }: AmountF
 
 function InvoiceCountField({ control }: Pick<FieldsProps, 'control'>): ReactNode {
   const { t } = useTranslation();
-  const { field: { ref, value, onChange }, fieldState } = useController({ control, name: 'invoiceCount' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'invoiceCount' });
   return (
     <TextField
       ref={ref}
@@ -52,7 +89,9 @@ function InvoiceCountField({ control }: Pick<FieldsProps, 'control'>): ReactNode
       maxLength={MAX_COUNT_DIGITS}
       value={value === 0 ? '' : String(value)}
       onChangeText={(text) => onChange(Number(text.replace(/\D/g, '')))}
-      messages={fieldState.invalid ? [{ severity: 'error', text: t('consumerTotal.countRequired') }] : []}
+      messages={
+        fieldState.invalid ? [{ severity: 'error', text: t('consumerTotal.countRequired') }] : []
+      }
     />
   );
 }
@@ -64,7 +103,10 @@ export function ConsumerTotalFields(props: FieldsProps): ReactNode {
   const { errors } = useFormState({ control });
   const summary = useWatch({ control, compute: balanceWithCash });
   const { cash } = summary.payments;
-  const itbisMessages = listTypedTotalWarnings(summary).map((issue) => ({ severity: issue.severity, text: describeIssue(issue, language) }));
+  const itbisMessages = listTypedTotalWarnings(summary).map((issue) => ({
+    severity: issue.severity,
+    text: describeIssue(issue, language),
+  }));
 
   return (
     <>
@@ -76,24 +118,49 @@ export function ConsumerTotalFields(props: FieldsProps): ReactNode {
             name="amount"
             label={t('consumerTotal.fields.amount')}
             hint={t('consumerTotal.amountHint')}
-            messages={errors.amount ? [{ severity: 'error', text: t('consumerTotal.amountRequired') }] : []}
+            messages={
+              errors.amount ? [{ severity: 'error', text: t('consumerTotal.amountRequired') }] : []
+            }
           />
-          <AmountField {...props} name="itbis" label={t('consumerTotal.fields.itbis')} messages={itbisMessages} />
+          <AmountField
+            {...props}
+            name="itbis"
+            label={t('consumerTotal.fields.itbis')}
+            messages={itbisMessages}
+          />
           {OTHER_CHARGES.map((name) => (
-            <AmountField {...props} key={name} name={name} label={t(`consumerTotal.fields.${name}`)} />
+            <AmountField
+              {...props}
+              key={name}
+              name={name}
+              label={t(`consumerTotal.fields.${name}`)}
+            />
           ))}
         </View>
         <Divider />
-        <ValueRow isTotal label={t('consumerTotal.total')} value={formatMoney(getSummaryTotal(summary))} />
+        <ValueRow
+          isTotal
+          label={t('consumerTotal.total')}
+          value={formatMoney(getSummaryTotal(summary))}
+        />
       </Card>
       <Card title={t('consumerTotal.payments')}>
-        <Text variant="small" tone="secondary">{t('consumerTotal.paymentsHint')}</Text>
+        <Text variant="small" tone="secondary">
+          {t('consumerTotal.paymentsHint')}
+        </Text>
         <ValueRow isTotal label={PAYMENT_COLUMN_LABELS.cash[language]} value={formatMoney(cash)} />
-        {compareMoney(cash, ZERO) < 0 && <FieldMessageLine severity="error" text={t('consumerTotal.paymentsExceedTotal')} />}
+        {compareMoney(cash, ZERO) < 0 && (
+          <FieldMessageLine severity="error" text={t('consumerTotal.paymentsExceedTotal')} />
+        )}
         <Divider />
         <View className={GRID_CLASSES}>
           {NON_CASH_COLUMNS.map((column) => (
-            <AmountField {...props} key={column} name={`payments.${column}`} label={PAYMENT_COLUMN_LABELS[column][language]} />
+            <AmountField
+              {...props}
+              key={column}
+              name={`payments.${column}`}
+              label={PAYMENT_COLUMN_LABELS[column][language]}
+            />
           ))}
         </View>
       </Card>

@@ -1,4 +1,11 @@
-import { consumerSummarySchema, findTypedConsumerTotal, typedTotalSchema, ZERO, ZERO_PAYMENT_SPLIT, type ConsumerSummary } from '@cuadre/core';
+import {
+  consumerSummarySchema,
+  findTypedConsumerTotal,
+  typedTotalSchema,
+  ZERO,
+  ZERO_PAYMENT_SPLIT,
+  type ConsumerSummary,
+} from '@cuadre/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -14,7 +21,15 @@ import { addRecords, deleteRecord, updateRecord, useAppDispatch } from '../../st
 import { ConsumerTotalFields } from './ConsumerTotalFields.tsx';
 import { ImportedTotals } from './ImportedTotals.tsx';
 
-const EMPTY_TOTAL: ConsumerSummary = { invoiceCount: 0, amount: ZERO, itbis: ZERO, isc: ZERO, otherTaxes: ZERO, tip: ZERO, payments: ZERO_PAYMENT_SPLIT };
+const EMPTY_TOTAL: ConsumerSummary = {
+  invoiceCount: 0,
+  amount: ZERO,
+  itbis: ZERO,
+  isc: ZERO,
+  otherTaxes: ZERO,
+  tip: ZERO,
+  payments: ZERO_PAYMENT_SPLIT,
+};
 
 export function ConsumerTotalScreen(): ReactNode {
   const { t } = useTranslation();
@@ -24,26 +39,41 @@ export function ConsumerTotalScreen(): ReactNode {
   const { business, period, consumerTotals, subtitle } = useActiveMonth();
   const monthTotals = consumerTotals.filter((total) => total.period === period);
   const saved = findTypedConsumerTotal(monthTotals, period);
-  const form = useForm({ resolver: zodResolver(typedTotalSchema), defaultValues: saved ? consumerSummarySchema.parse(saved) : EMPTY_TOTAL });
+  const form = useForm({
+    resolver: zodResolver(typedTotalSchema),
+    defaultValues: saved ? consumerSummarySchema.parse(saved) : EMPTY_TOTAL,
+  });
   const [isParsableByField, setIsParsableByField] = useState<Record<string, boolean>>({});
   const closeForm = useCloseForm(form.formState.isDirty);
 
-  const showInvalidToast = (): void => showToast({ tone: 'error', message: t('consumerTotal.invalid') });
+  const showInvalidToast = (): void =>
+    showToast({ tone: 'error', message: t('consumerTotal.invalid') });
   const saveAction = useAction(
     form.handleSubmit(async (summary) => {
       // An amount that does not parse shows its error when it loses focus.
       Keyboard.dismiss();
       if (Object.values(isParsableByField).includes(false)) return showInvalidToast();
       if (saved) await dispatch(updateRecord('consumerTotals', saved.id, summary));
-      else await dispatch(addRecords('consumerTotals', [{ ...summary, businessId: business.id, period, source: 'typed', ncfRanges: [] }]));
+      else
+        await dispatch(
+          addRecords('consumerTotals', [
+            { ...summary, businessId: business.id, period, source: 'typed', ncfRanges: [] },
+          ]),
+        );
       showToast({ message: t('consumerTotal.saved') });
       closeForm();
     }, showInvalidToast),
   );
 
   const deleteTotals = async (ids: readonly string[]): Promise<boolean> => {
-    const isConfirmed = await confirm({ title: t('consumerTotal.deleteTitle'), message: t('consumerTotal.deleteMessage'), confirmLabel: t('common.delete'), isDestructive: true });
-    if (isConfirmed) await Promise.all(ids.map((id) => dispatch(deleteRecord('consumerTotals', id))));
+    const isConfirmed = await confirm({
+      title: t('consumerTotal.deleteTitle'),
+      message: t('consumerTotal.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      await Promise.all(ids.map((id) => dispatch(deleteRecord('consumerTotals', id))));
     return isConfirmed;
   };
   const deleteImportAction = useAction((id: string) => deleteTotals([id]));
@@ -57,14 +87,35 @@ export function ConsumerTotalScreen(): ReactNode {
     <Screen
       title={t('consumerTotal.title')}
       subtitle={subtitle}
-      actions={saved && <IconButton icon={Trash} label={t('consumerTotal.delete')} onPress={deleteTypedAction.run} />}
-      footer={<Button label={t('common.save')} isLoading={saveAction.isRunning} onPress={saveAction.run} />}
+      actions={
+        saved && (
+          <IconButton
+            icon={Trash}
+            label={t('consumerTotal.delete')}
+            onPress={deleteTypedAction.run}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={saveAction.isRunning}
+          onPress={saveAction.run}
+        />
+      }
     >
-      <Text variant="small" tone="secondary">{t('consumerTotal.intro')}</Text>
-      <ImportedTotals totals={monthTotals.filter(({ source }) => source === 'import')} onDelete={deleteImportAction.run} />
+      <Text variant="small" tone="secondary">
+        {t('consumerTotal.intro')}
+      </Text>
+      <ImportedTotals
+        totals={monthTotals.filter(({ source }) => source === 'import')}
+        onDelete={deleteImportAction.run}
+      />
       <ConsumerTotalFields
         control={form.control}
-        onValidityChange={(name, isParsable) => setIsParsableByField((current) => ({ ...current, [name]: isParsable }))}
+        onValidityChange={(name, isParsable) =>
+          setIsParsableByField((current) => ({ ...current, [name]: isParsable }))
+        }
       />
     </Screen>
   );

@@ -23,7 +23,13 @@ export function ImportedTotals({ totals, onDelete }: ImportedTotalsProps): React
           icon={FileSpreadsheet}
           title={formatMoney(getSummaryTotal(total))}
           description={t('common.receiptCount', { count: total.invoiceCount })}
-          trailing={<IconButton icon={Trash} label={t('consumerTotal.deleteImport')} onPress={() => onDelete(total.id)} />}
+          trailing={
+            <IconButton
+              icon={Trash}
+              label={t('consumerTotal.deleteImport')}
+              onPress={() => onDelete(total.id)}
+            />
+          }
         />
       )}
     />

@@ -1,4 +1,9 @@
-import { formatMoney, PAYMENT_COLUMN_LABELS, PAYMENT_COLUMNS, type ConsumerSummary } from '@cuadre/core';
+import {
+  formatMoney,
+  PAYMENT_COLUMN_LABELS,
+  PAYMENT_COLUMNS,
+  type ConsumerSummary,
+} from '@cuadre/core';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,20 +32,39 @@ export function ConsumerSummaryCard({ summary }: { summary: ConsumerSummary | nu
   const navigation = useAppNavigation();
   return (
     <Card title={t('export.summary.title')}>
-      <Text variant="small" tone="secondary">{summary ? t('export.summary.message') : t('export.summary.empty')}</Text>
+      <Text variant="small" tone="secondary">
+        {summary ? t('export.summary.message') : t('export.summary.empty')}
+      </Text>
       {summary && (
         <View>
-          <CopyableRow label={t('consumerTotal.fields.invoiceCount')} value={summary.invoiceCount} />
+          <CopyableRow
+            label={t('consumerTotal.fields.invoiceCount')}
+            value={summary.invoiceCount}
+          />
           {AMOUNT_NAMES.map((name) => (
-            <CopyableRow key={name} label={t(`consumerTotal.fields.${name}`)} value={summary[name]} />
+            <CopyableRow
+              key={name}
+              label={t(`consumerTotal.fields.${name}`)}
+              value={summary[name]}
+            />
           ))}
           <Divider />
           {PAYMENT_COLUMNS.map((column) => (
-            <CopyableRow key={column} label={PAYMENT_COLUMN_LABELS[column][language]} value={summary.payments[column]} />
+            <CopyableRow
+              key={column}
+              label={PAYMENT_COLUMN_LABELS[column][language]}
+              value={summary.payments[column]}
+            />
           ))}
         </View>
       )}
-      <Button variant="secondary" isCompact icon={Store} label={t('export.summary.edit')} onPress={() => navigation.navigate('ConsumerTotal')} />
+      <Button
+        variant="secondary"
+        isCompact
+        icon={Store}
+        label={t('export.summary.edit')}
+        onPress={() => navigation.navigate('ConsumerTotal')}
+      />
     </Card>
   );
 }

@@ -19,19 +19,30 @@ interface ExportFooterProps {
   exportAction: ExportAction;
 }
 
-function MarkFiledButton({ filing, currentJob }: Omit<ExportFooterProps, 'exportAction'>): ReactNode {
+function MarkFiledButton({
+  filing,
+  currentJob,
+}: Omit<ExportFooterProps, 'exportAction'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const business = useActiveBusiness();
   const markAction = useAction(async () => {
-    await dispatch(currentJob ? setExportFiled(currentJob.id, true) : recordZeroDeclaration(filing, business.id));
+    await dispatch(
+      currentJob ? setExportFiled(currentJob.id, true) : recordZeroDeclaration(filing, business.id),
+    );
     showToast({ message: t('export.markedFiled', { form: filing.form }) });
   });
 
   if (currentJob?.filedAt) {
-    return <Button label={t('export.backHome')} className="shrink grow" onPress={() => navigation.popTo('Home')} />;
+    return (
+      <Button
+        label={t('export.backHome')}
+        className="shrink grow"
+        onPress={() => navigation.popTo('Home')}
+      />
+    );
   }
   return (
     <Button
@@ -48,7 +59,8 @@ export function ExportFooter({ filing, currentJob, exportAction }: ExportFooterP
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const warningCount = filing.isBlocked ? 0 : filing.warnings.length;
-  const firstExportLabel = warningCount > 0 ? t('export.confirmAndExport', { count: warningCount }) : t('export.action');
+  const firstExportLabel =
+    warningCount > 0 ? t('export.confirmAndExport', { count: warningCount }) : t('export.action');
   return (
     <View className={isWide ? 'w-1/2 flex-row gap-2 self-end pl-3' : 'flex-row gap-2'}>
       {!filing.isZero && (

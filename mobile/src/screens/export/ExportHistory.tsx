@@ -13,7 +13,9 @@ function ExportJobRow({ job }: { job: ExportJob }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { sharing } = useServices();
-  const shareAction = useAction(() => sharing.shareFile({ fileName: job.filePath, mimeType: MIME_TYPES.txt, content: job.content }));
+  const shareAction = useAction(() =>
+    sharing.shareFile({ fileName: job.filePath, mimeType: MIME_TYPES.txt, content: job.content }),
+  );
   const markAction = useAction((isFiled: boolean) => dispatch(setExportFiled(job.id, isFiled)));
   const date = formatTimestamp(job.createdAt);
   const hasFile = job.recordCount > 0;
@@ -21,21 +23,41 @@ function ExportJobRow({ job }: { job: ExportJob }): ReactNode {
     <View className="pb-1 pl-4 pr-2 pt-3">
       <View className="flex-row items-center gap-2">
         <View className="flex-1 gap-0.5">
-          <Text variant="label" isNumeric>{date}</Text>
+          <Text variant="label" isNumeric>
+            {date}
+          </Text>
           <Text variant="caption" tone="muted">
             {hasFile
               ? `${t('export.recordCount', { count: job.recordCount })} · ${t('export.history.layout', { version: job.layoutVersion })}`
               : t('export.zero.title')}
           </Text>
         </View>
-        {hasFile && <IconButton icon={Share} tone="link" label={t('export.history.share', { date })} onPress={shareAction.run} />}
+        {hasFile && (
+          <IconButton
+            icon={Share}
+            tone="link"
+            label={t('export.history.share', { date })}
+            onPress={shareAction.run}
+          />
+        )}
       </View>
-      <Checkbox label={t('export.history.filed')} isChecked={job.filedAt !== null} onChange={markAction.run} />
+      <Checkbox
+        label={t('export.history.filed')}
+        isChecked={job.filedAt !== null}
+        onChange={markAction.run}
+      />
     </View>
   );
 }
 
 export function ExportHistory({ jobs }: { jobs: readonly ExportJob[] }): ReactNode {
   const { t } = useTranslation();
-  return <PagedRows title={t('export.history.title')} items={jobs} initialCount={3} renderRow={(job) => <ExportJobRow key={job.id} job={job} />} />;
+  return (
+    <PagedRows
+      title={t('export.history.title')}
+      items={jobs}
+      initialCount={3}
+      renderRow={(job) => <ExportJobRow key={job.id} job={job} />}
+    />
+  );
 }

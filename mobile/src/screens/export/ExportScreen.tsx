@@ -48,7 +48,11 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
       footer={<ExportFooter filing={filing} currentJob={currentJob} exportAction={exportAction} />}
     >
       {exportState && (
-        <Banner tone={STATE_TONES[exportState]} title={t(`export.state.${exportState}.title`)} message={t(`export.state.${exportState}.message`)} />
+        <Banner
+          tone={STATE_TONES[exportState]}
+          title={t(`export.state.${exportState}.title`)}
+          message={t(`export.state.${exportState}.message`)}
+        />
       )}
       <TwoColumns
         first={
@@ -56,10 +60,18 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
             <Blockers filing={filing} />
             <FilingCard filing={filing} />
             <Warnings filing={filing} />
-            {filing.isAllElectronic && <Banner tone="info" title={t('export.electronic.title')} message={t('export.electronic.message')} />}
+            {filing.isAllElectronic && (
+              <Banner
+                tone="info"
+                title={t('export.electronic.title')}
+                message={t('export.electronic.message')}
+              />
+            )}
             {!isWide && preview}
             <LeftOutReceipts filing={filing} />
-            {form === '607' && !filing.isBlocked && <ConsumerSummaryCard summary={filing.consumerSummary} />}
+            {form === '607' && !filing.isBlocked && (
+              <ConsumerSummaryCard summary={filing.consumerSummary} />
+            )}
           </>
         }
         second={

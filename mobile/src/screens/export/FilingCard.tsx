@@ -18,18 +18,28 @@ export function FilingCard({ filing }: { filing: Filing }): ReactNode {
         <Text variant="title" tone="inverse" className="pb-1">
           {isZero ? t('export.zero.title') : t('export.recordCount', { count: filing.recordCount })}
         </Text>
-        {isZero && <Text variant="small" tone="inverse-muted">{form === '609' ? t('export.zero.optional') : t('export.zero.required')}</Text>}
+        {isZero && (
+          <Text variant="small" tone="inverse-muted">
+            {form === '609' ? t('export.zero.optional') : t('export.zero.required')}
+          </Text>
+        )}
         {totalNames.map((name) => (
           <View key={name} className="flex-row flex-wrap justify-between gap-x-3">
-            <Text variant="small" tone="inverse-muted">{t(`export.totals.${name}`)}</Text>
-            <Text variant="label" tone="inverse" isNumeric>{formatMoney(totals[name])}</Text>
+            <Text variant="small" tone="inverse-muted">
+              {t(`export.totals.${name}`)}
+            </Text>
+            <Text variant="label" tone="inverse" isNumeric>
+              {formatMoney(totals[name])}
+            </Text>
           </View>
         ))}
       </View>
       {!isZero && (
         <View className="flex-row items-center gap-2 rounded-control bg-navy-raised px-3 py-2">
           <Icon icon={FileText} tone="inverse" size={16} />
-          <Text variant="tag" tone="inverse" className="shrink">{filing.fileName}</Text>
+          <Text variant="tag" tone="inverse" className="shrink">
+            {filing.fileName}
+          </Text>
         </View>
       )}
     </NavyCard>

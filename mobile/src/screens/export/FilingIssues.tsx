@@ -1,4 +1,11 @@
-import { describeIssue, formatMoney, ZERO, type Filing, type FilingRecord, type Language } from '@cuadre/core';
+import {
+  describeIssue,
+  formatMoney,
+  ZERO,
+  type Filing,
+  type FilingRecord,
+  type Language,
+} from '@cuadre/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilingRecordRow } from '../../components/FilingRecordRow.tsx';
@@ -14,10 +21,18 @@ function BlockerRow({ record }: { record: FilingRecord }): ReactNode {
   const language = useLanguage();
   const [issue] = record.issues;
   if (record.status === 'error' && issue) {
-    return <FilingRecordRow record={record} note={describeIssue(issue, language)} noteTone="error" />;
+    return (
+      <FilingRecordRow record={record} note={describeIssue(issue, language)} noteTone="error" />
+    );
   }
   const isPending = 'awaiting' in record && record.awaiting === 'extraction';
-  return <FilingRecordRow record={record} note={isPending ? t('status.pendingExtraction') : t('status.draft')} noteTone="pending" />;
+  return (
+    <FilingRecordRow
+      record={record}
+      note={isPending ? t('status.pendingExtraction') : t('status.draft')}
+      noteTone="pending"
+    />
+  );
 }
 
 export function Blockers({ filing: { blockers } }: { filing: Filing }): ReactNode {
@@ -28,10 +43,23 @@ export function Blockers({ filing: { blockers } }: { filing: Filing }): ReactNod
   const rowLimit = blockers.find((blocker) => 'maxRowCount' in blocker);
   return (
     <>
-      {rowLimit && <Banner tone="error" message={t('export.tooManyRows', { limit: rowLimit.maxRowCount })} />}
-      {errorCount > 0 && <Banner tone="error" message={t('export.blockedByErrors', { count: errorCount })} />}
-      {draftCount > 0 && <Banner tone="pending" title={t('export.blockedByDrafts', { count: draftCount })} message={t('export.draftsMessage')} />}
-      <PagedRows items={records} renderRow={(record) => <BlockerRow key={record.id} record={record} />} />
+      {rowLimit && (
+        <Banner tone="error" message={t('export.tooManyRows', { limit: rowLimit.maxRowCount })} />
+      )}
+      {errorCount > 0 && (
+        <Banner tone="error" message={t('export.blockedByErrors', { count: errorCount })} />
+      )}
+      {draftCount > 0 && (
+        <Banner
+          tone="pending"
+          title={t('export.blockedByDrafts', { count: draftCount })}
+          message={t('export.draftsMessage')}
+        />
+      )}
+      <PagedRows
+        items={records}
+        renderRow={(record) => <BlockerRow key={record.id} record={record} />}
+      />
     </>
   );
 }
@@ -71,7 +99,11 @@ export function Warnings({ filing: { form, warnings } }: { filing: Filing }): Re
           record={firstRecord}
           note={message}
           noteTone="warning"
-          group={count > 1 ? { title: t('common.receiptCount', { count }), onPress: openList } : undefined}
+          group={
+            count > 1
+              ? { title: t('common.receiptCount', { count }), onPress: openList }
+              : undefined
+          }
         />
       )}
     />
@@ -85,8 +117,11 @@ export function LeftOutReceipts({ filing: { leftOut } }: { filing: Filing }): Re
       title={t('export.leftOut.title', { count: leftOut.length })}
       items={leftOut}
       renderRow={({ receipt, reason }) => {
-        const isItbisLost = reason === 'consumerPurchase' && receipt.isConsumer && receipt.itbis !== ZERO;
-        const note = isItbisLost ? t('export.leftOut.lostItbis', { amount: formatMoney(receipt.itbis) }) : t(`export.leftOut.${reason}`);
+        const isItbisLost =
+          reason === 'consumerPurchase' && receipt.isConsumer && receipt.itbis !== ZERO;
+        const note = isItbisLost
+          ? t('export.leftOut.lostItbis', { amount: formatMoney(receipt.itbis) })
+          : t(`export.leftOut.${reason}`);
         return <FilingRecordRow key={receipt.id} record={receipt} note={note} />;
       }}
     />

@@ -1,4 +1,11 @@
-import { formatAmount, formatDay, ZERO, type Filing, type Language, type LayoutColumn } from '@cuadre/core';
+import {
+  formatAmount,
+  formatDay,
+  ZERO,
+  type Filing,
+  type Language,
+  type LayoutColumn,
+} from '@cuadre/core';
 import { clsx } from 'clsx';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,20 +36,37 @@ function listUsedColumns({ columns, rows }: Filing, language: Language): Preview
     const cells = rows.map((row) => row.cells[index]).filter((cell) => cell && cell !== ZERO);
     if (cells.length === 0) return [];
     const label = column.label[language];
-    const characterCount = [...label.split(/[ /]/), ...cells.map((cell) => formatCell(cell, column))].reduce(
-      (longest, text) => Math.max(longest, text.length),
-      label.length / HEADER_LINE_COUNT,
-    );
+    const characterCount = [
+      ...label.split(/[ /]/),
+      ...cells.map((cell) => formatCell(cell, column)),
+    ].reduce((longest, text) => Math.max(longest, text.length), label.length / HEADER_LINE_COUNT);
     return [{ ...column, index, characterCount }];
   });
 }
 
-function Cell({ column, text, isHeader = false }: { column: PreviewColumn; text: string; isHeader?: boolean }): ReactNode {
+function Cell({
+  column,
+  text,
+  isHeader = false,
+}: {
+  column: PreviewColumn;
+  text: string;
+  isHeader?: boolean;
+}): ReactNode {
   const { fontScale } = useWindowDimensions();
   const width = column.characterCount * CHARACTER_WIDTH * fontScale + CELL_PADDING;
   return (
-    <View role={isHeader ? 'columnheader' : 'cell'} className="grow justify-end p-2" style={{ width }}>
-      <Text variant={isHeader ? 'tag' : 'caption'} tone={isHeader ? 'muted' : 'primary'} isNumeric={!isHeader} className={clsx(column.type === 'amount' && 'text-right')}>
+    <View
+      role={isHeader ? 'columnheader' : 'cell'}
+      className="grow justify-end p-2"
+      style={{ width }}
+    >
+      <Text
+        variant={isHeader ? 'tag' : 'caption'}
+        tone={isHeader ? 'muted' : 'primary'}
+        isNumeric={!isHeader}
+        className={clsx(column.type === 'amount' && 'text-right')}
+      >
         {text}
       </Text>
     </View>
@@ -56,17 +80,32 @@ export function FilingPreview({ filing }: { filing: Filing }): ReactNode {
   const { visibleItems, moreButton } = usePagination(filing.rows, INITIAL_ROW_COUNT);
   return (
     <Card title={t('export.preview.title')}>
-      <ScrollView horizontal persistentScrollbar tabIndex={0} className="-mx-4" contentContainerClassName="grow">
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        tabIndex={0}
+        className="-mx-4"
+        contentContainerClassName="grow"
+      >
         <View role="table" aria-label={t('export.preview.title')} className="grow">
           <View role="row" className="flex-row bg-subtle px-2">
             {columns.map((column) => (
-              <Cell key={column.id} isHeader column={column} text={column.label[language].replaceAll('/', '/ ')} />
+              <Cell
+                key={column.id}
+                isHeader
+                column={column}
+                text={column.label[language].replaceAll('/', '/ ')}
+              />
             ))}
           </View>
           {visibleItems.map(({ recordId, cells }) => (
             <View key={recordId} role="row" className="flex-row border-b border-hairline px-2">
               {columns.map((column) => (
-                <Cell key={column.id} column={column} text={formatCell(cells[column.index], column)} />
+                <Cell
+                  key={column.id}
+                  column={column}
+                  text={formatCell(cells[column.index], column)}
+                />
               ))}
             </View>
           ))}
@@ -74,7 +113,9 @@ export function FilingPreview({ filing }: { filing: Filing }): ReactNode {
       </ScrollView>
       {moreButton}
       {columns.length < filing.columns.length && (
-        <Text variant="caption" tone="muted">{t('export.preview.hiddenColumns', { total: filing.columns.length })}</Text>
+        <Text variant="caption" tone="muted">
+          {t('export.preview.hiddenColumns', { total: filing.columns.length })}
+        </Text>
       )}
     </Card>
   );

@@ -27,13 +27,23 @@ export function PortalSteps({ filing }: { filing: Filing }): ReactNode {
         {steps.map((step, index) => (
           <View key={step} role="listitem" className="flex-row items-start gap-3">
             <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-brand-tint">
-              <Text variant="tag" tone="link">{index + 1}</Text>
+              <Text variant="tag" tone="link">
+                {index + 1}
+              </Text>
             </View>
-            <Text variant="small" tone="secondary" className="flex-1 pt-0.5">{step}</Text>
+            <Text variant="small" tone="secondary" className="flex-1 pt-0.5">
+              {step}
+            </Text>
           </View>
         ))}
       </View>
-      <Button variant="secondary" isCompact icon={ExternalLink} label={t('export.portal.open')} onPress={openAction.run} />
+      <Button
+        variant="secondary"
+        isCompact
+        icon={ExternalLink}
+        label={t('export.portal.open')}
+        onPress={openAction.run}
+      />
     </Card>
   );
 }

@@ -21,7 +21,10 @@ function getWarningKey({ record, issue }: Warnings[number]): string {
 
 function canExport(filing: Filing, confirmedWarnings: Warnings): boolean {
   const confirmedKeys = new Set(confirmedWarnings.map(getWarningKey));
-  return filing.content !== '' && filing.warnings.every((warning) => confirmedKeys.has(getWarningKey(warning)));
+  return (
+    filing.content !== '' &&
+    filing.warnings.every((warning) => confirmedKeys.has(getWarningKey(warning)))
+  );
 }
 
 export function useExportFiling(businessId: string, shownFiling: Filing): ExportAction {
@@ -44,6 +47,10 @@ export function useExportFiling(businessId: string, shownFiling: Filing): Export
     }
     await store.dispatch(recordExport(filing, businessId));
     confirmWithHaptics();
-    await sharing.shareFile({ fileName: filing.fileName, mimeType: MIME_TYPES.txt, content: filing.content });
+    await sharing.shareFile({
+      fileName: filing.fileName,
+      mimeType: MIME_TYPES.txt,
+      content: filing.content,
+    });
   });
 }

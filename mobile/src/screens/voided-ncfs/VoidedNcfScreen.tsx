@@ -6,7 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { getCodeOptions } from '../../components/code-options.ts';
 import { Screen } from '../../components/Screen.tsx';
-import { Button, Card, DayField, IconButton, SelectField, TextField, useConfirm, type FieldMessage } from '../../components/ui/index.ts';
+import {
+  Button,
+  Card,
+  DayField,
+  IconButton,
+  SelectField,
+  TextField,
+  useConfirm,
+  type FieldMessage,
+} from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
 import { useActiveMonth } from '../../hooks/use-active-month.ts';
 import { useCloseForm } from '../../hooks/use-close-form.ts';
@@ -32,7 +41,11 @@ export function VoidedNcfScreen({ route }: ScreenProps<'VoidedNcf'>): ReactNode 
 
   const getVisibleMessages = (field: 'ncf' | 'issueDate'): FieldMessage[] =>
     saved || formState.touchedFields[field] || formState.isSubmitted ? getMessages(field) : [];
-  const hasErrors = !isDateParsable || [...getMessages('ncf'), ...getMessages('issueDate')].some(({ severity }) => severity === 'error');
+  const hasErrors =
+    !isDateParsable ||
+    [...getMessages('ncf'), ...getMessages('issueDate')].some(
+      ({ severity }) => severity === 'error',
+    );
 
   const saveAction = useAction(
     form.handleSubmit(async (values) => {
@@ -40,12 +53,22 @@ export function VoidedNcfScreen({ route }: ScreenProps<'VoidedNcf'>): ReactNode 
       if (hasErrors) return Keyboard.dismiss();
       const fields = { ...values, ncf: normalizeNcf(values.ncf) };
       if (saved) await dispatch(updateRecord('voidedNcfs', saved.id, fields));
-      else await dispatch(addRecords('voidedNcfs', [{ ...fields, businessId: month.business.id, period: month.period }]));
+      else
+        await dispatch(
+          addRecords('voidedNcfs', [
+            { ...fields, businessId: month.business.id, period: month.period },
+          ]),
+        );
       closeForm();
     }),
   );
   const deleteAction = useAction(async (id: string) => {
-    const isConfirmed = await confirm({ title: t('voidedNcfs.deleteTitle'), message: t('voidedNcfs.deleteMessage'), confirmLabel: t('common.delete'), isDestructive: true });
+    const isConfirmed = await confirm({
+      title: t('voidedNcfs.deleteTitle'),
+      message: t('voidedNcfs.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
     if (!isConfirmed) return;
     await dispatch(deleteRecord('voidedNcfs', id));
     closeForm();
@@ -55,8 +78,22 @@ export function VoidedNcfScreen({ route }: ScreenProps<'VoidedNcf'>): ReactNode 
     <Screen
       title={t('voidedNcfs.formTitle')}
       subtitle={month.subtitle}
-      actions={saved && <IconButton icon={Trash} label={t('voidedNcfs.delete')} onPress={() => deleteAction.run(saved.id)} />}
-      footer={<Button label={t('common.save')} isLoading={saveAction.isRunning} onPress={saveAction.run} />}
+      actions={
+        saved && (
+          <IconButton
+            icon={Trash}
+            label={t('voidedNcfs.delete')}
+            onPress={() => deleteAction.run(saved.id)}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={saveAction.isRunning}
+          onPress={saveAction.run}
+        />
+      }
     >
       <Card>
         <TextField
@@ -78,7 +115,12 @@ export function VoidedNcfScreen({ route }: ScreenProps<'VoidedNcf'>): ReactNode 
           onValidityChange={setIsDateParsable}
           messages={getVisibleMessages('issueDate')}
         />
-        <SelectField label={t('voidedNcfs.reason')} options={getCodeOptions(VOID_REASON_LABELS, language)} value={reason.value} onChange={reason.onChange} />
+        <SelectField
+          label={t('voidedNcfs.reason')}
+          options={getCodeOptions(VOID_REASON_LABELS, language)}
+          value={reason.value}
+          onChange={reason.onChange}
+        />
       </Card>
     </Screen>
   );

@@ -1,4 +1,10 @@
-import { describeIssue, formatDay, validateVoidedNcfs, VOID_REASON_LABELS, type ValidatedVoidedNcf } from '@cuadre/core';
+import {
+  describeIssue,
+  formatDay,
+  validateVoidedNcfs,
+  VOID_REASON_LABELS,
+  type ValidatedVoidedNcf,
+} from '@cuadre/core';
 import FileX from 'lucide-react-native/icons/file-x';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
@@ -37,22 +43,51 @@ function VoidedNcfRow({ record }: { record: ValidatedVoidedNcf }): ReactNode {
 export function VoidedNcfsScreen({ navigation }: ScreenProps<'VoidedNcfs'>): ReactNode {
   const { t } = useTranslation();
   const month = useActiveMonth();
-  const records = useMemo(() => validateVoidedNcfs(month).filter(({ period }) => period === month.period).reverse(), [month]);
+  const records = useMemo(
+    () =>
+      validateVoidedNcfs(month)
+        .filter(({ period }) => period === month.period)
+        .reverse(),
+    [month],
+  );
   const errorCount = records.filter(({ status }) => status === 'error').length;
 
   const footer = (
     <>
-      {errorCount > 0 && <FieldMessageLine severity="error" text={t('export.blockedByErrors', { count: errorCount })} />}
+      {errorCount > 0 && (
+        <FieldMessageLine
+          severity="error"
+          text={t('export.blockedByErrors', { count: errorCount })}
+        />
+      )}
       <View className="flex-row gap-2">
-        <Button variant="secondary" icon={Plus} label={t('voidedNcfs.add')} className="flex-1" onPress={() => navigation.navigate('VoidedNcf')} />
-        <Button icon={Share} label={t('formList.export')} className="flex-1" isDisabled={errorCount > 0} onPress={() => navigation.navigate('Export', { form: '608', start: 'now' })} />
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('voidedNcfs.add')}
+          className="flex-1"
+          onPress={() => navigation.navigate('VoidedNcf')}
+        />
+        <Button
+          icon={Share}
+          label={t('formList.export')}
+          className="flex-1"
+          isDisabled={errorCount > 0}
+          onPress={() => navigation.navigate('Export', { form: '608', start: 'now' })}
+        />
       </View>
     </>
   );
 
   return (
     <Screen title={`608 · ${t('forms.608')}`} subtitle={month.subtitle} footer={footer}>
-      {records.length === 0 && <EmptyState icon={FileX} title={t('voidedNcfs.emptyTitle')} message={t('voidedNcfs.emptyMessage')} />}
+      {records.length === 0 && (
+        <EmptyState
+          icon={FileX}
+          title={t('voidedNcfs.emptyTitle')}
+          message={t('voidedNcfs.emptyMessage')}
+        />
+      )}
       <PagedRows
         title={t('voidedNcfs.count', { count: records.length })}
         items={records}

@@ -36,11 +36,17 @@ export function useVoidedNcfForm(month: ActiveMonth, saved: VoidedNcf | undefine
   const form = useForm<VoidedNcfValues>({ defaultValues: { ncf, issueDate, reason } });
   const values = useWatch({ control: form.control });
 
-  const voidedNcfs = [...month.voidedNcfs.filter(({ id }) => id !== initial.id), { ...initial, ...values }];
-  const issues = validateVoidedNcfs({ ...month, voidedNcfs }).find(({ id }) => id === initial.id)?.issues ?? [];
+  const voidedNcfs = [
+    ...month.voidedNcfs.filter(({ id }) => id !== initial.id),
+    { ...initial, ...values },
+  ];
+  const issues =
+    validateVoidedNcfs({ ...month, voidedNcfs }).find(({ id }) => id === initial.id)?.issues ?? [];
   return {
     form,
     getMessages: (field) =>
-      issues.filter((issue) => issue.field === field).map((issue) => ({ severity: issue.severity, text: describeIssue(issue, language) })),
+      issues
+        .filter((issue) => issue.field === field)
+        .map((issue) => ({ severity: issue.severity, text: describeIssue(issue, language) })),
   };
 }
