@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, RowGroup, Spinner } from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
@@ -15,24 +15,18 @@ import { useCapture } from './use-capture.ts';
 export function CaptureSources({ form, title }: { form: ReceiptForm; title: string }): ReactNode {
   const { t } = useTranslation();
   const capture = useCapture();
-  const [storingCount, setStoringCount] = useState(0);
 
   const manualEntry = useAction(() => capture.startManualEntry(form));
   const fileCapture = useAction(async (pickReceipts: () => Promise<PickedReceipts>) => {
     if (!capture.checkQuota()) return;
     const receipts = await pickReceipts();
-    setStoringCount(receipts.length);
-    try {
-      capture.showResults(await capture.storeReceipts(form, receipts));
-    } finally {
-      setStoringCount(0);
-    }
+    if (receipts.length > 0) capture.showResults(await capture.storeReceipts(form, receipts));
   });
 
-  if (storingCount > 0) {
+  if (capture.storingCount > 0) {
     return (
       <Card>
-        <Spinner label={t('capture.storing', { count: storingCount })} />
+        <Spinner label={t('capture.storing', { count: capture.storingCount })} />
       </Card>
     );
   }

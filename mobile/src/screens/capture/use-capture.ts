@@ -1,9 +1,11 @@
 import { LIMITS, type ReceiptForm } from '@cuadre/core';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/ui/index.ts';
 import { useActiveBusiness } from '../../hooks/use-active-month.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
+import { getErrorCode } from '../../services/index.ts';
 import {
   captureReceipts,
   createDraft,
@@ -25,13 +27,25 @@ export interface Capture {
   storeReceipts: (form: ReceiptForm, receipts: PickedReceipts) => Promise<NamedCaptureResult[]>;
   /** Opens what was captured, or sets `report` when a file was skipped. */
   showResults: (results: NamedCaptureResult[]) => void;
+  reportSkippedFiles: (results: NamedCaptureResult[]) => void;
   startManualEntry: (form: ReceiptForm) => Promise<void>;
+  storingCount: number;
   report: NamedCaptureResult[] | null;
   closeReport: () => void;
 }
 
 export function listCapturedIds(results: readonly CaptureResult[]): string[] {
   return results.flatMap((result) => (result.status === 'captured' ? [result.receiptId] : []));
+}
+
+function findLimitMessage(receipts: PickedReceipts, t: TFunction): string | null {
+  if (receipts.length > LIMITS.filesPerBatch) {
+    return t('capture.tooManyFiles', { limit: LIMITS.filesPerBatch });
+  }
+  if (receipts.some((files) => files.length > LIMITS.photosPerReceipt)) {
+    return t('capture.tooManyPhotos', { limit: LIMITS.photosPerReceipt });
+  }
+  return null;
 }
 
 export function useCapture(): Capture {
@@ -43,6 +57,7 @@ export function useCapture(): Capture {
   const businessId = useActiveBusiness().id;
   const period = useAppSelector(selectActivePeriod);
   const hasQuota = useAppSelector((state) => selectUsage(state, businessId).remaining > 0);
+  const [storingCount, setStoringCount] = useState(0);
   const [report, setReport] = useState<NamedCaptureResult[] | null>(null);
 
   const checkQuota: Capture['checkQuota'] = () => {
@@ -51,25 +66,25 @@ export function useCapture(): Capture {
   };
 
   const storeReceipts: Capture['storeReceipts'] = async (form, receipts) => {
-    if (receipts.length > LIMITS.filesPerBatch) {
-      showToast({
-        tone: 'error',
-        message: t('capture.tooManyFiles', { limit: LIMITS.filesPerBatch }),
-      });
+    const limitMessage = findLimitMessage(receipts, t);
+    if (limitMessage !== null) {
+      showToast({ tone: 'error', message: limitMessage });
       return [];
     }
-    if (receipts.some((files) => files.length > LIMITS.photosPerReceipt)) {
-      showToast({
-        tone: 'error',
-        message: t('capture.tooManyPhotos', { limit: LIMITS.photosPerReceipt }),
-      });
-      return [];
-    }
-    const results = await dispatch(captureReceipts({ businessId, form, period, receipts }));
+    setStoringCount((count) => count + receipts.length);
+    const results = await dispatch(captureReceipts({ businessId, form, period, receipts })).catch(
+      (error: unknown) =>
+        receipts.map((): CaptureResult => ({ status: 'rejected', errorCode: getErrorCode(error) })),
+    );
+    setStoringCount((count) => count - receipts.length);
     return results.map((result, index) => ({
       ...result,
       fileName: receipts[index]?.[0]?.name ?? null,
     }));
+  };
+
+  const reportSkippedFiles: Capture['reportSkippedFiles'] = (results) => {
+    if (results.some(({ status }) => status !== 'captured')) setReport(results);
   };
 
   const showResults: Capture['showResults'] = (results) => {
@@ -100,7 +115,9 @@ export function useCapture(): Capture {
     checkQuota,
     storeReceipts,
     showResults,
+    reportSkippedFiles,
     startManualEntry,
+    storingCount,
     report,
     closeReport: () => setReport(null),
   };

@@ -2,7 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import { useAppNavigation } from '../../navigation/routes.ts';
 
 /**
- * Returns a function that opens Review for one receipt, or the review queue for several. It takes
+ * Returns a function that opens Review for exactly one receipt, or else the review queue. It takes
  * the capture screens off the stack, so that Back returns to where the capture began.
  */
 export function useOpenCaptured(): (receiptIds: readonly string[]) => void {

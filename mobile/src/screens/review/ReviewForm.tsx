@@ -1,7 +1,7 @@
 import { listDoubtfulFields } from '@cuadre/core';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -21,6 +21,7 @@ import { SummaryCard } from './sections/SummaryCard.tsx';
 
 /** Space under a focused field for three lines of its issue. */
 const ISSUE_HEIGHT = 68;
+const REVEAL_MARGIN = 16;
 
 interface ReviewFormProps {
   files: ReceiptFiles;
@@ -30,15 +31,20 @@ interface ReviewFormProps {
 
 export function ReviewForm({ files, shouldAutoFocus }: ReviewFormProps): ReactNode {
   const { t } = useTranslation();
-  const { receipt, focusNextInput } = useReceiptEditor();
+  const { receipt, focusNextField } = useReceiptEditor();
   const isSaved = receipt.awaiting === null;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const focusNextDoubt = (): boolean => focusNextInput(listDoubtfulFields(receipt));
-  // A picker takes no focus. The doubtful ones of the 606 and the 607 are at the end of the form.
-  const showNextDoubt = (): void => {
-    if (!focusNextDoubt()) scrollRef.current?.scrollToEnd();
+  const contentRef = useRef<View>(null);
+
+  const revealPicker = (picker: View): void => {
+    Keyboard.dismiss();
+    if (!contentRef.current) return;
+    picker.measureLayout(contentRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y: y - REVEAL_MARGIN }),
+    );
   };
-  useShortcut(SHORTCUTS.nextDoubt, showNextDoubt);
+  const focusNextDoubt = (): void => focusNextField(listDoubtfulFields(receipt), revealPicker);
+  useShortcut(SHORTCUTS.nextDoubt, focusNextDoubt);
 
   const handleMount = useEffectEvent(() => {
     if (shouldAutoFocus) focusNextDoubt();
@@ -52,9 +58,9 @@ export function ReviewForm({ files, shouldAutoFocus }: ReviewFormProps): ReactNo
       bottomOffset={KEYBOARD_BAR_HEIGHT + ISSUE_HEIGHT}
       keyboardShouldPersistTaps="handled"
     >
-      <View className="w-full max-w-narrow gap-3 self-center px-4 pb-6">
+      <View ref={contentRef} className="w-full max-w-narrow gap-3 self-center px-4 pb-6">
         {(isSaved || receipt.extractionConfidence !== null) && (
-          <SummaryCard onShowDoubt={showNextDoubt} />
+          <SummaryCard onShowDoubt={focusNextDoubt} />
         )}
         <ReadingBanners />
         <DestinationSuggestion />

@@ -1,24 +1,31 @@
 import type { Box, InvoiceField, Receipt } from '@cuadre/core';
 import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import type { TextInput, View } from 'react-native';
+
+/** A field's mounted text input, or the view of its picker. */
+interface FieldControl {
+  input?: TextInput | null;
+  picker?: View | null;
+}
 
 export interface FieldFocus {
   /** Where the field that was focused last was read from. */
   highlightedBox: Box | null;
   /** The fields that the user has focused and left. */
   visitedFields: readonly string[];
-  registerInput: (field: InvoiceField, input: TextInput | null) => void;
+  registerControl: (field: InvoiceField, control: FieldControl) => void;
   handleFocus: (field: InvoiceField) => void;
   handleBlur: (field: InvoiceField) => void;
   /**
-   * Focuses the text input among `fields` that follows the one focused last, wrapping around.
-   * Returns false when none of `fields` has a text input.
+   * Focuses the one of `fields` that follows the field focused last, wrapping around. A picker
+   * takes no focus, so it is passed to `revealPicker`.
    */
-  focusNextInput: (fields: readonly string[]) => boolean;
+  focusNextField: (fields: readonly string[], revealPicker: (picker: View) => void) => void;
 }
 
 export function useFieldFocus({ fieldEvidence }: Receipt): FieldFocus {
-  const inputsRef = useRef(new Map<string, TextInput | null>());
+  // In the order of mounting, which is the order on screen.
+  const controlsRef = useRef(new Map<string, FieldControl>());
   // An edit drops a field's evidence, but its box is still needed while the user corrects it.
   const boxesRef = useRef(new Map<string, Box>());
   const lastFocusedRef = useRef('');
@@ -28,8 +35,8 @@ export function useFieldFocus({ fieldEvidence }: Receipt): FieldFocus {
   return {
     highlightedBox,
     visitedFields,
-    registerInput(field, input) {
-      inputsRef.current.set(field, input);
+    registerControl(field, control) {
+      controlsRef.current.set(field, control);
     },
     handleFocus(field) {
       const box = fieldEvidence[field]?.box ?? boxesRef.current.get(field);
@@ -40,13 +47,17 @@ export function useFieldFocus({ fieldEvidence }: Receipt): FieldFocus {
     handleBlur(field) {
       setVisitedFields((fields) => (fields.includes(field) ? fields : [...fields, field]));
     },
-    focusNextInput(fields) {
-      const inputFields = fields.filter((field) => inputsRef.current.get(field));
-      const nextField =
-        inputFields[inputFields.indexOf(lastFocusedRef.current) + 1] ?? inputFields[0];
-      if (nextField === undefined) return false;
-      inputsRef.current.get(nextField)?.focus();
-      return true;
+    focusNextField(fields, revealPicker) {
+      const entries = [...controlsRef.current].filter(
+        ([field, { input, picker }]) => fields.includes(field) && (input ?? picker),
+      );
+      const lastIndex = entries.findIndex(([field]) => field === lastFocusedRef.current);
+      const entry = entries[lastIndex + 1] ?? entries[0];
+      if (!entry) return;
+      const [field, { input, picker }] = entry;
+      lastFocusedRef.current = field;
+      if (picker) revealPicker(picker);
+      else input?.focus();
     },
   };
 }

@@ -3,23 +3,23 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ParsedField, SelectField, Text } from '../../../components/ui/index.ts';
+import { Button, ParsedField, Text } from '../../../components/ui/index.ts';
 import { useLanguage } from '../../../i18n/hooks.ts';
 import { useReceiptEditor } from '../editor/use-receipt-editor.ts';
-import { useFieldProps, useInputProps } from './use-field-props.tsx';
+import { EditorSelectField } from './ReceiptFields.tsx';
+import { useInputProps } from './use-field-props.tsx';
 
 export function CurrencyField(): ReactNode {
   const language = useLanguage();
   const { receipt, commitEdit } = useReceiptEditor();
-  const fieldProps = useFieldProps('currency');
   // An electronic invoice can state a currency that the Banco Central does not quote.
   const options = [...new Set([...Object.keys(CURRENCY_LABELS), receipt.currency])].map((code) => {
     const name = CURRENCY_LABELS[code]?.[language];
     return { value: code, label: name ? `${code} · ${name}` : code };
   });
   return (
-    <SelectField
-      {...fieldProps}
+    <EditorSelectField
+      field="currency"
       options={options}
       value={receipt.currency}
       onChange={(currency) => commitEdit((latest) => createCurrencyPatch(latest, currency))}

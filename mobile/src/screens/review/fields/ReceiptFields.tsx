@@ -11,7 +11,7 @@ import {
 } from '@cuadre/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
+import { View, type TextInputProps } from 'react-native';
 import {
   DayField,
   MoneyField,
@@ -108,6 +108,28 @@ export function InvoiceAmountField({ field }: { field: keyof InvoiceAmounts }): 
   return <MoneyField {...inputProps} currency={getStatedCurrency(receipt)} />;
 }
 
+interface EditorSelectFieldProps<Value extends string> {
+  field: InvoiceField;
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  hint?: string;
+}
+
+/** A picker with the label, issues and marker of `field`. */
+export function EditorSelectField<Value extends string>({
+  field,
+  ...selectProps
+}: EditorSelectFieldProps<Value>): ReactNode {
+  const { registerControl } = useReceiptEditor();
+  const { className, ...fieldProps } = useFieldProps(field);
+  return (
+    <View ref={(picker) => registerControl(field, { picker })} className={className}>
+      <SelectField {...fieldProps} {...selectProps} />
+    </View>
+  );
+}
+
 interface ReceiptSelectFieldProps {
   field: CodeField;
   options: readonly Option<string>[];
@@ -115,10 +137,9 @@ interface ReceiptSelectFieldProps {
 
 export function ReceiptSelectField({ field, options }: ReceiptSelectFieldProps): ReactNode {
   const { receipt, commitEdit } = useReceiptEditor();
-  const fieldProps = useFieldProps(field);
   return (
-    <SelectField
-      {...fieldProps}
+    <EditorSelectField
+      field={field}
       options={options}
       value={receipt[field]}
       onChange={(value) => commitEdit({ [field]: value })}

@@ -57,7 +57,7 @@ export function useInputProps({
     label,
     value,
     onChange,
-    ref: (input) => editor.registerInput(field, input),
+    ref: (input) => editor.registerControl(field, { input }),
     onFocus() {
       valueAtFocusRef.current = value;
       editor.handleFocus(field);

@@ -20,6 +20,7 @@ import { FieldGrid } from '../fields/FieldGrid.tsx';
 import { NcfField } from '../fields/NcfField.tsx';
 import { NetAmountFields } from '../fields/NetAmountFields.tsx';
 import { PaymentSplitFields } from '../fields/PaymentSplitFields.tsx';
+import { PrintedFilerField } from '../fields/PrintedFilerField.tsx';
 import {
   InvoiceAmountField,
   OptionalMoneyField,
@@ -66,6 +67,7 @@ function InvoiceSection(): ReactNode {
             <ReceiptDayField field="modifiedIssueDate" hint={t('review.hints.optional')} />
           </>
         )}
+        <PrintedFilerField />
       </FieldGrid>
     </Card>
   );

@@ -17,6 +17,7 @@ import { useLanguage } from '../../../i18n/hooks.ts';
 import { useReceiptEditor } from '../editor/use-receipt-editor.ts';
 import { CurrencyField, ExchangeRateField } from '../fields/CurrencyFields.tsx';
 import { FieldGrid } from '../fields/FieldGrid.tsx';
+import { PrintedFilerField } from '../fields/PrintedFilerField.tsx';
 import {
   OptionalMoneyField,
   ReceiptDayField,
@@ -66,6 +67,7 @@ export function ForeignSections(): ReactNode {
           <ReceiptTextField field="documentNumber" />
           <ReceiptDayField field="issueDate" />
           <ReceiptSelectField field="serviceDetail" options={listServiceOptions(language)} />
+          <PrintedFilerField />
         </FieldGrid>
       </Card>
       <Card title={t('review.sections.payment')}>

@@ -22,19 +22,13 @@ import { ReportingSection } from './ReportingSection.tsx';
 import { OTHER_CHARGE_FIELDS, WITHHELD_FIELDS } from './TotalRows.tsx';
 import { WithholdingSection } from './WithholdingSection.tsx';
 
-const FOREIGN_DETAIL_FIELDS: readonly InvoiceField[] = [
-  'ncf',
-  'isrWithheld',
-  'presumedIncome',
-  'printedFilerTaxId',
-];
+const FOREIGN_DETAIL_FIELDS: readonly InvoiceField[] = ['ncf', 'isrWithheld', 'presumedIncome'];
 const DOMESTIC_DETAIL_FIELDS: readonly InvoiceField[] = [
   ...OTHER_CHARGE_FIELDS,
   ...WITHHELD_FIELDS,
   'currency',
   'paymentDate',
   'isrWithholdingType',
-  'printedFilerTaxId',
 ];
 
 function countDetailDoubts(receipt: ValidatedReceipt): number {

@@ -7,22 +7,20 @@ import { useLanguage } from '../../../i18n/hooks.ts';
 import { selectBusinesses, useAppSelector } from '../../../store/index.ts';
 import { useReceiptEditor } from '../editor/use-receipt-editor.ts';
 import { FieldGrid, GRID_CELL_CLASSES } from '../fields/FieldGrid.tsx';
-import { ReceiptTextField } from '../fields/ReceiptFields.tsx';
-import { useFieldProps } from '../fields/use-field-props.tsx';
+import { EditorSelectField } from '../fields/ReceiptFields.tsx';
 import { useMoveReceipt } from '../use-move-receipt.ts';
 
 function ItbisUseField(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { receipt, commitEdit } = useReceiptEditor();
-  const fieldProps = useFieldProps('itbisUse');
   const options = itbisUseSchema.options.map((value) => ({
     value,
     label: ITBIS_USE_LABELS[value][language],
   }));
   return (
-    <SelectField
-      {...fieldProps}
+    <EditorSelectField
+      field="itbisUse"
       hint={t('review.hints.itbisUse')}
       options={[{ value: 'default', label: t('review.defaultItbisUse') }, ...options]}
       value={receipt.itbisUse ?? 'default'}
@@ -65,11 +63,6 @@ export function ReportingSection(): ReactNode {
           />
         )}
         {receipt.form === '606' && <ItbisUseField />}
-        <ReceiptTextField
-          field="printedFilerTaxId"
-          inputMode="numeric"
-          hint={t('review.hints.printedFilerTaxId')}
-        />
       </FieldGrid>
     </Card>
   );

@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getCodeOptions } from '../../../components/code-options.ts';
-import { Button, Card, SelectField, Text } from '../../../components/ui/index.ts';
+import { Button, Card, Text } from '../../../components/ui/index.ts';
 import { useLanguage } from '../../../i18n/hooks.ts';
 import { useReceiptEditor } from '../editor/use-receipt-editor.ts';
 import { FieldGrid } from '../fields/FieldGrid.tsx';
 import {
+  EditorSelectField,
   OptionalMoneyField,
   ReceiptDayField,
   WithheldAmountField,
 } from '../fields/ReceiptFields.tsx';
-import { useFieldProps } from '../fields/use-field-props.tsx';
 import { useWithholdingSuggestions } from './use-withholding-suggestions.ts';
 
 function WithholdingSuggestions(): ReactNode {
@@ -50,10 +50,9 @@ function IsrTypeField(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { receipt, commitEdit } = useReceiptEditor();
-  const fieldProps = useFieldProps('isrWithholdingType');
   return (
-    <SelectField
-      {...fieldProps}
+    <EditorSelectField
+      field="isrWithholdingType"
       options={[
         { value: 'none', label: t('review.withholding.none') },
         ...getCodeOptions(ISR_WITHHOLDING_TYPE_LABELS, language),
