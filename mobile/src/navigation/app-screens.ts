@@ -8,8 +8,6 @@ import { ClientsScreen } from '../screens/clients/ClientsScreen.tsx';
 import { ConsumerTotalScreen } from '../screens/consumer-total/ConsumerTotalScreen.tsx';
 import { ExportScreen } from '../screens/export/ExportScreen.tsx';
 import { FormListScreen } from '../screens/form-list/FormListScreen.tsx';
-import { FormListScreen } from '../screens/form-list/FormListScreen.tsx';
-import { HomeScreen } from '../screens/home/HomeScreen.tsx';
 import { HomeScreen } from '../screens/home/HomeScreen.tsx';
 import { ImportScreen } from '../screens/import/ImportScreen.tsx';
 import { MonthPackageScreen } from '../screens/month-package/MonthPackageScreen.tsx';
