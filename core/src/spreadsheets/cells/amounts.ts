@@ -12,6 +12,7 @@ export interface AmountReadings {
   currency: string | null;
 }
 
+const PLAIN_AMOUNT = /^(?:0|[1-9]\d{0,12})([.,])\d\d$/;
 const CURRENCY_MARK = /(RD|US)\s?\$|DOP|USD|EUR|[$€£]/i;
 const NEGATIVE_AMOUNT = /^[-\u2212\u2013](.+)$|^(.+)-$|^\((.+)\)$/;
 const SCIENTIFIC_NOTATION = /^\d(?:[.,](\d+))?E([+-]?\d{1,2})$/i;
@@ -54,6 +55,13 @@ export function parseAmountCell(cell: Cell): AmountReadings {
     const decimalText = Math.abs(cell).toPrecision(EXCEL_PRECISION);
     return createExactReadings(roundToStorable(decimalText), cell < 0);
   }
+  // Most cells need neither cleaning nor rounding.
+  const plainMark = PLAIN_AMOUNT.exec(cell)?.[1];
+  if (plainMark) {
+    const values = { '.': null, ',': null, [plainMark]: cell.replace(',', '.') };
+    return { values, isNegative: false, currency: null };
+  }
+
   const signedText = cell.replace(CURRENCY_MARK, '').trim();
   // Excel's accounting format writes zero as "RD$ -".
   if (isBlank(signedText)) return createExactReadings(ZERO, false);

@@ -73,8 +73,12 @@ export function matchColumns(headings: readonly Cell[], form: ImportForm): Colum
 
 /** Counts the distinct columns that `cells` would name as a header row. */
 export function countKnownColumns(cells: readonly Cell[]): number {
+  // Skips the cells of a data row, which are most of those that it is asked about.
+  const headings = cells.filter(
+    (cell) => /[a-z]/i.test(String(cell)) && !/\d{4}/.test(String(cell)),
+  );
   const counts = IMPORT_FORMS.map(
-    (form) => new Set(matchColumns(cells, form).filter(Boolean)).size,
+    (form) => new Set(matchColumns(headings, form).filter(Boolean)).size,
   );
   return Math.max(...counts);
 }

@@ -19,7 +19,7 @@ const ITBIS_MATCH_TOLERANCE: Money = '0.02';
 /** Returns null when every one of the cells is blank. */
 function sumColumns(context: RowContext, columnIds: readonly ColumnId[]): Money | null {
   const amounts = columnIds.flatMap((columnId) => readAmount(context, columnId) ?? []);
-  return amounts.length === 0 ? null : sumMoney(amounts);
+  return amounts.length > 1 ? sumMoney(amounts) : (amounts[0] ?? null);
 }
 
 function readTaxes(context: RowContext): Taxes {

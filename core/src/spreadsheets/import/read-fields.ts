@@ -120,9 +120,8 @@ export function readFields(
     ...readWithholdings(context),
     ...readPayment(context, amounts),
   };
-  const statedFields = Object.entries(details).flatMap(([name, value]) =>
-    value === undefined ? [] : name,
-  );
+  const fieldNames = Object.keys(details) as (keyof ReceiptPatch)[];
+  const statedFields = fieldNames.filter((name) => details[name] !== undefined);
   return {
     fields: {
       ...details,
