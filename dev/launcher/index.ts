@@ -8,6 +8,7 @@ import { dropDatabase, startDevServer, type DevServer } from '../server/index.ts
 import { SetupError } from '../server/setup-error.ts';
 import { getLanAddress } from './lan-address.ts';
 import { startMetro } from './metro.ts';
+import { waitForParentExit } from './parent-exit.ts';
 
 /** A port that is in use is replaced by a free one. */
 const PREFERRED_PORTS = { app: 8081, api: 3000, inbox: 8025 };
@@ -72,7 +73,7 @@ async function runLauncher(): Promise<void> {
   }
 
   try {
-    await Promise.race([waitForShutdownSignal(), serveUntilMetroExits()]);
+    await Promise.race([waitForShutdownSignal(), waitForParentExit(), serveUntilMetroExits()]);
   } finally {
     await Promise.all([metro.close(), server.close()]);
   }

@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { get as sendGetRequest } from 'node:http';
 import { createRequire } from 'node:module';
+import { text } from 'node:stream/consumers';
 import { setTimeout as delay } from 'node:timers/promises';
 import { SetupError } from '../server/setup-error.ts';
 
@@ -20,6 +22,23 @@ interface Metro {
   buildFirstBundle(): Promise<void>;
   exited: Promise<unknown>;
   close(): Promise<void>;
+}
+
+// Not `fetch`, whose five-minute timeout a first build can exceed on a slow computer.
+async function requestText(url: URL): Promise<string> {
+  const [response] = await once(
+    sendGetRequest(url, { headers: { 'expo-platform': 'web' } }),
+    'response',
+  );
+  const body = await text(response);
+  if (response.statusCode !== 200)
+    throw new SetupError('Metro could not build the app. Its output is above.');
+  return body;
+}
+
+function ignoreRefusedConnection(error: NodeJS.ErrnoException): null {
+  if (error.code !== 'ECONNREFUSED') throw error;
+  return null;
 }
 
 export function startMetro({ port, apiUrl, lanAddress }: MetroOptions): Metro {
@@ -44,14 +63,12 @@ export function startMetro({ port, apiUrl, lanAddress }: MetroOptions): Metro {
   // Through a pipe Expo prints plain lines, and never clears a sign-in code from the terminal.
   child.stdout.pipe(process.stdout);
   const exited = once(child, 'exit');
-  const metroUrl = `http://127.0.0.1:${port}`;
+  const metroUrl = new URL(`http://127.0.0.1:${port}`);
 
   async function waitForPage(): Promise<string> {
     while (child.exitCode === null && child.signalCode === null) {
-      const response = await fetch(metroUrl, { headers: { 'expo-platform': 'web' } }).catch(
-        () => null,
-      );
-      if (response) return response.text();
+      const page = await requestText(metroUrl).catch(ignoreRefusedConnection);
+      if (page !== null) return page;
       await delay(POLL_INTERVAL_MS);
     }
     throw new SetupError('Metro exited before it served the app. Its output is above.');
@@ -61,10 +78,8 @@ export function startMetro({ port, apiUrl, lanAddress }: MetroOptions): Metro {
     exited,
     async buildFirstBundle() {
       const bundlePath = /<script src="([^"]+\.bundle[^"]*)"/.exec(await waitForPage())?.[1];
-      const response = bundlePath ? await fetch(new URL(bundlePath, metroUrl)) : null;
-      if (!response?.ok)
-        throw new SetupError('Metro could not bundle the app. Its output is above.');
-      await response.arrayBuffer();
+      if (!bundlePath) throw new Error("Metro's page has no bundle script");
+      await requestText(new URL(bundlePath, metroUrl));
     },
     async close() {
       child.kill();

@@ -15,7 +15,7 @@ import { queryDatabase } from './database.ts';
 
 const REPOSITORY_ROOT = fileURLToPath(new URL('../../..', import.meta.url));
 const RUNTIME_PATHS = ['backend/migrations', 'backend/views', 'mobile/assets'];
-const [, ...START_ARGUMENTS] = rootPackage.scripts.start.split(' ');
+const START_ARGUMENTS = rootPackage.scripts.start.replace('exec node ', '').split(' ');
 
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
 export type ProductionServer = Awaited<ReturnType<Deployment['startServer']>>;
