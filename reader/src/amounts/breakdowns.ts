@@ -1,6 +1,7 @@
 import { ITBIS_RATE } from '@cuadre/core';
 import { sumCents } from './cents.ts';
-import { listDistinctValues, type Figures } from './figures.ts';
+import type { Figures } from './figures.ts';
+import { listDistinctValues } from './label-amounts.ts';
 
 /** The charges besides ITBIS, in centavos. Zero means that the invoice has none. */
 interface Charges {
@@ -69,12 +70,12 @@ export function listBreakdowns(figures: Figures): Breakdown[] {
   const nets = figures.printedNets.slice(0, MAX_VALUE_COUNT.net);
   const printedItbis = listDistinct([
     ...figures.itbis.listValues(MAX_VALUE_COUNT.itbis),
-    figures.itbisRowSum,
+    sumCents(figures.itbisByRate) || undefined,
     figures.items.itbisSum,
   ]);
   const printedTotals = [
     ...figures.total.listValues(MAX_VALUE_COUNT.total),
-    ...figures.netPayments,
+    ...figures.tenders.map(({ paid }) => paid),
     ...listLargestValues(figures),
   ];
 

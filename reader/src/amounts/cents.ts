@@ -2,12 +2,14 @@ import { multiplyMoney, roundMoney, type Money } from '@cuadre/core';
 
 // The search for amounts compares thousands of sums, so it works in whole centavos.
 
+export const CENTS_PER_PESO = 100;
+
 export function convertToMoney(cents: number): Money {
   return roundMoney(`${cents}e-2`);
 }
 
 export function convertToCents(amount: Money): number {
-  return Number(multiplyMoney(amount, '100'));
+  return Number(multiplyMoney(amount, String(CENTS_PER_PESO)));
 }
 
 export function sumCents(values: number[]): number {

@@ -1,4 +1,5 @@
 import { GENERAL_RATE, getNetCents, TIP_RATE, type Breakdown } from './breakdowns.ts';
+import { CENTS_PER_PESO, sumCents } from './cents.ts';
 import type { Figures } from './figures.ts';
 
 /** The arithmetic that a breakdown satisfies. A fit runs from 0 to 1, and is 1 for exact text. */
@@ -11,7 +12,10 @@ export interface Checks {
   isTotalConfirmed: boolean;
   /** The printed subtotal is the net amount with its ITBIS, as on a fiscal printer. */
   hasGrossSubtotal: boolean;
+  /** The total is the cash that was handed over for a smaller, printed amount. */
+  isTendered: boolean;
   isItbisRowSum: boolean;
+  isItbisOfOneRate: boolean;
   isItbisColumnSum: boolean;
   isItbisExcessive: boolean;
   isLegalTip: boolean;
@@ -22,10 +26,11 @@ const ITBIS_RATES = [GENERAL_RATE, 0.16];
 const UNLABELED_SUBTOTAL_FIT = 0.6;
 const ROUNDED_SUM_FIT = 0.85;
 const PRINTED_BASE_FIT = 0.9;
+const COLUMN_SUM_FIT = 0.7;
 const OTHER_LABEL_FIT = 0.4;
 
 // In centavos.
-const PESO = 100;
+
 const SUM_TOLERANCE = 2;
 /** Issuers round the ITBIS of each line. */
 const RATE_TOLERANCE = 3;
@@ -33,7 +38,7 @@ const RATE_TOLERANCE = 3;
 /** A printed subtotal, after its adjustments, that differs from the net amount by rounding only. */
 export function findRoundedNet(figures: Figures, breakdown: Breakdown): number | undefined {
   // Some tills round the total to whole pesos.
-  const tolerance = breakdown.total % PESO === 0 ? PESO - 1 : SUM_TOLERANCE;
+  const tolerance = breakdown.total % CENTS_PER_PESO === 0 ? CENTS_PER_PESO - 1 : SUM_TOLERANCE;
   const net = getNetCents(breakdown);
   const nets = figures.printedNets.filter((printedNet) => Math.abs(printedNet - net) <= tolerance);
   return nets.includes(net) ? undefined : nets[0];
@@ -53,7 +58,7 @@ function getNetFit(figures: Figures, breakdown: Breakdown): number {
 }
 
 function isAtRate(tax: number, base: number, rate: number): boolean {
-  return tax >= PESO && Math.abs(base * rate - tax) <= RATE_TOLERANCE;
+  return tax >= CENTS_PER_PESO && Math.abs(base * rate - tax) <= RATE_TOLERANCE;
 }
 
 function isAtItbisRate(itbis: number, bases: number[]): boolean {
@@ -80,13 +85,15 @@ export function checkBreakdown(figures: Figures, breakdown: Breakdown): Checks {
   const { items, adjustments } = figures;
   const net = getNetCents(breakdown);
   const totalEvidence = figures.total.getEvidence(total);
-  const isNetPayment = figures.netPayments.includes(total);
-  const isItbisRowSum = breakdown.itbis !== undefined && itbis === figures.itbisRowSum;
+  const isNetPayment = figures.tenders.some(({ paid }) => paid === total);
+  const isItbisRowSum = itbis > 0 && itbis === sumCents(figures.itbisByRate);
   const isItbisColumnSum = breakdown.itbis !== undefined && itbis === items.itbisSum;
 
   const totalFit = isNetPayment || total === figures.knownTotal ? 1 : totalEvidence.similarity;
-  const isItbisImplied = itbis === 0 || isItbisRowSum || isItbisColumnSum;
-  const itbisFit = isItbisImplied ? 1 : figures.itbis.getEvidence(itbis).similarity;
+  const itbisFit = Math.max(
+    itbis === 0 || isItbisRowSum ? 1 : figures.itbis.getEvidence(itbis).similarity,
+    isItbisColumnSum ? COLUMN_SUM_FIT : 0,
+  );
   const netFit = getNetFit(figures, breakdown);
   // Any two of the three figures give the third, so a rate counts only if two are printed.
   const pairFit = Math.max(totalFit * itbisFit, totalFit * netFit, itbisFit * netFit);
@@ -102,16 +109,23 @@ export function checkBreakdown(figures: Figures, breakdown: Breakdown): Checks {
     net < total ||
     figures.labeledSubtotals.some((cents) => cents !== net && adjustments.includes(net - cents));
 
+  const sumFit = hasTerms ? totalFit * itbisFit * netFit * termFit : 0;
+
   return {
-    sumFit: hasTerms ? totalFit * itbisFit * netFit * termFit : 0,
+ sumFit,
     rateFit,
     isTotalConfirmed: isNetPayment || (totalEvidence.score > 0 && matchesItems(figures, breakdown)),
     hasGrossSubtotal: adjustments.some((adjustment) =>
       figures.labeledSubtotals.includes(net + itbis - adjustment),
     ),
+    isTendered: sumFit === 0 && figures.tenders.some(
+      ({ tendered, paid }) =>
+        tendered === total && figures.total.getEvidence(paid).similarity === 1,
+    ),
     isItbisRowSum,
+    isItbisOfOneRate: figures.itbisByRate.includes(itbis),
     isItbisColumnSum,
-    isItbisExcessive: itbis > (net + isc) * GENERAL_RATE + PESO,
+    isItbisExcessive: itbis > (net + isc) * GENERAL_RATE + CENTS_PER_PESO,
     isLegalTip: isAtRate(tip, net, TIP_RATE),
     isTotalBelowItem: items.lineTotals.some(
       ({ cents }) => cents + Math.min(...adjustments) > total,

@@ -1,9 +1,10 @@
 import type { Row } from '../layout/rows.ts';
 import { createAmountIndex, type AmountIndex } from './amount-index.ts';
-import type { AmountRole } from './amount-roles.ts';
+
 import { sumCents } from './cents.ts';
 import { readItemTable, type ItemTable } from './item-table.ts';
-import { labelAmounts, listAmountsWithRole, type LabeledAmount } from './label-amounts.ts';
+import { labelAmounts, listDistinctValues, type LabeledAmount } from './label-amounts.ts';
+import { listTenders, type Tender } from './tenders.ts';
 
 /** Everything that an invoice prints about its amounts. Values are in centavos. */
 export interface Figures {
@@ -25,10 +26,9 @@ export interface Figures {
   adjustments: number[];
   /** The likeliest subtotals after each adjustment. */
   printedNets: number[];
-  /** The sum of the ITBIS rows, where each rate has its own. */
-  itbisRowSum?: number;
-  /** Each payment less the change. */
-  netPayments: number[];
+  /** The ITBIS at 16% and at 18%, where each has its own row. Otherwise empty. */
+  itbisByRate: number[];
+  tenders: Tender[];
 }
 
 const TOTAL_SCORES = {
@@ -57,12 +57,8 @@ const MAX_SUBTOTAL_COUNT = 5;
 const MAX_NET_BASE_COUNT = 3;
 /** "18.00%" and "16.00%" with the percent sign misread. */
 const RATES_AS_CENTS = [1800, 1600];
+const MAX_ITBIS_COUNT = 8;
 const MAX_ADJUSTMENT_COUNT = 4;
-
-export function listDistinctValues(amounts: LabeledAmount[], ...roles: AmountRole[]): number[] {
-  const values = listAmountsWithRole(amounts, ...roles).map(({ cents }) => cents);
-  return [...new Set(values)].filter((cents) => cents > 0);
-}
 
 function listAdjustments(amounts: LabeledAmount[]): number[] {
   const terms = [
@@ -75,19 +71,20 @@ function listAdjustments(amounts: LabeledAmount[]): number[] {
   return terms.reduce((sums, term) => [...sums, ...sums.map((sum) => sum + term)], [0]);
 }
 
-function listNetPayments(amounts: LabeledAmount[]): number[] {
-  const change = listDistinctValues(amounts, 'change').at(-1);
-  if (change === undefined) return [];
-  return listDistinctValues(amounts, 'cash', 'paid')
-    .slice(-3)
-    .map((payment) => payment - change);
+/** A printed sum shows which rows are its terms. Without one, the first rows are. */
+function findItbisByRate(amounts: LabeledAmount[], itbis: AmountIndex): number[] {
+  const isAmount = (cents: number): boolean => cents > 0 && !RATES_AS_CENTS.includes(cents);
+  const values = itbis.listValues(MAX_ITBIS_COUNT).filter(isAmount);
+  const summedPair = values
+    .flatMap((first, index) => values.slice(index + 1).map((second) => [first, second]))
+    .find((pair) => values.includes(sumCents(pair)));
+  const firstRows = listDistinctValues(amounts, 'itbis').filter(isAmount).slice(0, 2);
+  return summedPair ?? (firstRows.length === 2 ? firstRows : []);
 }
 
 export function collectFigures(rows: Row[], knownTotal?: number): Figures {
   const amounts = labelAmounts(rows);
-  const itbisRows = listDistinctValues(amounts, 'itbis').filter(
-    (cents) => !RATES_AS_CENTS.includes(cents),
-  );
+  const itbis = createAmountIndex(amounts, ITBIS_SCORES);
   const subtotal = createAmountIndex(amounts, SUBTOTAL_SCORES);
   const subtotalValues = subtotal.listValues(MAX_SUBTOTAL_COUNT).filter((cents) => cents > 0);
   const adjustments = listAdjustments(amounts);
@@ -96,7 +93,7 @@ export function collectFigures(rows: Row[], knownTotal?: number): Figures {
     knownTotal,
     items: readItemTable(rows, amounts),
     total: createAmountIndex(amounts, TOTAL_SCORES),
-    itbis: createAmountIndex(amounts, ITBIS_SCORES),
+    itbis,
     subtotal,
     subtotalValues,
     labeledSubtotals: listDistinctValues(amounts, 'subtotal', 'taxed', 'exempt'),
@@ -109,8 +106,7 @@ export function collectFigures(rows: Row[], knownTotal?: number): Figures {
         subtotalValues.slice(0, MAX_NET_BASE_COUNT).map((cents) => cents + adjustment),
       )
       .filter((cents) => cents > 0),
-    itbisRowSum:
-      itbisRows.length > 1 ? sumCents(itbisRows.slice(0, RATES_AS_CENTS.length)) : undefined,
-    netPayments: listNetPayments(amounts),
+    itbisByRate: findItbisByRate(amounts, itbis),
+    tenders: listTenders(amounts),
   };
 }

@@ -166,3 +166,8 @@ export function listAmountsWithRole(
     );
   });
 }
+
+export function listDistinctValues(amounts: LabeledAmount[], ...roles: AmountRole[]): number[] {
+  const values = listAmountsWithRole(amounts, ...roles).map(({ cents }) => cents);
+  return [...new Set(values)].filter((cents) => cents > 0);
+}

@@ -1,5 +1,5 @@
 import type { Row } from '../layout/rows.ts';
-import { matchSpans, type Span } from '../layout/spans.ts';
+import { isRecognized, matchSpans, type Span } from '../layout/spans.ts';
 
 export interface PrintedAmount {
   cents: number;
@@ -52,8 +52,12 @@ function readAmount(span: Span): PrintedAmount | undefined {
   const [, integerPart = '', decimals = ''] = match;
   if (decimals === '' && NON_AMOUNT_PREFIX.test(numericText.slice(0, span.start))) return undefined;
 
-  const cents = Math.round(Number(`0${integerPart.replace(/\D/g, '')}.${decimals}0e2`));
   const digits = text.replace(/\D/g, '');
+  // Five digits of pesos would have a comma, so OCR has lost the decimal point.
+  const hasLostPoint = isRecognized(span) && /^\d{5,}$/.test(text);
+  const cents = hasLostPoint
+    ? Number(digits)
+    : Math.round(Number(`0${integerPart.replace(/\D/g, '')}.${decimals}0e2`));
   return cents < MAX_CENTS ? { cents, digits, decimalCount: decimals.length, span } : undefined;
 }
 
@@ -61,7 +65,7 @@ function readAmount(span: Span): PrintedAmount | undefined {
 function skipMisreadDollarSign(span: Span): Span {
   const { row, start } = span;
   const isMisread =
-    row.page.source === 'ocr' && /^R[D0O][58]\d/.test(row.text.slice(Math.max(0, start - 2)));
+    isRecognized(span) && /^R[D0O][58]\d/.test(row.text.slice(Math.max(0, start - 2)));
   return isMisread ? { ...span, start: start + 1 } : span;
 }
 

@@ -9,7 +9,7 @@ import { getLowestConfidence } from '../layout/spans.ts';
 import type { Evidence } from './amount-index.ts';
 import type { AmountRole } from './amount-roles.ts';
 import { CHARGE_NAMES, getNetCents } from './breakdowns.ts';
-import { convertToMoney } from './cents.ts';
+import { CENTS_PER_PESO, convertToMoney } from './cents.ts';
 import { findRoundedNet } from './check-breakdown.ts';
 import type { Figures } from './figures.ts';
 import { listAmountsWithRole } from './label-amounts.ts';
@@ -86,11 +86,17 @@ function describeItbis(
     (evidence.similarity === 1 &&
       (checks.rateFit >= MIN_CONFIRMING_FIT || checks.isItbisRowSum || checks.isItbisColumnSum));
   const isUnclear = evidence.score < MIN_CLEAR_LABEL_SCORE || evidence.amount?.decimalCount !== 2;
+  // A row of totals may also hold the number of items.
+  const mayBeCount =
+    evidence.amount?.roles.itbisColumn === 1 &&
+    breakdown.itbis > 0 &&
+    breakdown.itbis % CENTS_PER_PESO === 0;
   return createFinding(breakdown.itbis, evidence, {
     isCorroborated,
     isContested:
       hasCloseRival(best, others, 'itbis') ||
       checks.isItbisExcessive ||
+      (mayBeCount && checks.sumFit + checks.rateFit === 0) ||
       (evidence.score < 1 && checks.sumFit * checks.rateFit < MIN_CONFIRMING_FIT) ||
       (isUnclear && !isCorroborated),
   });

@@ -45,6 +45,7 @@ interface LabeledDate {
 const LABEL_SCORES = { issue: 4, date: 3, secondary: 0, unrelated: -6, modified: -6, none: 0.5 };
 const WEIGHTS = {
   hasTime: 1.5,
+  followsTimestamp: -0.6,
   isRepeated: 1,
   isDamaged: -0.8,
   /** Bare digits may as well be an invoice number. */
@@ -69,8 +70,14 @@ const MAX_PLAUSIBLE_AGE_DAYS = 3 * 365;
 const YEAR_END = '-12-31';
 const TIME = /^\W{0,3}(HORA\W*)?\d\d?(:\d\d|\.\d\d\.\d\d)/;
 
+function isFollowedByTime({ row, end }: Span): boolean {
+  return TIME.test(row.numericText.slice(end));
+}
+
 function getLabel(rows: Row[], span: Span): LabeledDate['label'] {
-  return classifyLabel(getLeadingText(span)) ?? classifyLabel(getHeadingText(rows, span));
+  // A timestamp stands by itself, so the line above it is no heading.
+  const headingText = isFollowedByTime(span) ? '' : getHeadingText(rows, span);
+  return classifyLabel(getLeadingText(span)) ?? classifyLabel(headingText);
 }
 
 /** A date such as 25/12/2026 shows the order that the document uses. */
@@ -97,11 +104,12 @@ function labelDates(rows: Row[], { today, defaultOrder = 'dayFirst' }: DateOptio
 
 function getFeatures(date: LabeledDate, dates: LabeledDate[], today?: Day): DateFeatures {
   const { value, span, isDamaged } = date;
-  const hasTime = TIME.test(span.row.numericText.slice(span.end));
+  const hasTime = isFollowedByTime(span);
   const others = dates.filter((other) => other !== date && !other.isDamaged);
   return {
     hasTime,
-    isRepeated: others.some((other) => other.value === value),
+    followsTimestamp: dates.slice(0, dates.indexOf(date)).some((earlier) => isFollowedByTime(earlier.span)),
+ isRepeated: others.some((other) => other.value === value),
     isDamaged,
     hasNoSeparator: isDamaged && !getText(span).includes('/'),
     isYearEnd: value.endsWith(YEAR_END) && !hasTime,

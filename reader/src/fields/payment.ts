@@ -1,8 +1,7 @@
 import { PAYMENT_METHOD, ROUNDING_TOLERANCE, type Money } from '@cuadre/core';
 import { PAYMENT_KEYWORDS } from '../amounts/amount-roles.ts';
 import { convertToCents, convertToMoney, sumCents } from '../amounts/cents.ts';
-import { listDistinctValues } from '../amounts/figures.ts';
-import type { LabeledAmount } from '../amounts/label-amounts.ts';
+import { listDistinctValues, type LabeledAmount } from '../amounts/label-amounts.ts';
 import { createClassifier } from '../layout/keywords.ts';
 import type { Row } from '../layout/rows.ts';
 import { getHeadingText, getText, listCells, type Span } from '../layout/spans.ts';

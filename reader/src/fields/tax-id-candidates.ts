@@ -99,9 +99,13 @@ function readLabeledNumber(prefixes: Span[]): TaxIdCandidate | undefined {
   for (const span of prefixes) {
     const digits = getDigits(span);
     const repairs = isRecognized(span) ? listRepairs(digits, span) : [];
-    const value = repairs.find(isPlausibleTaxId) ?? digits;
-    const confidence = isRecognized(span) ? CONFIDENCE.doubtful : CONFIDENCE.exact;
-    if (getTaxIdType(value)) return { value, confidence, span, isLabeled: true };
+    const repairedValue = repairs.find(isPlausibleTaxId);
+    if (repairedValue)
+      return { value: repairedValue, confidence: CONFIDENCE.doubtful, span, isLabeled: true };
+    const confidence = isRecognized(span)
+      ? CONFIDENCE.ambiguous * getLowestConfidence(span)
+      : CONFIDENCE.exact;
+    if (getTaxIdType(digits)) return { value: digits, confidence, span, isLabeled: true };
   }
   return undefined;
 }

@@ -5,7 +5,7 @@ interface Keyword<Kind> {
   letters: string;
   maxErrorCount: number;
   /** A match within `maxErrorCount` contains at least one of these unchanged. */
-  fragments: string[];
+  fragments: RegExp;
 }
 
 interface KeywordMatch<Kind> {
@@ -56,7 +56,7 @@ function compileKeyword<Kind>(kind: Kind, phrase: string): Keyword<Kind> {
   const fragments = Array.from({ length: maxErrorCount + 1 }, (_, index) =>
     letters.slice(Math.round(index * fragmentLength), Math.round((index + 1) * fragmentLength)),
   );
-  return { kind, letters, maxErrorCount, fragments };
+  return { kind, letters, maxErrorCount, fragments: new RegExp(fragments.join('|')) };
 }
 
 /** The less a match says by itself, the more of its two ends must be the ends of words. */
@@ -66,7 +66,7 @@ function getRequiredBoundaryCount(keywordLength: number, errorCount: number): nu
 }
 
 function matchKeyword<Kind>(text: CompactText, keyword: Keyword<Kind>): KeywordMatch<Kind>[] {
-  if (!keyword.fragments.some((fragment) => text.letters.includes(fragment))) return [];
+  
   const { length } = keyword.letters;
   return search(text.letters, keyword.letters, keyword.maxErrorCount)
     .filter(({ start, end, errors }) => {
@@ -110,7 +110,9 @@ export function createClassifier<Kind extends string>(
   return (foldedText) => {
     if (!/[A-Z]/.test(foldedText)) return undefined;
     const text = compactText(foldedText);
-    const matches = keywords.flatMap((keyword) => matchKeyword(text, keyword));
+    const matches = keywords
+.filter(({ fragments }) => fragments.test(text.letters))
+.flatMap((keyword) => matchKeyword(text, keyword));
     return matches.find((match) => !isOutscored(match, matches))?.keyword.kind;
   };
 }
