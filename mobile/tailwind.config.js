@@ -25,6 +25,8 @@ module.exports = {
   // Absolute, because the dev entry loads this file from another directory.
   content: [path.join(__dirname, 'App.tsx'), path.join(__dirname, 'src/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
+  // No `dark:` class is used. In its default mode NativeWind throws in the dev server's page.
+  darkMode: 'class',
   theme: {
     colors: {
       transparent: 'transparent',

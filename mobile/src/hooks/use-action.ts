@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useToast } from '../components/ui/index.ts';
-import { getErrorCode } from '../services/index.ts';
+import { AppError, getErrorCode, useServices } from '../services/index.ts';
 import { useErrorMessage } from './use-error-message.ts';
 
 interface AsyncAction<Args extends unknown[]> {
@@ -13,6 +13,7 @@ interface AsyncAction<Args extends unknown[]> {
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
 ): AsyncAction<Args> {
+  const { crashReporter } = useServices();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const [isRunning, setIsRunning] = useState(false);
@@ -26,6 +27,8 @@ export function useAction<Args extends unknown[]>(
     try {
       await action(...args);
     } catch (error) {
+      const isUnexpected = error instanceof Error && !(error instanceof AppError);
+      if (isUnexpected) crashReporter?.reportError(error);
       showToast({ tone: 'error', message: getErrorMessage(getErrorCode(error)) });
     } finally {
       isRunningRef.current = false;

@@ -20,8 +20,10 @@ import { VoidedNcfScreen } from '../screens/voided-ncfs/VoidedNcfScreen.tsx';
 import { VoidedNcfsScreen } from '../screens/voided-ncfs/VoidedNcfsScreen.tsx';
 import type { RouteName, ScreenProps } from './routes.ts';
 
+type AppRouteName = Exclude<RouteName, 'SignIn' | 'BusinessSetup'>;
+
 /** The screens of a signed-in user who has a business. */
-export const APP_SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> } = {
+export const APP_SCREENS: { [Name in AppRouteName]: ComponentType<ScreenProps<Name>> } = {
   Home: HomeScreen,
   Capture: CaptureScreen,
   Camera: CameraScreen,

@@ -1,19 +1,18 @@
 import { clsx } from 'clsx';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { AllBusinessesLoader } from '../../components/AllBusinessesLoader.tsx';
 import { PeriodPicker } from '../../components/PeriodPicker.tsx';
 import { Screen } from '../../components/Screen.tsx';
-import { Banner, Button, IconButton, NavyCard, Spinner, Text } from '../../components/ui/index.ts';
+import { Button, IconButton, NavyCard, Text } from '../../components/ui/index.ts';
 import { useDeadlineText } from '../../hooks/use-deadline-text.ts';
-import { useErrorMessage } from '../../hooks/use-error-message.ts';
 import { useExportReadyFilings } from '../../hooks/use-export-ready-filings.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { getErrorCode, type AppErrorCode } from '../../services/index.ts';
 import {
   loadAllBusinesses,
   selectActivePeriod,
@@ -52,18 +51,11 @@ export function BoardScreen({ navigation }: ScreenProps<'Board'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isWide = useIsWideLayout();
-  const getErrorMessage = useErrorMessage();
   const refreshControl = useRefreshControl();
   const isLoaded = useAppSelector(selectAreAllBusinessesLoaded);
   const rows = useAppSelector((state) => (isLoaded ? selectBoardRows(state) : []), shallowEqual);
   const { exportAll, isExporting } = useExportReadyFilings(useAppSelector(selectActivePeriod));
-  const [loadErrorCode, setLoadErrorCode] = useState<AppErrorCode | null>(null);
   const readyCount = countReadyForms(rows);
-
-  useEffect(() => {
-    if (!isLoaded)
-      dispatch(loadAllBusinesses()).catch((error) => setLoadErrorCode(getErrorCode(error)));
-  }, [dispatch, isLoaded]);
 
   return (
     <Screen
@@ -91,18 +83,14 @@ export function BoardScreen({ navigation }: ScreenProps<'Board'>): ReactNode {
       }
     >
       <PeriodPicker />
-      {isLoaded && <BoardProgress rows={rows} />}
-      {!isLoaded &&
-        (loadErrorCode ? (
-          <Banner tone="error" message={getErrorMessage(loadErrorCode)} />
-        ) : (
-          <Spinner />
-        ))}
-      <View className="gap-2">
-        {rows.map((row) => (
-          <BoardCard key={row.business.id} {...row} />
-        ))}
-      </View>
+      <AllBusinessesLoader>
+        <BoardProgress rows={rows} />
+        <View className="gap-2">
+          {rows.map((row) => (
+            <BoardCard key={row.business.id} {...row} />
+          ))}
+        </View>
+      </AllBusinessesLoader>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { formatTaxId, PLANS } from '@cuadre/core';
+import { formatTaxId } from '@cuadre/core';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
@@ -10,10 +10,10 @@ import { Mark } from '../../components/Mark.tsx';
 import { Button, Icon, IconButton, OptionSheet, Text } from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
 import { useActiveBusiness } from '../../hooks/use-active-month.ts';
+import { useClients } from '../../hooks/use-clients.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import {
   selectBusinesses,
-  selectUser,
   setActiveBusiness,
   useAppDispatch,
   useAppSelector,
@@ -88,10 +88,9 @@ export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isWide = useIsWideLayout();
-  const plan = useAppSelector(selectUser)?.plan ?? 'free';
-  const businessCount = useAppSelector(selectBusinesses).length;
+  const { clients, clientLimit } = useClients();
   // Clients stay readable after a downgrade.
-  const hasClients = PLANS[plan].clientLimit > 0 || businessCount > 1;
+  const hasClients = clientLimit > 0 || clients.length > 0;
   const boardAction = {
     icon: LayoutGrid,
     label: t('home.board'),
