@@ -112,16 +112,18 @@ export function checkBreakdown(figures: Figures, breakdown: Breakdown): Checks {
   const sumFit = hasTerms ? totalFit * itbisFit * netFit * termFit : 0;
 
   return {
- sumFit,
+    sumFit,
     rateFit,
     isTotalConfirmed: isNetPayment || (totalEvidence.score > 0 && matchesItems(figures, breakdown)),
     hasGrossSubtotal: adjustments.some((adjustment) =>
       figures.labeledSubtotals.includes(net + itbis - adjustment),
     ),
-    isTendered: sumFit === 0 && figures.tenders.some(
-      ({ tendered, paid }) =>
-        tendered === total && figures.total.getEvidence(paid).similarity === 1,
-    ),
+    isTendered:
+      sumFit === 0 &&
+      figures.tenders.some(
+        ({ tendered, paid }) =>
+          tendered === total && figures.total.getEvidence(paid).similarity === 1,
+      ),
     isItbisRowSum,
     isItbisOfOneRate: figures.itbisByRate.includes(itbis),
     isItbisColumnSum,

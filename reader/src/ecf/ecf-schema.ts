@@ -5,11 +5,11 @@ import * as z from 'zod';
 
 const text = z.string().default('');
 
-const amount = z
+const requiredAmount = z
   .string()
   .regex(/^\d{1,11}(\.\d{0,10})?$/)
-  .transform((value) => roundMoney(value))
-  .default(ZERO);
+  .transform((value) => roundMoney(value));
+const amount = requiredAmount.default(ZERO);
 
 /** The elements that may repeat. The XML parser makes each an array. */
 export const REPEATED_ELEMENTS = ['Item', 'FormaDePago', 'ImpuestoAdicional'];
@@ -56,7 +56,7 @@ const headerSchema = z.object({
     ImpuestosAdicionales: z
       .object({ ImpuestoAdicional: z.array(additionalTaxSchema).max(20) })
       .optional(),
-    MontoTotal: amount,
+    MontoTotal: requiredAmount,
     TotalITBISRetenido: amount,
     TotalISRRetencion: amount,
   }),

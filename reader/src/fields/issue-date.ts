@@ -108,8 +108,10 @@ function getFeatures(date: LabeledDate, dates: LabeledDate[], today?: Day): Date
   const others = dates.filter((other) => other !== date && !other.isDamaged);
   return {
     hasTime,
-    followsTimestamp: dates.slice(0, dates.indexOf(date)).some((earlier) => isFollowedByTime(earlier.span)),
- isRepeated: others.some((other) => other.value === value),
+    followsTimestamp: dates
+      .slice(0, dates.indexOf(date))
+      .some((earlier) => isFollowedByTime(earlier.span)),
+    isRepeated: others.some((other) => other.value === value),
     isDamaged,
     hasNoSeparator: isDamaged && !getText(span).includes('/'),
     isYearEnd: value.endsWith(YEAR_END) && !hasTime,

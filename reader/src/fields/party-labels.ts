@@ -3,7 +3,7 @@ import type { Row } from '../layout/rows.ts';
 import { getCell, getText, listCells, listCellsInColumn, type Span } from '../layout/spans.ts';
 
 export const classifyParty = createClassifier({
-  neither: `SERVICIO AL CLIENTE, ATENCION AL CLIENTE, COPIA CLIENTE, COPIA DEL CLIENTE,
+  neither: `FACTURA, SERVICIO AL CLIENTE, ATENCION AL CLIENTE, COPIA CLIENTE, COPIA DEL CLIENTE,
     ORIGINAL CLIENTE, ESTIMADO CLIENTE, NOMBRE COMERCIAL, CUSTOMER SERVICE, CUSTOMER SUPPORT`,
   issuer: 'EMISOR, PROVEEDOR, SUPLIDOR, SUPPLIER, SELLER, SOLD BY',
   buyer: `CLIENTE, CLI, CLTE, CTE, COMPRADOR, RECEPTOR, ADQUIRIENTE, FACTURADO A, FACTURAR A, VENDIDO A,

@@ -36,7 +36,7 @@ const CANONICAL_LETTERS: Record<string, string> = {
 
 /** A keyword up to this length must be a whole word, without errors. */
 const MAX_SHORT_LENGTH = 4;
-const LETTERS_PER_ERROR = 5;
+const LETTERS_PER_ERROR = 6;
 const ERROR_PENALTY = 2;
 
 function compactText(foldedText: string): CompactText {
@@ -51,7 +51,10 @@ function compactText(foldedText: string): CompactText {
 
 function compileKeyword<Kind>(kind: Kind, phrase: string): Keyword<Kind> {
   const { letters } = compactText(phrase);
-  const maxErrorCount = Math.floor(letters.length / LETTERS_PER_ERROR);
+  const maxErrorCount = Math.max(
+    0,
+    Math.ceil((letters.length - MAX_SHORT_LENGTH) / LETTERS_PER_ERROR),
+  );
   const fragmentLength = letters.length / (maxErrorCount + 1);
   const fragments = Array.from({ length: maxErrorCount + 1 }, (_, index) =>
     letters.slice(Math.round(index * fragmentLength), Math.round((index + 1) * fragmentLength)),
@@ -66,7 +69,6 @@ function getRequiredBoundaryCount(keywordLength: number, errorCount: number): nu
 }
 
 function matchKeyword<Kind>(text: CompactText, keyword: Keyword<Kind>): KeywordMatch<Kind>[] {
-  
   const { length } = keyword.letters;
   return search(text.letters, keyword.letters, keyword.maxErrorCount)
     .filter(({ start, end, errors }) => {
@@ -111,8 +113,8 @@ export function createClassifier<Kind extends string>(
     if (!/[A-Z]/.test(foldedText)) return undefined;
     const text = compactText(foldedText);
     const matches = keywords
-.filter(({ fragments }) => fragments.test(text.letters))
-.flatMap((keyword) => matchKeyword(text, keyword));
+      .filter(({ fragments }) => fragments.test(text.letters))
+      .flatMap((keyword) => matchKeyword(text, keyword));
     return matches.find((match) => !isOutscored(match, matches))?.keyword.kind;
   };
 }

@@ -14,7 +14,7 @@ export interface TextLine extends Point {
 const MIN_ASPECT_RATIO = 3.5;
 const MAX_WEIGHTED_ASPECT_RATIO = 12;
 /** In line heights. Paper bends along its length, so the neighborhood is wide and low. */
-const NEIGHBORHOOD = { width: 15, height: 3 };
+const NEIGHBORHOOD = { width: 7, height: 3 };
 
 function measureSegment(segment: TextSegment): TextLine {
   const [topLeft, topRight, bottomRight] = segment.corners;

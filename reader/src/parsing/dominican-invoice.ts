@@ -1,6 +1,6 @@
 import type { ReadingNotice } from '@cuadre/core';
 import { convertToCents } from '../amounts/cents.ts';
-import { collectFigures } from '../amounts/figures.ts';
+import { collectFigures, type Figures } from '../amounts/figures.ts';
 import { selectAmounts } from '../amounts/select-amounts.ts';
 import type { QrLink } from '../ecf/qr-link.ts';
 import { findStatedCurrency } from '../fields/currency.ts';
@@ -22,14 +22,23 @@ import { findTaxIdCandidates } from '../fields/tax-id-candidates.ts';
 import { assignTaxIds } from '../fields/tax-ids.ts';
 import type { ReadOptions } from '../invoice-reader.ts';
 import type { Row } from '../layout/rows.ts';
+import { applyQrFindings } from './apply-qr-link.ts';
 
 const PESOS: Finding = { value: 'DOP', confidence: CONFIDENCE.trusted };
 
-/** A value from the QR code replaces the one that was read, and keeps its place on the page. */
-function applyQrLink(findings: Findings, qrFindings: QrLink['findings']): Findings {
-  const names = Object.keys(omitAbsent(qrFindings)) as (keyof typeof qrFindings)[];
-  const exactFindings = names.map((name) => [name, { ...findings[name], ...qrFindings[name] }]);
-  return { ...findings, ...Object.fromEntries(exactFindings) };
+/** The QR code's total is always in pesos, even where the invoice is printed in dollars. */
+function readAmounts(rows: Row[], figures: Figures, qrTotal: Finding | undefined): Findings {
+  const printed = selectAmounts(figures);
+  const currency = printed.total && findStatedCurrency(rows, printed.total.span);
+  if (!qrTotal) return { ...printed, currency };
+
+  const knownTotal = convertToCents(qrTotal.value);
+  const isPrinted = figures.amounts.some(({ cents }) => cents === knownTotal);
+  if (!isPrinted && currency && currency.value !== PESOS.value) return { ...printed, currency };
+
+  const amounts = selectAmounts({ ...figures, knownTotal });
+  const { total } = applyQrFindings(isPrinted ? amounts : printed, { total: qrTotal });
+  return { ...amounts, total, currency: PESOS };
 }
 
 /** An invoice whose NCF is illegible still has the label or the title of a fiscal receipt. */
@@ -43,20 +52,20 @@ export function parseDominicanInvoice(
   qrLink: QrLink | undefined,
   options: ReadOptions,
 ): ParsedInvoice {
-  const qrFindings = qrLink?.findings ?? {};
+  const { total: qrTotal, ...qrFindings } = qrLink?.findings ?? {};
   const titles = findTitles(rows);
-  const figures = collectFigures(rows, qrFindings.total && convertToCents(qrFindings.total.value));
+  const figures = collectFigures(rows);
   const values = {
     ...selectNcfs(findNcfCandidates(rows), titles),
     ...findDates(rows, options),
-    ...selectAmounts(figures),
+    ...readAmounts(rows, figures, qrTotal),
   };
   const taxIds = assignTaxIds(findTaxIdCandidates(rows), {
     ...options,
     rows,
-    findings: applyQrLink(values, qrFindings),
+    findings: applyQrFindings(values, qrFindings),
   });
-  const findings = omitAbsent(applyQrLink({ ...values, ...taxIds }, qrFindings));
+  const findings = omitAbsent(applyQrFindings({ ...values, ...taxIds }, qrFindings));
   if (Object.keys(findings).length === 0) return { findings, notices: [] };
 
   const notices: ReadingNotice[] = [];
@@ -69,7 +78,7 @@ export function parseDominicanInvoice(
       ...findings,
       issuerName: findIssuerName(rows, { ...findings, buyerName }),
       buyerName,
-      currency: findStatedCurrency(rows, findings.total?.span) ?? PESOS,
+      currency: findings.currency ?? PESOS,
       ...splitGoodsAndServices(rows, figures.items, findings),
       ...findPayment(rows, figures.amounts, findings.total?.value),
     },
