@@ -9,6 +9,7 @@ import {
   selectExtraction,
   selectReceipt,
   selectReceipts,
+  selectSyncStatus,
   selectUsage,
   updateReceipt,
 } from '../../mobile/src/store/index.ts';
@@ -106,6 +107,17 @@ describe('capture', () => {
     expect(
       await device.dispatch(captureReceipts({ ...environment.target, receipts })),
     ).toMatchObject([{ status: 'rejected', errorCode: 'unreadable_file' }, { status: 'captured' }]);
+  });
+
+  it.each([
+    ['application/msword', 'unsupported_file'],
+    ['application/pdf', 'unreadable_file'],
+  ])('rejects other content under the type %s as %s', async (mimeType, errorCode) => {
+    const { environment, device } = await createSignedInDevice();
+    const receipts = [[{ ...device.pickFile(INVOICE), mimeType }]];
+    const results = await device.dispatch(captureReceipts({ ...environment.target, receipts }));
+
+    expect(results).toEqual([{ status: 'rejected', errorCode }]);
   });
 
   it('reports the progress of a batch', async () => {
@@ -243,6 +255,12 @@ describe('a reading in progress', () => {
     await environment.waitForSync();
 
     expect(device.select(selectUsage, businessId).count).toBe(1);
+  });
+
+  it('is unsent work, but not a pending change', async () => {
+    const { device } = await startSlowReading();
+
+    expect(device.select(selectSyncStatus)).toMatchObject({ pendingCount: 0, unsentCount: 1 });
   });
 
   it('does not overwrite what the user typed', async () => {

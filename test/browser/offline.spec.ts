@@ -10,6 +10,7 @@ import {
   signInInBrowser,
   waitForDownload,
 } from './support/actions.ts';
+import { pickFiles } from './support/capture.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const PHOTO_PATH = fileURLToPath(
@@ -19,16 +20,12 @@ const HEIC_PATH = fileURLToPath(new URL('../fixtures/gray-128x64.heic', import.m
 
 async function capturePhoto(page: Page, path: string) {
   await getButton(page, 'Capturar').click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, /^Galería/).click(),
-  ]);
-  await chooser.setFiles(path);
+  await pickFiles(page, /^Galería/, [path]);
 }
 
 async function openFirstPurchase(page: Page) {
   await openFormList(page, '606');
-  await getText(page, 'Ferretería El Martillo Azul SRL').click();
+  await getButton(page, /B01\d{8}/).click();
 }
 
 async function renameSupplier(page: Page, name: string) {

@@ -4,11 +4,7 @@ export type { ArchivedFile, ReceiptFiles, ReceiptPage } from './archive/receipt-
 export { useReceiptFiles } from './archive/use-receipt-files.ts';
 export * from './businesses/business-selectors.ts';
 export * from './businesses/business-thunks.ts';
-export {
-  selectBatchProgress,
-  selectExtraction,
-  selectIsServerReachable,
-} from './capture/capture-selectors.ts';
+export { selectBatchProgress, selectExtraction } from './capture/capture-selectors.ts';
 export type { BatchProgress, Extraction } from './capture/capture-selectors.ts';
 export * from './capture/capture-thunks.ts';
 export * from './create-store.ts';
@@ -35,6 +31,10 @@ export * from './spreadsheets/export-thunks.ts';
 export * from './spreadsheets/import-thunks.ts';
 export type { Spreadsheets } from './spreadsheets/load-spreadsheets.ts';
 export type { AppDispatch, AppThunk, RootState } from './state.ts';
-export { selectRefusedWrites, selectSyncStatus } from './sync/sync-selectors.ts';
+export {
+  selectIsServerReachable,
+  selectRefusedWrites,
+  selectSyncStatus,
+} from './sync/sync-selectors.ts';
 export type { RefusedWrite, SyncStatus } from './sync/sync-selectors.ts';
 export * from './sync/sync-thunks.ts';

@@ -28,7 +28,7 @@ export function buildReceiptHistory(businessId: string, monthCount: number) {
       period,
       createdAt: `${getFirstDay(period)}T15:00:00.000Z`,
       counterpartyTaxId: '130999015',
-      counterpartyName: 'Ferretería El Martillo Azul SRL',
+      counterpartyName: 'Ferretería El Yunque Azul SRL',
       ncf: `B01${String(index + 1).padStart(8, '0')}`,
       issueDate: getFirstDay(period),
       amountGoods: '1000.00',

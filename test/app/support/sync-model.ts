@@ -71,6 +71,7 @@ export class SyncModel {
     if (device.isKilled) await device.restart();
     if (device.select(selectAppPhase) === 'signedOut') {
       device.killAfterWrites(Infinity);
+      device.setOnline(true);
       await device.signIn();
     }
     await device.dispatch(loadAllBusinesses());

@@ -10,7 +10,7 @@ const SYNC_CYCLE_MS = 35_000;
 
 export const INVOICE = {
   issuerTaxId: '130999015',
-  issuerName: 'Ferretería El Martillo Azul SRL',
+  issuerName: 'Ferretería El Yunque Azul SRL',
   ncf: 'B0100000001',
   issueDate: '2026-12-15',
   subtotal: '1000.00',

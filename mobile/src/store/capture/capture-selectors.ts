@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { AppErrorCode } from '../../services/index.ts';
 import type { LocalDraft } from '../data/outbox-entry.ts';
 import type { RootState } from '../state.ts';
-import { selectOutboxEntries } from '../sync/sync-selectors.ts';
+import { selectIsServerReachable, selectOutboxEntries } from '../sync/sync-selectors.ts';
 
 export type Extraction =
   | { status: 'queued' | 'reading' | 'offline' | 'waitingForQuota' }
@@ -14,10 +14,6 @@ export interface BatchProgress {
   finishedCount: number;
   failedCount: number;
   waitingForQuotaCount: number;
-}
-
-export function selectIsServerReachable({ activity }: RootState): boolean {
-  return activity.isOnline && activity.syncErrorCode === null;
 }
 
 /** Null once the receipt is read or saved, and for a receipt without a file. */

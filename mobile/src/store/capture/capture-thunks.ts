@@ -23,7 +23,8 @@ import { selectView } from '../records/record-selectors.ts';
 import { createWriteThunk } from '../records/record-thunks.ts';
 import type { AppThunk } from '../state.ts';
 import { requestSync, startExtractions } from '../sync/scheduler.ts';
-import { selectBatchReceiptIds, selectIsServerReachable } from './capture-selectors.ts';
+import { selectIsServerReachable } from '../sync/sync-selectors.ts';
+import { selectBatchReceiptIds } from './capture-selectors.ts';
 import { inspectFiles, prepareFiles, type PreparedFile } from './prepare-files.ts';
 
 interface CaptureTarget {

@@ -1,6 +1,7 @@
 import { LIMITS, type ArchiveExtension, type Receipt } from '@cuadre/core';
 import {
   AppError,
+  MIME_TYPES,
   runWithErrorCode,
   type PickedFile,
   type PickedFiles,
@@ -19,15 +20,19 @@ export interface InspectedFiles {
   originals: (PreparedFile & { file: PickedFile })[];
 }
 
-// The PDF standard lets the header start anywhere in the first kilobyte.
+// PDF readers accept a header that starts anywhere in the first kilobyte.
 const HEADER_BYTE_COUNT = 1024;
+const UNKNOWN_MIME_TYPE = 'application/octet-stream';
 
 function detectExtension(file: PickedFile, bytes: Uint8Array): ArchiveExtension {
   const header = String.fromCharCode(...bytes.subarray(0, HEADER_BYTE_COUNT));
   if (header.includes('%PDF-')) return 'pdf';
-  const isXml =
-    /\.xml$/i.test(file.name ?? '') || /^(application|text)\/xml/.test(file.mimeType ?? '');
-  return isXml ? 'xml' : 'jpg';
+  const mimeType = file.mimeType || UNKNOWN_MIME_TYPE;
+  if (/\.xml$/i.test(file.name ?? '') || mimeType.endsWith('/xml')) return 'xml';
+  // The camera reports no type, and neither does Windows for an HEIC photo.
+  if (mimeType.startsWith('image/') || mimeType === UNKNOWN_MIME_TYPE) return 'jpg';
+  const code = mimeType === MIME_TYPES.pdf ? 'unreadable_file' : 'unsupported_file';
+  throw new AppError(code, `The content of a file of type ${mimeType} is not an image, PDF or XML`);
 }
 
 async function computeHash(pickedFiles: PickedFiles, contents: Uint8Array[]): Promise<string> {

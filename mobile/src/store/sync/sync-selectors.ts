@@ -10,7 +10,7 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** Why the last attempt failed. Null after a success. */
   errorCode: AppErrorCode | null;
-  /** Changes and captures that will be sent without the user's help. */
+  /** Changes that will be sent without the user's help, and captures that wait for the server. */
   pendingCount: number;
   refusedCount: number;
   /** Everything that exists on this device only, unsaved drafts included. */
@@ -45,8 +45,13 @@ export const selectRefusedWrites = createSelector([selectOutboxEntries], (entrie
     }),
 );
 
-function isPending({ refusalCode, localDraft }: OutboxEntry): boolean {
-  return refusalCode === null && (localDraft === null || localDraft.extractionStatus === 'queued');
+export function selectIsServerReachable({ activity }: RootState): boolean {
+  return activity.isOnline && activity.syncErrorCode === null;
+}
+
+function isPending({ refusalCode, localDraft }: OutboxEntry, isServerReachable: boolean): boolean {
+  if (refusalCode !== null) return false;
+  return localDraft === null || (localDraft.extractionStatus === 'queued' && !isServerReachable);
 }
 
 export const selectSyncStatus = createSelector(
@@ -55,12 +60,13 @@ export const selectSyncStatus = createSelector(
     (state: RootState) => state.activity.isSyncing,
     (state: RootState) => state.activity.syncErrorCode,
     selectOutboxEntries,
+    selectIsServerReachable,
   ],
-  (isOnline, isSyncing, errorCode, entries): SyncStatus => ({
+  (isOnline, isSyncing, errorCode, entries, isServerReachable): SyncStatus => ({
     isOnline,
     isSyncing,
     errorCode,
-    pendingCount: entries.filter(isPending).length,
+    pendingCount: entries.filter((entry) => isPending(entry, isServerReachable)).length,
     refusedCount: entries.filter(({ refusalCode }) => refusalCode !== null).length,
     unsentCount: entries.length,
   }),
