@@ -10,6 +10,7 @@ import {
   seedReceipts,
   waitForDownload,
 } from './support/actions.ts';
+import { fillFields, startManualEntry } from './support/capture.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const SALE = { form: '607' };
@@ -17,6 +18,31 @@ const CONSUMER_PURCHASE = { ncf: 'E320000000123', amountGoods: '500.00', itbis: 
 
 const downloadWithButton = (page, name) =>
   waitForDownload(page, () => getButton(page, name).click());
+
+test('acceptance 3: a consumer purchase gets its warning, and Annex A excludes its ITBIS', async ({
+  page,
+  server,
+}) => {
+  await openHome(page, server, { receipts: [{}] });
+  await startManualEntry(page);
+  await fillFields(page, {
+    'RNC o cédula': '130999988',
+    NCF: 'E320000000123',
+    'Fecha de la factura': '10/12/2026',
+    'Monto sin impuestos': '500',
+    ITBIS: '90',
+  });
+  await expect(getField(page, 'NCF')).toContainText('Factura de consumo: no da crédito fiscal.');
+  await getButton(page, 'Guardar').click();
+
+  await getButton(page, 'Anexo A').click();
+
+  await expect(getButton(page, /^E320000000123/)).toContainText('RD$ 90.00Es de consumo');
+  await expect(page.getByRole('group', { name: 'Casilla 50' })).toContainText(
+    'Casilla 50RD$ 180.00',
+  );
+  await expectNoSeriousViolations(page);
+});
 
 test('acceptance 7: one tap exports three sales as a 607 with three records', async ({
   page,
@@ -117,7 +143,7 @@ test('a voided NCF is checked, saved and exported as a 608 while offline', async
   await openHome(page, server);
   await getButton(page, '608 · Anulados').click();
   await context.setOffline(true);
-  await getButton(page, 'Agregar NCF').click();
+  await getButton(page, 'Agregar').click();
   await getTextbox(page, 'NCF').fill('B0100008');
   await getTextbox(page, 'Fecha del comprobante').fill('11/12/2026');
   await getButton(page, 'Guardar').click();

@@ -32,7 +32,7 @@ export function validateVoidedNcfs(input: {
     const earliest = earliestByNcf.get(record.ncf) ?? record;
     const issued = issuedByNcf.get(record.ncf);
     const results = [
-      checkNcfFormat(record.ncf, 'ncf'),
+      record.ncf === '' ? createError('ncfMissing', 'ncf') : checkNcfFormat(record.ncf, 'ncf'),
       earliest === record
         ? null
         : createError('duplicate', 'ncf', getLocationParams({ ...earliest, form: '608' })),

@@ -11,7 +11,7 @@ import {
   type ConsumerSummary,
   type Money,
 } from '@cuadre/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   useController,
   useFormState,
@@ -22,6 +22,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  Button,
   Card,
   Divider,
   FieldMessageLine,
@@ -34,7 +35,8 @@ import {
 import { useLanguage } from '../../i18n/hooks.ts';
 
 const MAX_COUNT_DIGITS = 8;
-const OTHER_CHARGES = ['isc', 'otherTaxes', 'tip'] as const;
+const RARE_FIELDS = ['isc', 'otherTaxes', 'giftVoucher', 'barter', 'other'] as const;
+const OTHER_CHARGES = ['tip', 'isc', 'otherTaxes'] as const;
 const NON_CASH_COLUMNS = PAYMENT_COLUMNS.filter((column) => column !== 'cash');
 
 const GRID_CLASSES = 'flex-row flex-wrap gap-4';
@@ -103,6 +105,10 @@ export function ConsumerTotalFields(props: FieldsProps): ReactNode {
   const { errors } = useFormState({ control });
   const summary = useWatch({ control, compute: balanceWithCash });
   const { cash } = summary.payments;
+  const amounts = { ...summary, ...summary.payments };
+  const [isExpanded, setIsExpanded] = useState(RARE_FIELDS.some((name) => amounts[name] !== ZERO));
+  const isVisible = (name: string): boolean =>
+    isExpanded || !RARE_FIELDS.some((rareName) => rareName === name);
   const itbisMessages = listTypedTotalWarnings(summary).map((issue) => ({
     severity: issue.severity,
     text: describeIssue(issue, language),
@@ -128,7 +134,7 @@ export function ConsumerTotalFields(props: FieldsProps): ReactNode {
             label={t('consumerTotal.fields.itbis')}
             messages={itbisMessages}
           />
-          {OTHER_CHARGES.map((name) => (
+          {OTHER_CHARGES.filter(isVisible).map((name) => (
             <AmountField
               {...props}
               key={name}
@@ -154,7 +160,7 @@ export function ConsumerTotalFields(props: FieldsProps): ReactNode {
         )}
         <Divider />
         <View className={GRID_CLASSES}>
-          {NON_CASH_COLUMNS.map((column) => (
+          {NON_CASH_COLUMNS.filter(isVisible).map((column) => (
             <AmountField
               {...props}
               key={column}
@@ -164,6 +170,14 @@ export function ConsumerTotalFields(props: FieldsProps): ReactNode {
           ))}
         </View>
       </Card>
+      {!isExpanded && (
+        <Button
+          variant="ghost"
+          isCompact
+          label={t('consumerTotal.showRareFields')}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </>
   );
 }

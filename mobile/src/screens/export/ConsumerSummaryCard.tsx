@@ -9,7 +9,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CopyButton } from '../../components/CopyButton.tsx';
-import { Button, Card, Divider, Text, ValueRow } from '../../components/ui/index.ts';
+import { TwoColumns } from '../../components/TwoColumns.tsx';
+import { Button, Card, Text, ValueRow } from '../../components/ui/index.ts';
 import { useLanguage } from '../../i18n/hooks.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 
@@ -36,27 +37,34 @@ export function ConsumerSummaryCard({ summary }: { summary: ConsumerSummary | nu
         {summary ? t('export.summary.message') : t('export.summary.empty')}
       </Text>
       {summary && (
-        <View>
-          <CopyableRow
-            label={t('consumerTotal.fields.invoiceCount')}
-            value={summary.invoiceCount}
-          />
-          {AMOUNT_NAMES.map((name) => (
-            <CopyableRow
-              key={name}
-              label={t(`consumerTotal.fields.${name}`)}
-              value={summary[name]}
-            />
-          ))}
-          <Divider />
-          {PAYMENT_COLUMNS.map((column) => (
-            <CopyableRow
-              key={column}
-              label={PAYMENT_COLUMN_LABELS[column][language]}
-              value={summary.payments[column]}
-            />
-          ))}
-        </View>
+        <TwoColumns
+          first={
+            <View className="gap-1">
+              <CopyableRow
+                label={t('consumerTotal.fields.invoiceCount')}
+                value={summary.invoiceCount}
+              />
+              {AMOUNT_NAMES.map((name) => (
+                <CopyableRow
+                  key={name}
+                  label={t(`consumerTotal.fields.${name}`)}
+                  value={summary[name]}
+                />
+              ))}
+            </View>
+          }
+          second={
+            <View className="gap-1">
+              {PAYMENT_COLUMNS.map((column) => (
+                <CopyableRow
+                  key={column}
+                  label={PAYMENT_COLUMN_LABELS[column][language]}
+                  value={summary.payments[column]}
+                />
+              ))}
+            </View>
+          }
+        />
       )}
       <Button
         variant="secondary"

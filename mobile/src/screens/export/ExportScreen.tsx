@@ -38,7 +38,8 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
   const jobs = listFilingExports(month.exportJobs, filing);
   const currentJob = jobs[0] && isExportCurrent(jobs[0], filing) ? jobs[0] : null;
   const exportState = getExportState(filing, jobs);
-  const preview = filing.recordCount > 0 && <FilingPreview filing={filing} />;
+  const hasRows = filing.recordCount > 0;
+  const leftOutReceipts = <LeftOutReceipts filing={filing} />;
 
   return (
     <Screen
@@ -58,8 +59,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
         first={
           <>
             <Blockers filing={filing} />
-            <FilingCard filing={filing} />
-            <Warnings filing={filing} />
+            {(hasRows || filing.isZero) && <FilingCard filing={filing} />}
             {filing.isAllElectronic && (
               <Banner
                 tone="info"
@@ -67,11 +67,8 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
                 message={t('export.electronic.message')}
               />
             )}
-            {!isWide && preview}
-            <LeftOutReceipts filing={filing} />
-            {form === '607' && !filing.isBlocked && (
-              <ConsumerSummaryCard summary={filing.consumerSummary} />
-            )}
+            <Warnings filing={filing} />
+            {isWide && leftOutReceipts}
           </>
         }
         second={
@@ -81,7 +78,11 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
           </>
         }
       />
-      {isWide && preview}
+      {form === '607' && !filing.isBlocked && (
+        <ConsumerSummaryCard summary={filing.consumerSummary} />
+      )}
+      {!isWide && leftOutReceipts}
+      {hasRows && <FilingPreview filing={filing} />}
     </Screen>
   );
 }

@@ -12,12 +12,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { usePagination } from '../../components/PagedRows.tsx';
 import { Card, Text } from '../../components/ui/index.ts';
+import { WorkbookButton } from '../../components/WorkbookButton.tsx';
 import { useLanguage } from '../../i18n/hooks.ts';
+import { useIsWideLayout } from '../../theme/hooks.ts';
 
 const INITIAL_ROW_COUNT = 8;
 const CHARACTER_WIDTH = 8;
 const CELL_PADDING = 20;
 const HEADER_LINE_COUNT = 3;
+
+/** A phone has room for about three columns, so these come first there. */
+const KEY_COLUMN_IDS = ['ncf', 'documentNumber', 'amount', 'itbis'];
 
 interface PreviewColumn extends LayoutColumn {
   index: number;
@@ -42,6 +47,11 @@ function listUsedColumns({ columns, rows }: Filing, language: Language): Preview
     ].reduce((longest, text) => Math.max(longest, text.length), label.length / HEADER_LINE_COUNT);
     return [{ ...column, index, characterCount }];
   });
+}
+
+function moveKeyColumnsFirst(columns: readonly PreviewColumn[]): PreviewColumn[] {
+  const isKeyColumn = ({ id }: PreviewColumn): boolean => KEY_COLUMN_IDS.includes(id);
+  return [...columns.filter(isKeyColumn), ...columns.filter((column) => !isKeyColumn(column))];
 }
 
 function Cell({
@@ -76,7 +86,8 @@ function Cell({
 export function FilingPreview({ filing }: { filing: Filing }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const columns = useMemo(() => listUsedColumns(filing, language), [filing, language]);
+  const usedColumns = useMemo(() => listUsedColumns(filing, language), [filing, language]);
+  const columns = useIsWideLayout() ? usedColumns : moveKeyColumnsFirst(usedColumns);
   const { visibleItems, moreButton } = usePagination(filing.rows, INITIAL_ROW_COUNT);
   return (
     <Card title={t('export.preview.title')}>
@@ -111,12 +122,13 @@ export function FilingPreview({ filing }: { filing: Filing }): ReactNode {
           ))}
         </View>
       </ScrollView>
-      {moreButton}
+      {moreButton && <View className="-my-3">{moreButton}</View>}
       {columns.length < filing.columns.length && (
         <Text variant="caption" tone="muted">
           {t('export.preview.hiddenColumns', { total: filing.columns.length })}
         </Text>
       )}
+      {!filing.isBlocked && <WorkbookButton filing={filing} />}
     </Card>
   );
 }
