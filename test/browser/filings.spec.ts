@@ -94,6 +94,16 @@ test("export includes another device's receipt", async ({ page, server }) => {
   expect(parseRows(content)).toHaveLength(2);
 });
 
+test('a warning that arrives with the sync stops a one-tap export', async ({ page, server }) => {
+  const account = await openHome(page, server, { receipts: [{}] });
+  await openFormList(page, '606');
+  await seedReceipts(account, [CONSUMER_PURCHASE]);
+
+  await getButton(page, 'Exportar').click();
+
+  await expect(getButton(page, 'Confirmar aviso y exportar')).toBeEnabled();
+});
+
 test('a filed month that changes needs correcting and keeps its first file', async ({
   page,
   server,

@@ -18,7 +18,7 @@ export interface BoxAmounts {
 }
 
 /** What one receipt adds to one box. A credit note's amounts are negative. */
-export type AnnexAEntry = BoxAmounts & { receipt: ValidatedReceipt; box: AnnexASourceBox };
+type AnnexAEntry = BoxAmounts & { receipt: ValidatedReceipt; box: AnnexASourceBox };
 
 type AnnexAExclusionReason = 'consumerPurchase' | 'lateCreditNote' | 'draft' | 'error';
 type CoefficientBox = '54' | '55' | '56';

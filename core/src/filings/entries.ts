@@ -81,7 +81,7 @@ export function getReportedReceipt(
   // What is withheld from a payment abroad is reported on the 609 only.
   if (receipt.form === '609') return applyPaymentRules({ ...receipt, ...NO_WITHHOLDING }, period);
   if (isLateCreditNote(receipt, context)) {
-    return applyPaymentRules({ ...receipt, itbis: ZERO, itbisWithheld: ZERO }, period);
+    return applyPaymentRules({ ...receipt, itbis: ZERO }, period);
   }
   return applyPaymentRules(receipt, period);
 }

@@ -1,4 +1,4 @@
-export { annexA, type AnnexA, type AnnexAEntry, type BoxAmounts } from './annex-a.ts';
+export { annexA, type AnnexA, type BoxAmounts } from './annex-a.ts';
 export { findTypedConsumerTotal } from './consumer-summary.ts';
 export { applySign, isReceiptInFiling, type FilingKey } from './entries.ts';
 export * from './export-jobs.ts';

@@ -32,7 +32,7 @@ export interface FormOverview {
   state: FilingState;
 }
 
-export interface Deadline {
+interface Deadline {
   dueDate: Day;
   /** Negative once the due date has passed. */
   daysLeft: number;

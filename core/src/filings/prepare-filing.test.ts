@@ -140,6 +140,16 @@ describe('an invoice paid in a later month', () => {
     });
   });
 
+  it('is refused when it is a late credit note with ITBIS withheld', () => {
+    const lateNote = {
+      ...withheld,
+      ncf: 'B0400000001',
+      modifiedNcf: 'B0100000001',
+      modifiedIssueDate: '2026-09-01',
+    };
+    expect(prepareForm('606', [lateNote]).blockers).toMatchObject([{ reason: 'error' }]);
+  });
+
   it('is not reported again without a withholding', () => {
     expect(prepareForm('606', [paid]).recordCount).toBe(0);
   });

@@ -7,12 +7,15 @@ import { createError, createWarning } from '../describe-issue.ts';
 import type { IssueCode } from '../messages/es.ts';
 import { isPaidInMonthOfIssue, isPaymentDateReported } from '../payment.ts';
 import type { Receipt } from '../receipt.ts';
+import { isLateCreditNote } from '../validation-context.ts';
 import type { Rule } from './rule.ts';
 
-export const checkItbisWithheldLimit: Rule = ({ itbisWithheld, itbis }) =>
-  itbisWithheld !== ZERO && compareMoney(itbisWithheld, itbis) > 0
-    ? createError('itbisWithheldAboveBilled', 'itbisWithheld', { itbis: formatMoney(itbis) })
-    : null;
+export const checkItbisWithheldLimit: Rule = (receipt, context) => {
+  if (receipt.itbisWithheld === ZERO) return null;
+  const itbis = isLateCreditNote(receipt, context) ? ZERO : receipt.itbis;
+  if (compareMoney(receipt.itbisWithheld, itbis) <= 0) return null;
+  return createError('itbisWithheldAboveBilled', 'itbisWithheld', { itbis: formatMoney(itbis) });
+};
 
 export const checkIsrWithheldLimit: Rule = (receipt) => {
   if (receipt.isrWithheld === ZERO) return null;
