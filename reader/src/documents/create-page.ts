@@ -16,6 +16,7 @@ const JPEG_QUALITY = 75;
 
 export function createPage(models: OcrModels, source: PageSource): DocumentPage {
   let cachedLayout: PageLayout | undefined;
+  let cachedPreview: Raster | undefined;
 
   async function getLayout(): Promise<PageLayout> {
     cachedLayout ??= await detectLayout(models, source.renderRaster());
@@ -36,11 +37,15 @@ export function createPage(models: OcrModels, source: PageSource): DocumentPage 
       return { ...(await recognizeLine(models, raster, toTextBox(corners), CROPS[crop])), corners };
     },
     async readQrCodes(effort) {
-      const raster = effort === 'quick' ? source.renderPreview() : source.renderRaster();
-      return readQrCodes(raster, effort);
+      if (effort === 'thorough') return readQrCodes(source.renderRaster(), effort);
+      cachedPreview ??= source.renderPreview();
+      return readQrCodes(cachedPreview, effort);
     },
     async renderJpeg() {
-      return toSharp(source.renderPreview()).jpeg({ quality: JPEG_QUALITY }).toBuffer();
+      // Does not fill the cache, which would hold every page of a long PDF.
+      return toSharp(cachedPreview ?? source.renderPreview())
+        .jpeg({ quality: JPEG_QUALITY })
+        .toBuffer();
     },
   };
 }

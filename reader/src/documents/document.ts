@@ -19,7 +19,7 @@ export interface DocumentPage {
   ): Promise<OrientedPageText>;
   /** Recognizes a rectangle, in the coordinates of `recognizeText`, under another crop. */
   rereadSegment(segment: Pick<TextSegment, 'corners'>, crop: CropName): Promise<TextSegment>;
-  /** "thorough" makes only the attempts that "quick" leaves out. */
+  /** "thorough" enlarges the page first, and costs several times more. */
   readQrCodes(effort: QrEffort): Promise<string[]>;
   /** The page before `rotation` is applied. */
   renderJpeg(): Promise<Buffer>;

@@ -1,27 +1,75 @@
 import { readFile } from 'node:fs/promises';
-import type { Sharp } from 'sharp';
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import type { Region, Sharp } from 'sharp';
+import {
+  type Position,
+  prepareZXingModule,
+  readBarcodes,
+  type ReadResult,
+} from 'zxing-wasm/reader';
 import { WASM_PATHS } from '../package-files.ts';
 import { type Raster, toSharp } from '../raster.ts';
 import type { QrEffort } from './document.ts';
 
-const ENLARGED_SIDE = 3200;
+const MAX_PAGE_SCALE = 2;
+const MAX_ENLARGED_PAGE_PIXELS = 7_000_000;
+/** Whether a blurred code decodes depends on how its modules fall on the pixel grid. */
+const CLOSE_UP_SIDES = [400, 480, 560, 640, 760];
+/** As a fraction of the code's side. */
+const CLOSE_UP_MARGIN = 0.2;
 
 export async function loadQrDecoder(): Promise<void> {
   const wasmBinary = new Uint8Array(await readFile(WASM_PATHS.zxing)).buffer;
   await prepareZXingModule({ overrides: { wasmBinary }, fireImmediately: true });
 }
 
-async function decodeQrCodes(image: Sharp): Promise<string[]> {
+/** Includes codes that were located but not decoded. */
+async function scanImage(image: Sharp): Promise<ReadResult[]> {
   const { data, info } = await image.greyscale().raw().toBuffer({ resolveWithObject: true });
   // PGM takes a quarter of the memory of RGBA, the only raw format that zxing-wasm accepts.
   const pgm = Buffer.concat([Buffer.from(`P5 ${info.width} ${info.height} 255\n`), data]);
-  const results = await readBarcodes(pgm, { formats: ['QRCode'], tryInvert: false });
-  return results.map(({ text }) => text);
+  return readBarcodes(pgm, { formats: ['QRCodeModel2'], tryInvert: false, returnErrors: true });
 }
 
-export function readQrCodes(raster: Raster, effort: QrEffort): Promise<string[]> {
-  const image = toSharp(raster);
-  if (effort === 'quick') return decodeQrCodes(image);
-  return decodeQrCodes(image.resize(ENLARGED_SIDE, ENLARGED_SIDE, { fit: 'inside' }).sharpen());
+function getDecodedTexts(results: ReadResult[]): string[] {
+  return results.filter(({ isValid }) => isValid).map(({ text }) => text);
+}
+
+/** `position` is on a copy of `raster` that was enlarged by `scale`. */
+function getCloseUpRegion(raster: Raster, position: Position, scale: number): Region {
+  const corners = [position.topLeft, position.topRight, position.bottomRight, position.bottomLeft];
+  function getRange(axis: 'x' | 'y', limit: number): [start: number, end: number] {
+    const values = corners.map((corner) => corner[axis] / scale);
+    const [start, end] = [Math.min(...values), Math.max(...values)];
+    const margin = CLOSE_UP_MARGIN * (end - start);
+    return [Math.max(0, Math.floor(start - margin)), Math.min(limit, Math.ceil(end + margin))];
+  }
+  const [left, right] = getRange('x', raster.width);
+  const [top, bottom] = getRange('y', raster.height);
+  return { left, top, width: right - left, height: bottom - top };
+}
+
+async function decodeCloseUp(raster: Raster, region: Region): Promise<string[]> {
+  if (region.width <= 0 || region.height <= 0) return [];
+  for (const side of CLOSE_UP_SIDES) {
+    const closeUp = toSharp(raster).extract(region).resize(side, side, { fit: 'inside' });
+    const texts = getDecodedTexts(await scanImage(closeUp));
+    if (texts.length > 0) return texts;
+  }
+  return [];
+}
+
+function getPageScale({ width, height }: Raster, effort: QrEffort): number {
+  if (effort === 'quick') return 1;
+  return Math.min(MAX_PAGE_SCALE, Math.sqrt(MAX_ENLARGED_PAGE_PIXELS / (width * height)));
+}
+
+/** Scans the whole page, then a close-up of a code that it located but could not decode. */
+export async function readQrCodes(raster: Raster, effort: QrEffort): Promise<string[]> {
+  const width = Math.floor(raster.width * getPageScale(raster, effort));
+  const results = await scanImage(toSharp(raster).resize({ width }));
+  const texts = getDecodedTexts(results);
+  const failure = results.find(({ isValid }) => !isValid);
+  if (!failure) return texts;
+  const region = getCloseUpRegion(raster, failure.position, width / raster.width);
+  return [...new Set([...texts, ...(await decodeCloseUp(raster, region))])];
 }

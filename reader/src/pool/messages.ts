@@ -9,4 +9,4 @@ export interface JobRequest {
 export type JobOutcome = { reading: Reading } | { code: ReadErrorCode; message: string };
 
 export type ChildMessage =
-  { type: 'ready' } | { type: 'finished'; outcome: JobOutcome; residentBytes: number };
+  { type: 'ready' } | { type: 'finished'; outcome: JobOutcome; isOversized: boolean };

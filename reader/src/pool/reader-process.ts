@@ -4,8 +4,6 @@ import { ReadError } from '../invoice-reader.ts';
 import { forkChild } from './fork-child.ts';
 import type { ChildMessage, JobRequest } from './messages.ts';
 
-/** A process that holds more than this after a job is replaced. */
-const MAX_IDLE_RESIDENT_BYTES = 600_000_000;
 const START_TIMEOUT_MS = 120_000;
 
 export interface Job {
@@ -72,10 +70,10 @@ export class ReaderProcess {
     this.hasStarted = true;
     const job = this.takeJob();
     if (message.type === 'finished') {
-      const { outcome, residentBytes } = message;
+      const { outcome, isOversized } = message;
       if ('reading' in outcome) job?.resolve(outcome.reading);
       else job?.reject(new ReadError(outcome.code, outcome.message));
-      if (residentBytes > MAX_IDLE_RESIDENT_BYTES) return this.stop('holds too much memory');
+      if (isOversized) return this.stop('holds too much memory');
     }
     this.state = 'idle';
     this.options.onIdle();

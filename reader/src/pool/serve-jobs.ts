@@ -5,6 +5,15 @@ import { startWatchdog } from './watchdog.ts';
 
 type JobHandler = (request: JobRequest) => Promise<Reading>;
 
+interface MemoryLimits {
+  /** A process that holds more than this after a job is replaced. */
+  idleBytes: number;
+  /** A process that passes this is killed, and its job fails. */
+  peakBytes: number;
+}
+
+const MEMORY_LIMITS: MemoryLimits = { idleBytes: 600e6, peakBytes: 1000e6 };
+
 /** The error's type and stack frames. Its message is left out, since it may quote the invoice. */
 function describeUnexpectedError(error: unknown): string {
   if (!(error instanceof Error)) return 'The reader threw a value that is not an Error.';
@@ -29,13 +38,14 @@ function sendMessage(message: ChildMessage): void {
 }
 
 /** The child's side of the pool: reports that it is ready, then answers one job at a time. */
-export function serveJobs(handleJob: JobHandler): void {
-  startWatchdog();
+export function serveJobs(handleJob: JobHandler, limits = MEMORY_LIMITS): void {
+  startWatchdog(limits.peakBytes);
   // A signal to the whole process group must not abort a job that the server is draining.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
   process.on('message', async (request: JobRequest) => {
     const outcome = await runJob(handleJob, request);
-    sendMessage({ type: 'finished', outcome, residentBytes: process.memoryUsage.rss() });
+    const isOversized = process.memoryUsage.rss() > limits.idleBytes;
+    sendMessage({ type: 'finished', outcome, isOversized });
   });
   sendMessage({ type: 'ready' });
 }
