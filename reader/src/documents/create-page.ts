@@ -8,7 +8,7 @@ import {
 } from '../ocr/recognize-page.ts';
 import { toTextBox } from '../ocr/text-box.ts';
 import type { PageSource } from '../page-source.ts';
-import { toSharp } from '../raster.ts';
+import { type Raster, toSharp } from '../raster.ts';
 import type { DocumentPage } from './document.ts';
 import { readQrCodes } from './qr-codes.ts';
 

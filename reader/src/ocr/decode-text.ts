@@ -12,8 +12,10 @@ interface Run {
 
 const BLANK = '';
 /** Between words, the recognizer often ranks the space second to the blank. */
-const MIN_SPACE_PROBABILITY = 0.08;
-const WORD_BOUNDARY = /^[\p{L}&,][\p{L}&]$/u;
+const WORD_BOUNDARIES = [
+  { pattern: /^[\p{L}&,][\p{L}&]$/u, minSpaceProbability: 0.08 },
+  { pattern: /^\p{Ll}\p{Lu}$/u, minSpaceProbability: 0.02 },
+];
 
 function findRuns(probabilities: Float32Array, classes: CharacterClass[]): Run[] {
   const runs: Run[] = [];
@@ -34,9 +36,13 @@ function findRuns(probabilities: Float32Array, classes: CharacterClass[]): Run[]
 }
 
 function restoreSpace(run: Run, index: number, runs: Run[]): Run {
-  if (run.character !== BLANK || run.spaceProbability < MIN_SPACE_PROBABILITY) return run;
+  if (run.character !== BLANK) return run;
   const neighbors = [runs[index - 1]?.character, runs[index + 1]?.character].join('');
-  return WORD_BOUNDARY.test(neighbors) ? { ...run, character: ' ' } : run;
+  const isWordBoundary = WORD_BOUNDARIES.some(
+    ({ pattern, minSpaceProbability }) =>
+      run.spaceProbability >= minSpaceProbability && pattern.test(neighbors),
+  );
+  return isWordBoundary ? { ...run, character: ' ' } : run;
 }
 
 /**

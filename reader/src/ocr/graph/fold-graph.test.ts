@@ -1,0 +1,40 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { createInvoice, createInvoicePhoto } from '../../../../test/fixtures/index.ts';
+import { decodeImage } from '../../documents/decode-image.ts';
+import { MODEL_PATHS } from '../../package-files.ts';
+import { loadNetwork } from '../network.ts';
+import { sampleStrip } from '../sample-strip.ts';
+import { allowAnyHeight } from './adapt-recognizer.ts';
+import { foldGraph } from './fold-graph.ts';
+import { ModelGraph } from './model-graph.ts';
+
+const photo = await decodeImage(await createInvoicePhoto(createInvoice({})));
+
+function sampleTitle(height) {
+  const size = { width: 320, height };
+  return sampleStrip(photo, { ...size, center: { x: photo.width / 2, y: 102 }, angle: 0 }, size);
+}
+
+test.each([
+  { edit: foldGraph, name: 'detector', height: 96 },
+  { edit: foldGraph, name: 'recognizer', height: 48 },
+  { edit: allowAnyHeight, name: 'recognizer', height: 48 },
+])('$edit.name keeps the output of the $name', async ({ edit, name, height }) => {
+  const model = readFileSync(MODEL_PATHS[name]);
+  const graph = new ModelGraph(model);
+  edit(graph);
+  const [runOriginal, runEdited] = await Promise.all([model, graph.encode()].map(loadNetwork));
+
+  const expected = await runOriginal(sampleTitle(height));
+  const actual = await runEdited(sampleTitle(height));
+
+  expect(actual).toHaveLength(expected.length);
+  expect(actual.filter((value, index) => Math.abs(value - expected[index]) > 1e-3)).toHaveLength(0);
+});
+
+test('foldGraph removes the elementwise hard-swish nodes', () => {
+  const graph = new ModelGraph(readFileSync(MODEL_PATHS.detector));
+  foldGraph(graph);
+  expect(graph.nodes.map(({ opType }) => opType)).not.toContain('Clip');
+});

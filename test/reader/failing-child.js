@@ -1,0 +1,2 @@
+// A stand-in for a reader process that cannot start.
+process.exit(1);
