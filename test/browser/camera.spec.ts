@@ -1,6 +1,7 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import sharp from 'sharp';
 import { createInvoice, createInvoicePhoto } from '../fixtures/index.ts';
 import { getButton, getText, getTextbox, openHome } from './support/actions.ts';
 import { openCapture } from './support/capture.ts';
@@ -13,7 +14,11 @@ const test = base.extend({
     async ({ launchOptions }, use) => {
       const directory = await mkdtemp(join(tmpdir(), 'cuadre-camera-'));
       const feedPath = join(directory, 'invoice.mjpeg');
-      await writeFile(feedPath, await createInvoicePhoto(createInvoice()));
+      // A frame with an odd width or height decodes as black.
+      await sharp(await createInvoicePhoto(createInvoice()))
+        .resize(1200, 1600, { fit: 'contain' })
+        .jpeg({ quality: 92 })
+        .toFile(feedPath);
       await use({
         ...launchOptions,
         ...getChromiumLaunchOptions([

@@ -1,5 +1,5 @@
+import { buildBusinessInput, createAccount } from '../api/support/api-client.ts';
 import { COMPANIES } from '../fixtures/index.ts';
-import { buildBusinessInput } from '../api/support/api-client.ts';
 import {
   expectNoSeriousViolations,
   getButton,
@@ -7,6 +7,7 @@ import {
   getTextbox,
   openFormList,
   openHome,
+  signInInBrowser,
   waitForDownload,
 } from './support/actions.ts';
 import { createPdfFile, dropFiles } from './support/capture.ts';
@@ -56,9 +57,9 @@ test('thirty clean invoices from known suppliers go from drop to exported 606 in
 });
 
 test('the keyboard alone moves, accepts and corrects a batch', async ({ page, server }) => {
-  const { client } = await openHome(page, server, { plan: 'accountant' });
+  const { client, email } = await createAccount(server, 'accountant');
   await client.post('/businesses', buildBusinessInput({ ...COMPANIES.restaurant, isClient: true }));
-  await page.reload();
+  await signInInBrowser(page, server, email);
   await dropFiles(page, [
     await createPdfFile({ ncf: 'B0100000001', buyer: COMPANIES.restaurant }),
     await createPdfFile({ ncf: null, subtotal: '200.00' }),

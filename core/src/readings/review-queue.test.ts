@@ -6,7 +6,12 @@ import {
   TODAY,
 } from '../../../test/filings/records.ts';
 import { validateReceipts } from '../receipts/validate-receipt.ts';
-import { groupDrafts, listDoubtfulFields, suggestReviewPeriod } from './review-queue.ts';
+import {
+  canSaveDraft,
+  groupDrafts,
+  listDoubtfulFields,
+  suggestReviewPeriod,
+} from './review-queue.ts';
 
 const FLAGGED_ITBIS = { fieldEvidence: { itbis: { confidence: 0.5, needsReview: true } } };
 
@@ -34,6 +39,15 @@ describe('groupDrafts', () => {
     const [flagged, invalid] = [createDraft(FLAGGED_ITBIS), createDraft({ ncf: 'B01' })];
     expect(groupDrafts([flagged, invalid]).doubtful).toEqual([invalid, flagged]);
   });
+});
+
+test.each([
+  ['a read draft with an error', { ncf: null }, true],
+  ['an unread draft with an error', { awaiting: 'extraction', ncf: null }, false],
+  ['an unread draft completed by hand', { awaiting: 'extraction' }, true],
+  ['a saved receipt', { awaiting: null }, false],
+])('canSaveDraft for %s', (_description, overrides, expected) => {
+  expect(canSaveDraft(createDraft(overrides))).toBe(expected);
 });
 
 describe('listDoubtfulFields', () => {

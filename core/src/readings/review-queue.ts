@@ -19,6 +19,11 @@ export function countErrors({ issues }: Pick<ValidatedReceipt, 'issues'>): numbe
   return issues.filter(({ severity }) => severity === 'error').length;
 }
 
+/** Saving cancels a pending extraction, so an unread draft must first be complete without it. */
+export function canSaveDraft(receipt: ValidatedReceipt): boolean {
+  return receipt.awaiting === 'extraction' ? countErrors(receipt) === 0 : receipt.awaiting !== null;
+}
+
 export function getDraftGroup(draft: ValidatedReceipt): DraftGroup {
   if (draft.awaiting === 'extraction') return 'unread';
   return canAcceptUnseen(draft) ? 'clean' : 'doubtful';

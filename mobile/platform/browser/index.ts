@@ -3,6 +3,7 @@ import { createCommonServices } from '../common-services.ts';
 import { startCrashReporter } from '../crash-reporter.ts';
 import { archive } from './archive.ts';
 import { connectivity } from './connectivity.ts';
+import { startHighResolutionCapture } from './camera-resolution.ts';
 import { createCoordinator } from './coordinator.ts';
 import { createFileDrop } from './file-drop.ts';
 import { keyboardShortcuts } from './keyboard-shortcuts.ts';
@@ -12,6 +13,7 @@ import { createSignInFlow } from './sign-in-flow.ts';
 import { storage, tokenStorage } from './storage.ts';
 
 export function createBrowserServices(serverUrl = window.location.origin): Services {
+  startHighResolutionCapture();
   return {
     ...createCommonServices(serverUrl),
     signInFlow: createSignInFlow(serverUrl),

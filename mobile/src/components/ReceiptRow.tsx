@@ -26,7 +26,9 @@ interface ReceiptRowProps extends Pick<
   /** When defined, the row is a checkbox. */
   isSelected?: boolean;
   /** Replaces the receipt's first issue on the last line. */
-  note?: string;
+  note?: ReactNode;
+  /** Replaces the status badge. */
+  badge?: ReactNode;
 }
 
 function ReceiptNote({ receipt, note }: Pick<ReceiptRowProps, 'receipt' | 'note'>): ReactNode {
@@ -50,6 +52,7 @@ export function ReceiptRow({
   receipt,
   isSelected,
   note,
+  badge,
   ...pressableProps
 }: ReceiptRowProps): ReactNode {
   const { t } = useTranslation();
@@ -87,7 +90,7 @@ export function ReceiptRow({
           <Text variant="caption" tone="muted" className="flex-1">
             {issueDate ? `${documentNumber} · ${formatDay(issueDate)}` : documentNumber}
           </Text>
-          <ReceiptStatusBadge receipt={receipt} />
+          {badge ?? <ReceiptStatusBadge receipt={receipt} />}
         </View>
         <ReceiptNote receipt={receipt} note={note} />
       </View>

@@ -1,12 +1,15 @@
 import { receiptFormSchema } from '@cuadre/core';
 import Camera from 'lucide-react-native/icons/camera';
+import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sun from 'lucide-react-native/icons/sun';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '../../components/Screen.tsx';
-import { Button, Icon, SegmentedControl, Text } from '../../components/ui/index.ts';
+import { Button, Card, Icon, SegmentedControl, Text } from '../../components/ui/index.ts';
 import { useActiveMonth } from '../../hooks/use-active-month.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useServices } from '../../services/index.ts';
@@ -27,6 +30,31 @@ function DropHint(): ReactNode {
         {t('capture.drop.hintMessage')}
       </Text>
     </View>
+  );
+}
+
+const PHOTO_TIPS = [
+  { name: 'light', icon: Sun },
+  { name: 'flat', icon: RectangleVertical },
+  { name: 'whole', icon: ScanLine },
+] as const;
+
+function PhotoTips(): ReactNode {
+  const { t } = useTranslation();
+  if (useIsWideLayout()) return null;
+  return (
+    <Card title={t('capture.tips.title')}>
+      <View className="flex-row gap-2">
+        {PHOTO_TIPS.map(({ name, icon }) => (
+          <View key={name} className="flex-1 items-center gap-2">
+            <Icon icon={icon} tone="link" size={24} />
+            <Text variant="caption" tone="secondary" className="text-center">
+              {t(`capture.tips.${name}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
   );
 }
 
@@ -63,6 +91,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
       </View>
       <DropHint />
       <CaptureSources form={form} title={t('capture.sources')} />
+      <PhotoTips />
       <View className="flex-row gap-2 px-1">
         <Icon icon={ShieldCheck} tone="muted" size={16} />
         <Text variant="caption" tone="muted" className="flex-1">

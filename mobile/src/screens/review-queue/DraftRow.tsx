@@ -1,17 +1,25 @@
 import {
+  countErrors,
   describeIssue,
   listDoubtfulFields,
   suggestMove,
   type ValidatedReceipt,
 } from '@cuadre/core';
+import FileText from 'lucide-react-native/icons/file-text';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReceiptRow } from '../../components/ReceiptRow.tsx';
+import { Badge, Text } from '../../components/ui/index.ts';
+import { useActiveBusiness } from '../../hooks/use-active-month.ts';
 import { useErrorMessage } from '../../hooks/use-error-message.ts';
 import { useFieldLabel } from '../../hooks/use-field-label.ts';
-import { useFormatDestination } from '../../hooks/use-format-destination.ts';
-import { useLanguage } from '../../i18n/hooks.ts';
-import { selectBusinesses, selectExtraction, useAppSelector } from '../../store/index.ts';
+import { useLanguage, usePeriodFormatters } from '../../i18n/hooks.ts';
+import {
+  selectBusiness,
+  selectBusinesses,
+  selectExtraction,
+  useAppSelector,
+} from '../../store/index.ts';
 
 /** The main reason why `draft` needs a review of its own, or null. */
 function useDoubtText(draft: ValidatedReceipt): string | null {
@@ -19,14 +27,18 @@ function useDoubtText(draft: ValidatedReceipt): string | null {
   const language = useLanguage();
   const getErrorMessage = useErrorMessage();
   const getLabel = useFieldLabel();
-  const formatDestination = useFormatDestination();
   const businesses = useAppSelector(selectBusinesses);
   const extraction = useAppSelector((state) => selectExtraction(state, draft.id));
   if (draft.awaiting === 'extraction') return null;
   if (extraction?.status === 'failed') return getErrorMessage(extraction.errorCode);
 
   const move = suggestMove({ receipt: draft, businesses });
-  if (move) return t('queue.belongsIn', { destination: formatDestination({ ...draft, ...move }) });
+  if (move) {
+    const business = businesses.find(({ id }) => id === move.businessId)?.name;
+    return move.reason === 'otherBusiness'
+      ? t('queue.otherBusiness', { business })
+      : t(`review.move.${move.reason}`, { form: move.form });
+  }
   const [notice] = draft.readingNotices;
   if (notice) return t(`review.notices.${notice}`);
   const [issue] = draft.issues;
@@ -41,8 +53,35 @@ interface DraftRowProps {
 }
 
 export const DraftRow = memo(function DraftRow({ draft, onOpen }: DraftRowProps): ReactNode {
-  const formatDestination = useFormatDestination();
+  const { formatShortMonth } = usePeriodFormatters();
+  const activeBusinessId = useActiveBusiness().id;
+  const businessName = useAppSelector((state) =>
+    draft.businessId === activeBusinessId
+      ? undefined
+      : selectBusiness(state, draft.businessId)?.name,
+  );
   const doubtText = useDoubtText(draft);
-  const note = [formatDestination(draft), doubtText].filter(Boolean).join('\n');
-  return <ReceiptRow receipt={draft} note={note} onPress={() => onOpen(draft)} />;
+  const destination = `${draft.form} · ${formatShortMonth(draft.period)}`;
+
+  const note = (
+    <>
+      {businessName}
+      {businessName && doubtText && '\n'}
+      <Text variant="caption" tone={countErrors(draft) > 0 ? 'error' : 'warning'}>
+        {doubtText}
+      </Text>
+    </>
+  );
+  return (
+    <ReceiptRow
+      receipt={draft}
+      badge={
+        draft.awaiting === 'review' ? (
+          <Badge tone="neutral" icon={FileText} label={destination} />
+        ) : undefined
+      }
+      note={businessName || doubtText ? note : undefined}
+      onPress={() => onOpen(draft)}
+    />
+  );
 });

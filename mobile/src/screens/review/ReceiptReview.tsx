@@ -1,5 +1,6 @@
 import type { ValidatedReceipt } from '@cuadre/core';
 import { clsx } from 'clsx';
+import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +18,7 @@ import { ReadingProgress } from './ReadingProgress.tsx';
 import { ReviewFooter } from './ReviewFooter.tsx';
 import { ReviewForm } from './ReviewForm.tsx';
 import { useFormatDestination } from '../../hooks/use-format-destination.ts';
-import { useQueuePosition } from './use-queue-position.ts';
+import { useQueuePosition, type QueuePosition } from './use-queue-position.ts';
 import { useReviewActions } from './use-review-actions.ts';
 import { InvoicePane } from './viewer/InvoicePane.tsx';
 
@@ -28,6 +29,13 @@ function useReadingWait(receiptId: string): { isWaiting: boolean; stopWaiting: (
   const [isWaiting, setIsWaiting] = useState(isReading);
   if (isWaiting && !isReading) setIsWaiting(false);
   return { isWaiting, stopWaiting: () => setIsWaiting(false) };
+}
+
+function getTitle(receipt: ValidatedReceipt, position: QueuePosition | null, t: TFunction): string {
+  if (position)
+    return t('review.queueTitle', { number: position.index + 1, total: position.count });
+  if (receipt.awaiting === null) return receipt.counterpartyName ?? t('review.savedTitle');
+  return receipt.sourceType === 'manual' ? t('review.newTitle') : t('review.title');
 }
 
 interface ReceiptReviewProps {
@@ -53,7 +61,6 @@ export function ReceiptReview({ receipt, params }: ReceiptReviewProps): ReactNod
   const isLoadingPages = files.status === 'loading' && receipt.sourceType !== 'xml';
   const hasPane = pages.length > 0 || isLoadingPages || isWaiting;
   const isFormHidden = hasPane && isExpanded && !isWide;
-  const defaultTitle = receipt.awaiting === null ? t('review.savedTitle') : t('review.title');
   const footer = isKeyboardVisible ? (
     <KeyboardBar />
   ) : (
@@ -63,11 +70,7 @@ export function ReceiptReview({ receipt, params }: ReceiptReviewProps): ReactNod
   return (
     <ReceiptEditorContext value={editor}>
       <Screen
-        title={
-          position
-            ? t('review.queueTitle', { number: position.index + 1, total: position.count })
-            : defaultTitle
-        }
+        title={getTitle(receipt, position, t)}
         subtitle={formatDestination(receipt)}
         actions={position && <QueueStepper {...position} onOpen={actions.openReceipt} />}
         width={isWide && (hasPane || position) ? 'wide' : 'narrow'}

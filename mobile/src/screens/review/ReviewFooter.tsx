@@ -1,8 +1,9 @@
+import { canSaveDraft, listDoubtfulFields } from '@cuadre/core';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ShortcutHints } from '../../components/ShortcutHints.tsx';
+import { ShortcutHints, type ShortcutHint } from '../../components/ShortcutHints.tsx';
 import { Button, FieldMessageLine } from '../../components/ui/index.ts';
 import { useErrorMessage } from '../../hooks/use-error-message.ts';
 import { SHORTCUTS } from '../../hooks/use-shortcut.ts';
@@ -22,17 +23,15 @@ export function ReviewFooter({ actions, hasNext }: ReviewFooterProps): ReactNode
   const { receipt, writeErrorCode } = useReceiptEditor();
   const isDraft = receipt.awaiting !== null;
   const saveLabel = hasNext ? t('review.saveAndNext') : t('common.save');
-  const mainLabel = isDraft ? saveLabel : t('common.done');
-  const hints = [
-    { ...SHORTCUTS.mainAction, label: mainLabel },
-    { ...SHORTCUTS.nextDoubt, label: t('review.nextDoubt') },
-    ...(hasNext
-      ? [
-          { ...SHORTCUTS.next, label: t('review.next') },
-          { ...SHORTCUTS.previous, label: t('review.previous') },
-        ]
-      : []),
-  ];
+  const mainLabel = canSaveDraft(receipt) ? saveLabel : t('common.done');
+  const hints: ShortcutHint[] = [{ ...SHORTCUTS.mainAction, label: mainLabel }];
+  if (hasNext) {
+    hints.push({ ...SHORTCUTS.next, label: t('review.next') });
+    hints.push({ ...SHORTCUTS.previous, label: t('review.previous') });
+  }
+  if (listDoubtfulFields(receipt).length > 0) {
+    hints.push({ ...SHORTCUTS.nextDoubt, label: t('review.nextDoubt') });
+  }
 
   return (
     <>

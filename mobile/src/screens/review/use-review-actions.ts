@@ -1,4 +1,4 @@
-import { isBlankDraft } from '@cuadre/core';
+import { canSaveDraft, isBlankDraft } from '@cuadre/core';
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
@@ -10,7 +10,7 @@ import type { QueuePosition } from './use-queue-position.ts';
 import { useSavedToast } from './use-saved-toast.ts';
 
 export interface ReviewActions {
-  /** Saves a draft, or closes a saved receipt. */
+  /** Saves a draft. Any other receipt is only closed, because its edits are stored already. */
   saveReceipt: () => void;
   discardReceipt: () => void;
   deleteReceipt: () => void;
@@ -40,7 +40,7 @@ export function useReviewActions(
     if (!receipt) return;
     if (isBlankDraft(receipt))
       return showToast({ tone: 'info', message: t('review.nothingToSave') });
-    if (receipt.awaiting !== null) {
+    if (canSaveDraft(receipt)) {
       await store.dispatch(saveReceipts([id]));
       showSavedToast(receipt);
     }

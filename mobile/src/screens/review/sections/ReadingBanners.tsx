@@ -1,3 +1,5 @@
+import { listEnteredFields } from '@cuadre/core';
+import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/ui/index.ts';
@@ -6,6 +8,7 @@ import { useErrorMessage } from '../../../hooks/use-error-message.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import type { AppErrorCode } from '../../../services/index.ts';
 import {
+  discardDraft,
   retryExtraction,
   selectExtraction,
   useAppDispatch,
@@ -25,14 +28,46 @@ const FILE_ERROR_CODES: readonly AppErrorCode[] = [
   'unsupported_file',
 ];
 
-function ExtractionBanner(): ReactNode {
+function FailureBanner({ errorCode }: { errorCode: AppErrorCode }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
+  const { receipt } = useReceiptEditor();
+  const retry = useAction(() => dispatch(retryExtraction(receipt.id)));
+  const retake = useAction(async () => {
+    await dispatch(discardDraft(receipt.id));
+    navigation.replace('Camera', { form: receipt.form });
+  });
+
+  if (errorCode === 'not_an_invoice' && receipt.sourceType === 'photo') {
+    const retakeAction = { icon: Camera, label: t('review.reading.retake'), onPress: retake.run };
+    // Retaking discards the draft, so it is offered only until something is typed.
+    const canRetake = listEnteredFields(receipt).length === 0;
+    return (
+      <Banner
+        tone="warning"
+        message={t('review.reading.nothingFound')}
+        action={canRetake ? retakeAction : undefined}
+      />
+    );
+  }
+  const retryAction = { label: t('review.reading.retry'), onPress: retry.run };
+  return (
+    <Banner
+      tone="error"
+      message={getErrorMessage(errorCode)}
+      action={FILE_ERROR_CODES.includes(errorCode) ? undefined : retryAction}
+    />
+  );
+}
+
+function ExtractionBanner(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const getErrorMessage = useErrorMessage();
   const { id } = useReceiptEditor().receipt;
   const extraction = useAppSelector((state) => selectExtraction(state, id));
-  const retry = useAction(() => dispatch(retryExtraction(id)));
 
   switch (extraction?.status) {
     case undefined:
@@ -67,17 +102,7 @@ function ExtractionBanner(): ReactNode {
         />
       );
     case 'failed':
-      return (
-        <Banner
-          tone="error"
-          message={getErrorMessage(extraction.errorCode)}
-          action={
-            FILE_ERROR_CODES.includes(extraction.errorCode)
-              ? undefined
-              : { label: t('review.reading.retry'), onPress: retry.run }
-          }
-        />
-      );
+      return <FailureBanner errorCode={extraction.errorCode} />;
   }
 }
 

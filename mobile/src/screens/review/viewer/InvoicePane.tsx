@@ -53,7 +53,7 @@ export function InvoicePane({ pages, isStrip, onToggleSize }: InvoicePaneProps):
           icon={isStrip ? Maximize2 : Minimize2}
           tone="inverse"
           label={isStrip ? t('review.viewer.expand') : t('review.viewer.collapse')}
-          className="absolute right-2 top-2 bg-navy"
+          className="absolute left-1.5 top-1.5 bg-navy"
           onPress={onToggleSize}
         />
       )}

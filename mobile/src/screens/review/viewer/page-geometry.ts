@@ -14,7 +14,7 @@ interface Transform {
 
 export const MAX_SCALE = 8;
 
-const LEGIBLE_LINE_HEIGHT = 26;
+const LEGIBLE_LINE_HEIGHT = 22;
 const MAX_BOX_WIDTH_FRACTION = 0.85;
 
 /** Returns the scale at which `box` is legible and still fits in the viewport. */
