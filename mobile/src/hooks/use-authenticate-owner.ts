@@ -7,7 +7,7 @@ export function useAuthenticateOwner(): () => Promise<boolean> {
   const { t } = useTranslation();
   const { biometricLock } = useServices();
   return useCallback(async () => {
-    // Only the owner can remove a passcode, and doing so must not lock them out for good.
+    // Only the owner can remove a passcode, and doing so must not lock them out permanently.
     if (!biometricLock || !(await biometricLock.isAvailable())) return true;
     return trackSystemDialog(() =>
       biometricLock.authenticate({ message: t('lock.prompt'), cancelLabel: t('common.cancel') }),

@@ -67,7 +67,7 @@ async function writeSubscription(
   update: SubscriptionUpdate,
   now: Date,
 ): Promise<SubscriptionOwner> {
-  // One lock for all subscriptions, since a write may change several accounts and takes no time.
+  // One lock for all subscriptions, since a write is short and may change several accounts.
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('cuadre.subscriptions'))`);
   const { storeId, subscription, claimantId } = update;
   const { subscriptionId, planId, hasAccess, expiresAt, isSandbox } = subscription;

@@ -11,6 +11,7 @@ import { confirmWithHaptics } from '../../components/haptics.ts';
 import { Screen } from '../../components/Screen.tsx';
 import { Button, useConfirm, useToast } from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
+import { useCloseForm } from '../../hooks/use-close-form.ts';
 import { useClients } from '../../hooks/use-clients.ts';
 import {
   createBusiness,
@@ -19,7 +20,6 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../store/index.ts';
-import { useCloseForm } from './use-close-form.ts';
 
 export function AddClient(): ReactNode {
   const { t } = useTranslation();

@@ -12,6 +12,7 @@ import { confirmWithHaptics } from '../../components/haptics.ts';
 import { Screen } from '../../components/Screen.tsx';
 import { Button, Row, RowGroup, useConfirm, useToast } from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
+import { useCloseForm } from '../../hooks/use-close-form.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import {
   deleteBusiness,
@@ -19,7 +20,6 @@ import {
   updateBusiness,
   useAppDispatch,
 } from '../../store/index.ts';
-import { useCloseForm } from './use-close-form.ts';
 
 function ClientActions({
   client,
