@@ -14,9 +14,8 @@ import {
   Banner,
   Button,
   Card,
-  Divider,
+  EmptyState,
   Icon,
-  IconTile,
   Row,
   RowGroup,
   Text,
@@ -39,18 +38,23 @@ function Introduction(): ReactNode {
   const canDrop = useIsWideLayout() && fileDrop !== null;
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <IconTile icon={FileSpreadsheet} />
-        <View className="flex-1">
-          <Text role="heading" aria-level={2} variant="strong">
-            {t(canDrop ? 'import.intro.dropTitle' : 'import.intro.title')}
-          </Text>
-          <Text variant="small" tone="muted">
-            {t('import.intro.formats')}
-          </Text>
+      {canDrop ? (
+        <View className="rounded-row border-2 border-dashed border-outline">
+          <EmptyState
+            icon={FileSpreadsheet}
+            title={t('import.intro.dropTitle')}
+            message={t('import.intro.formats')}
+          />
         </View>
-      </View>
-      <Divider />
+      ) : (
+        <View className="-mx-4 -mt-2 border-b border-hairline">
+          <Row
+            icon={FileSpreadsheet}
+            title={t('import.intro.title')}
+            description={t('import.intro.formats')}
+          />
+        </View>
+      )}
       {FEATURES.map(({ key, icon }) => (
         <View key={key} className="flex-row gap-3">
           <Icon icon={icon} tone="muted" />

@@ -13,6 +13,8 @@ import {
   type Spreadsheets,
 } from '../../store/index.ts';
 import { useIsWideLayout } from '../../theme/hooks.ts';
+import { BusinessField } from './BusinessField.tsx';
+import { ImportFooter } from './ImportFooter.tsx';
 import { ImportNotices } from './ImportNotices.tsx';
 import { ImportQuestions } from './ImportQuestions.tsx';
 import { ImportRowList } from './ImportRowList.tsx';
@@ -45,7 +47,7 @@ export function FilePreview({
   const showToast = useToast();
   const isWide = useIsWideLayout();
   const tableImport = useTableImport(spreadsheets, tables[0], requestedForm);
-  const { table, plan, settings } = tableImport;
+  const { table, plan, hasOpenQuestions } = tableImport;
 
   const confirmation = useAction(
     async ({ changes, periods: [mainPeriod], rowCount, form }: ImportPlan) => {
@@ -61,13 +63,13 @@ export function FilePreview({
     },
   );
 
-  const canImport =
-    plan !== null && plan.rowCount > 0 && plan.questions.every(({ id }) => id in settings.answers);
+  const finalPlan = hasOpenQuestions ? null : plan;
   const overview = (
     <View className="gap-4">
+      <BusinessField />
       <ImportQuestions tableImport={tableImport} />
-      {plan?.blockers.length === 0 && <ImportSummary plan={plan} />}
-      {plan && <ImportNotices plan={plan} filerTaxId={table.filerTaxId} />}
+      {finalPlan?.blockers.length === 0 && <ImportSummary plan={finalPlan} />}
+      {finalPlan && <ImportNotices plan={finalPlan} filerTaxId={table.filerTaxId} />}
       <ImportSettingsCard tables={tables} tableImport={tableImport} />
     </View>
   );
@@ -89,14 +91,10 @@ export function FilePreview({
       width="wide"
       isScrollable={false}
       footer={
-        <Button
-          label={
-            canImport ? t('import.confirm', { count: plan.rowCount }) : t('import.confirmDisabled')
-          }
-          isDisabled={!canImport}
-          isLoading={confirmation.isRunning}
-          className={isWide ? 'min-w-72 self-end' : undefined}
-          onPress={() => plan && confirmation.run(plan)}
+        <ImportFooter
+          plan={finalPlan}
+          isRunning={confirmation.isRunning}
+          onConfirm={confirmation.run}
         />
       }
     >

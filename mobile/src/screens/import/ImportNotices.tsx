@@ -40,10 +40,7 @@ export function ImportNotices({
   const describeNotice = useDescribeNotice();
   const { formatPeriod } = usePeriodFormatters();
   const switchToFiler = useSwitchToFiler(filerTaxId);
-  const rejectedCount = plan.rows.filter(
-    ({ outcome, problems }) =>
-      outcome === 'rejected' && !problems.some(({ code }) => code === 'unanswered'),
-  ).length;
+  const rejectedCount = plan.rows.filter(({ outcome }) => outcome === 'rejected').length;
 
   const renderNotice = (
     notice: ImportNotice,

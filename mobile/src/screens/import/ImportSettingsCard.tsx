@@ -9,15 +9,8 @@ import {
   SegmentedControl,
   SelectField,
 } from '../../components/ui/index.ts';
-import { useAction } from '../../hooks/use-action.ts';
-import { useActiveBusiness, useActiveMonth } from '../../hooks/use-active-month.ts';
+import { useActiveMonth } from '../../hooks/use-active-month.ts';
 import { usePeriodFormatters } from '../../i18n/hooks.ts';
-import {
-  selectBusinesses,
-  setActiveBusiness,
-  useAppDispatch,
-  useAppSelector,
-} from '../../store/index.ts';
 import { ColumnsSheet } from './ColumnsSheet.tsx';
 import type { TableImport } from './use-table-import.ts';
 
@@ -26,23 +19,6 @@ const BY_DATE = 'byDate';
 
 interface FieldProps {
   tableImport: TableImport;
-}
-
-function BusinessField(): ReactNode {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const business = useActiveBusiness();
-  const businesses = useAppSelector(selectBusinesses);
-  const businessSwitch = useAction((businessId: string) => dispatch(setActiveBusiness(businessId)));
-  if (businesses.length < 2) return null;
-  return (
-    <SelectField
-      label={t('import.settings.business')}
-      options={businesses.map(({ id, name }) => ({ value: id, label: name }))}
-      value={business.id}
-      onChange={businessSwitch.run}
-    />
-  );
 }
 
 function FormField({ tableImport: { settings, selectForm } }: FieldProps): ReactNode {
@@ -101,7 +77,6 @@ export function ImportSettingsCard({
   } = tableImport;
   return (
     <Card>
-      <BusinessField />
       {tables.length > 1 && (
         <SelectField
           label={t('import.settings.sheet', {

@@ -1,7 +1,8 @@
 import type { ImportRow } from '@cuadre/core/spreadsheets';
 import type { StatusTone } from '../../components/ui/index.ts';
 
-export type RowStatus = ImportRow['outcome'] | 'newWithError' | 'newWithWarning' | 'overQuota';
+export type RowStatus =
+  ImportRow['outcome'] | 'newWithError' | 'newWithWarning' | 'overQuota' | 'unanswered';
 
 export const ROW_STATUS_TONES: Record<RowStatus, StatusTone> = {
   new: 'valid',
@@ -13,6 +14,7 @@ export const ROW_STATUS_TONES: Record<RowStatus, StatusTone> = {
   recorded: 'neutral',
   skipped: 'neutral',
   rejected: 'error',
+  unanswered: 'pending',
 };
 
 export interface PreviewRow extends ImportRow {
@@ -36,6 +38,7 @@ export function addRowStatuses(rows: readonly ImportRow[], allowedCount: number)
     rows.filter(({ outcome }) => outcome === 'new').slice(allowedCount),
   );
   const getStatus = (row: ImportRow): RowStatus => {
+    if (row.problems.some(({ code }) => code === 'unanswered')) return 'unanswered';
     if (row.outcome !== 'new') return row.outcome;
     if (overQuotaRows.has(row)) return 'overQuota';
     if (row.issues.some(({ severity }) => severity === 'error')) return 'newWithError';

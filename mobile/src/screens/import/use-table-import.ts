@@ -34,6 +34,7 @@ export interface TableImport {
   table: Table;
   settings: ImportSettings;
   plan: ImportPlan | null;
+  hasOpenQuestions: boolean;
   selectTable: (table: Table) => void;
   selectForm: (form: ImportForm) => void;
   updateSettings: (patch: Partial<Omit<ImportSettings, 'form'>>) => void;
@@ -80,6 +81,7 @@ export function useTableImport(
     table,
     settings,
     plan: preview && settings.form && limitToQuota(preview, settings.form, usage),
+    hasOpenQuestions: preview?.questions.some(({ id }) => !(id in settings.answers)) ?? false,
     selectTable: (selectedTable) => {
       setTable(selectedTable);
       setSettings(createSettings(selectedTable));

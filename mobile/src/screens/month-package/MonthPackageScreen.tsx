@@ -21,6 +21,7 @@ import {
 import { useAction } from '../../hooks/use-action.ts';
 import { useActiveMonth, type ActiveMonth } from '../../hooks/use-active-month.ts';
 import { useConfirmWarnings } from '../../hooks/use-confirm-warnings.ts';
+import { usePeriodFormatters } from '../../i18n/hooks.ts';
 import {
   findMonthInvoices,
   shareMonthPackage,
@@ -44,6 +45,7 @@ export function MonthPackageScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const confirmWarnings = useConfirmWarnings();
+  const { formatPeriod } = usePeriodFormatters();
   const month = useActiveMonth();
   const { business, period, subtitle } = month;
   const invoices = useMonthInvoices(month);
@@ -92,9 +94,16 @@ export function MonthPackageScreen(): ReactNode {
         />
       }
     >
-      <Text variant="small" tone="secondary" className="px-1">
-        {t('monthPackage.introduction')}
-      </Text>
+      <NavyCard>
+        <View className="gap-1">
+          <Text variant="title" tone="inverse">
+            {formatPeriod(period)}
+          </Text>
+          <Text variant="small" tone="inverse-muted">
+            {t('monthPackage.introduction')}
+          </Text>
+        </View>
+      </NavyCard>
       <RowGroup title={t('monthPackage.filings')}>
         {filings.map((filing) => (
           <FilingRow key={filing.form} filing={filing} />
