@@ -9,10 +9,12 @@ const SHARED_HEADINGS = {
   taxIdType: 'tipo de documento de identidad',
   name: 'razón social, nombre o razón social, nombre, empresa, name',
   amount: `subtotal, monto sin ITBIS, valor sin ITBIS, total sin ITBIS, monto sin impuestos,
-    amount before tax, monto neto, valor neto, neto, net amount, net`,
+    amount before tax, net amount, net`,
   taxedAmount: 'monto gravado, total gravado, gravado, base imponible, base, taxable amount',
   exemptAmount: 'monto exento, total exento, exento, monto no gravado, exempt amount, exempt',
-  unspecifiedAmount: 'monto, importe, valor, monto factura, amount',
+  // On many Dominican invoices "neto" is the amount to pay.
+  unspecifiedAmount:
+    'monto, importe, valor, monto factura, monto bruto, bruto, monto neto, valor neto, neto, amount',
   itbis: 'ITBIS, monto ITBIS, total ITBIS, ITEBIS, IVA, impuesto, impuestos, VAT, sales tax, tax',
   reducedItbis: 'ITBIS 16%',
   isc: 'ISC, impuesto selectivo, selectivo, excise tax',

@@ -15,6 +15,8 @@ const NUMBER_WORD = /^(no|n|nro|num|numero)\b|\b(no|number)$/g;
 function createHeadingKey(heading: Cell): string {
   const text = String(heading)
     .slice(0, MAX_HEADING_LENGTH)
+    // "ITBIS %" holds a rate, unlike "ITBIS 18%".
+    .replace(/^(\D*)%/, '$1 porcentaje ')
     .replace(/\b([A-Za-z])\./g, '$1')
     .replace(/([a-z])([A-Z])/g, '$1 $2');
   return normalizeWords(text).replace(NUMBER_WORD, '').replace(STOP_WORDS, '').replace(/ /g, '');

@@ -30,6 +30,7 @@ export type RowProblem = Notice<
   | 'misaligned'
   | 'ncfMissing'
   | 'invalidAmount'
+  | 'itbisIsRate'
   | 'negativeAmount'
   | 'currencyMismatch'
   | 'foreignWithholding'

@@ -47,6 +47,7 @@ describe('small consumer sales', () => {
     ['with a malformed buyer id', { RNC: '123' }, 'consumer'],
     ['in dollars without a rate', { Moneda: 'USD' }, 'new'],
     ['with a total that disagrees', { Total: '900.00' }, 'rejected'],
+    ['with more than 18% of ITBIS', { ITBIS: '1800.00' }, 'rejected'],
     ['without a date', { Fecha: '' }, 'rejected'],
   ])('%s have the expected outcome', async (_description, cells, expected) => {
     expect(listOutcomes(await previewFile(createCsv([createConsumerRow(1, cells)])))).toEqual([

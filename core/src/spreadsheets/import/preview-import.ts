@@ -54,7 +54,8 @@ function validateRow(row: ImportRow, context: ValidationContext): ImportRow {
 
   // A sale cannot be corrected once it is inside a total, so its figures must agree beforehand.
   const isRejected = issues.some(
-    ({ severity, code }) => severity === 'error' || code === 'totalMismatch',
+    ({ severity, code }) =>
+      severity === 'error' || code === 'totalMismatch' || code === 'itbisAboveRate',
   );
   return {
     ...row,

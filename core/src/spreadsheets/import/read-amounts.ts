@@ -9,12 +9,19 @@ import {
   ZERO,
   type Money,
 } from '../../values/money.ts';
+import type { Cell } from '../cells/cell.ts';
 import type { ColumnId } from '../columns/headings.ts';
 import { readAmount, type RowContext } from './read-values.ts';
 
 type Taxes = Omit<InvoiceAmounts, 'amountGoods' | 'amountServices'>;
 
 const ITBIS_MATCH_TOLERANCE: Money = '0.02';
+/** What a workbook stores for cells that show "18%" and "16%". */
+const ITBIS_RATE_CELLS: readonly Cell[] = [0.18, 0.16];
+
+function isItbisBase(amount: Money, { itbis }: Taxes): boolean {
+  return isWithinTolerance(multiplyMoney(amount, ITBIS_RATE), itbis, ITBIS_MATCH_TOLERANCE);
+}
 
 /** Returns null when every one of the cells is blank. */
 function sumColumns(context: RowContext, columnIds: readonly ColumnId[]): Money | null {
@@ -23,6 +30,9 @@ function sumColumns(context: RowContext, columnIds: readonly ColumnId[]): Money 
 }
 
 function readTaxes(context: RowContext): Taxes {
+  const { reader } = context;
+  if (ITBIS_RATE_CELLS.includes(reader.getCell('itbis')))
+    reader.reportProblem('itbisIsRate', 'itbis');
   return {
     itbis: sumColumns(context, ['itbis', 'reducedItbis']) ?? ZERO,
     isc: readAmount(context, 'isc') ?? ZERO,
@@ -46,9 +56,33 @@ function readUnspecifiedAmount(context: RowContext, taxes: Taxes): Money | null 
   const isBeforeTaxes =
     amountLessTaxes === amount ||
     context.reader.getCell('total') !== '' ||
-    isWithinTolerance(multiplyMoney(amount, ITBIS_RATE), taxes.itbis, ITBIS_MATCH_TOLERANCE) ||
+    isItbisBase(amount, taxes) ||
     context.reader.askQuestion('amountBasis', 'unspecifiedAmount') !== 'withTaxes';
   return isBeforeTaxes ? amount : amountLessTaxes;
+}
+
+/** Returns `partsSum`, after it reports a stated net amount that disagrees with it. */
+function checkNetAmount(context: RowContext, partsSum: Money): Money {
+  const statedNet = readAmount(context, 'amount');
+  if (statedNet !== null && !isWithinTolerance(statedNet, partsSum, ROUNDING_TOLERANCE)) {
+    context.reader.reportProblem('netAmountMismatch', 'amount');
+  }
+  return partsSum;
+}
+
+function readNetAmount(context: RowContext, taxes: Taxes, total: Money | null): Money {
+  const taxed = readAmount(context, 'taxedAmount');
+  const exempt = readAmount(context, 'exemptAmount') ?? ZERO;
+  if (taxed !== null) return checkNetAmount(context, sumMoney([taxed, exempt]));
+
+  const amount = readAmount(context, 'amount') ?? readUnspecifiedAmount(context, taxes);
+  if (amount === null) return total === null ? exempt : subtractTaxes(total, taxes);
+
+  // Only the ITBIS shows whether the amount already includes the exempt part.
+  if (exempt === ZERO || isItbisBase(subtractMoney(amount, exempt), taxes)) return amount;
+  if (!isItbisBase(amount, taxes))
+    context.reader.reportProblem('netAmountMismatch', 'exemptAmount');
+  return sumMoney([amount, exempt]);
 }
 
 interface RowAmounts {
@@ -59,30 +93,24 @@ interface RowAmounts {
 }
 
 export function readInvoiceAmounts(context: RowContext): RowAmounts {
-  const { reader } = context;
   const taxes = readTaxes(context);
   const printedTotal = readAmount(context, 'total');
-  const statedNet = readAmount(context, 'amount');
-  const goods = readAmount(context, 'amountGoods') ?? ZERO;
-  const services = readAmount(context, 'amountServices') ?? ZERO;
-
-  if (goods !== ZERO || services !== ZERO) {
-    if (
-      statedNet &&
-      !isWithinTolerance(statedNet, sumMoney([goods, services]), ROUNDING_TOLERANCE)
-    ) {
-      reader.reportProblem('netAmountMismatch', 'amount');
-    }
-    const amounts = { ...taxes, amountGoods: goods, amountServices: services };
-    return { amounts, printedTotal, isSplitStated: true };
+  const amountGoods = readAmount(context, 'amountGoods') ?? ZERO;
+  const amountServices = readAmount(context, 'amountServices') ?? ZERO;
+  if (amountGoods !== ZERO || amountServices !== ZERO) {
+    checkNetAmount(context, sumMoney([amountGoods, amountServices]));
+    return {
+      amounts: { ...taxes, amountGoods, amountServices },
+      printedTotal,
+      isSplitStated: true,
+    };
   }
 
-  const net =
-    statedNet ??
-    sumColumns(context, ['taxedAmount', 'exemptAmount']) ??
-    readUnspecifiedAmount(context, taxes) ??
-    (printedTotal === null ? ZERO : subtractTaxes(printedTotal, taxes));
-  if (compareMoney(net, ZERO) < 0) reader.problems.push({ code: 'taxesAboveTotal' });
-  const amounts = { ...taxes, amountGoods: net, amountServices: ZERO };
-  return { amounts, printedTotal, isSplitStated: false };
+  const net = readNetAmount(context, taxes, printedTotal);
+  if (compareMoney(net, ZERO) < 0) context.reader.problems.push({ code: 'taxesAboveTotal' });
+  return {
+    amounts: { ...taxes, amountGoods: net, amountServices },
+    printedTotal,
+    isSplitStated: false,
+  };
 }

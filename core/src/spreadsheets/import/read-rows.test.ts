@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createPurchase } from '../../../../test/filings/records.ts';
-import { createCsv, previewFile } from '../../../../test/spreadsheets/support.ts';
+import { createCsv, createXlsx, previewFile } from '../../../../test/spreadsheets/support.ts';
 
 async function previewRow(cells, overrides) {
   return (await previewFile(createCsv([cells]), overrides)).rows[0];
@@ -83,6 +83,18 @@ test.each([
     { Subtotal: '', Gravado: '1000', Exento: '250' },
     { amountGoods: '1250.00' },
   ],
+  ['a subtotal without its exempt part', { Exento: '250' }, { amountGoods: '1250.00' }],
+  [
+    'a subtotal with its exempt part',
+    { Subtotal: '1250', Exento: '250' },
+    { amountGoods: '1250.00' },
+  ],
+  [
+    'a total beside an exempt column',
+    { Subtotal: '', Exento: '0', Total: '1180' },
+    { amountGoods: '1000.00' },
+  ],
+  ['the ITBIS beside its rate', { '% ITBIS': '18' }, { itbis: '180.00' }],
   [
     'dollars at the stated rate',
     { Moneda: 'US$', 'Tasa de cambio': '59,10' },
@@ -105,6 +117,15 @@ test.each([
   ],
 ])('reads %s', async (_description, cells, expectedFields) => {
   expect((await previewRow(cells)).receipt).toMatchObject(expectedFields);
+});
+
+test('rejects a row whose ITBIS cell is a percentage', async () => {
+  const workbook = await createXlsx([
+    ['NCF', 'Fecha', 'Subtotal', 'ITBIS'],
+    ['B0100000001', '15/12/2026', 1000, { value: 0.18, format: '0%' }],
+  ]);
+
+  expect((await previewFile(workbook)).rows[0].problems).toMatchObject([{ code: 'itbisIsRate' }]);
 });
 
 test('skips a voided invoice', async () => {

@@ -13,6 +13,7 @@ import {
   Button,
   Checkbox,
   EmptyState,
+  NavyCard,
   Row,
   RowGroup,
   Text,
