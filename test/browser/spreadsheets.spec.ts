@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { createCsv } from '../spreadsheets/support.ts';
