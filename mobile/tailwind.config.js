@@ -30,6 +30,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles give placeholders this color.
+      gray: { 400: 'var(--color-muted)' },
       ...mapValues(PALETTES.light, (_color, name) => `var(--color-${name})`),
     },
     fontSize: mapValues(FONT_SIZES, (lengths) => lengths.map(formatPixels)),

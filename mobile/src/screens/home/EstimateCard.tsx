@@ -14,6 +14,9 @@ import { View } from 'react-native';
 import { Icon, NavyCard, Text } from '../../components/ui/index.ts';
 import { useDeadlineText } from '../../hooks/use-deadline-text.ts';
 
+/** A longer figure would wrap on a small phone. */
+const MAX_DISPLAY_LENGTH = 14;
+
 function EstimateTerm({ label, amount }: { label: string; amount: Money }): ReactNode {
   return (
     <View className="flex-row gap-3">
@@ -38,6 +41,7 @@ export function EstimateCard({
   const deadlineText = useDeadlineText(period);
   const { balance, charged, deductible, withheldByCustomers } = estimate;
   const isCredit = compareMoney(balance, ZERO) < 0;
+  const figure = formatMoney(isCredit ? negateMoney(balance) : balance);
 
   return (
     <NavyCard>
@@ -45,8 +49,8 @@ export function EstimateCard({
         <Text variant="overline" tone="inverse-muted">
           {isCredit ? t('home.estimate.credit') : t('home.estimate.due')}
         </Text>
-        <Text variant="display" tone="inverse">
-          {formatMoney(isCredit ? negateMoney(balance) : balance)}
+        <Text variant={figure.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'} tone="inverse">
+          {figure}
         </Text>
       </View>
       <View className="gap-1">
