@@ -81,6 +81,19 @@ describe('the outbox', () => {
     expect(account.listRecords('receipts')).toMatchObject([{ id }]);
   });
 
+  it('deletes again a receipt that was edited, deleted and restored', async () => {
+    const { environment, device, account } = await createSignedInDevice();
+    const id = await environment.addReceipt(device);
+    await device.dispatch(updateReceipt(id, { tip: '1.00' }));
+    const token = await device.dispatch(deleteReceipts([id]));
+    await environment.waitForSync();
+    await device.dispatch(undoDeletion(token));
+    await device.dispatch(deleteReceipts([id]));
+    await environment.waitForSync();
+
+    expect(account.listRecords('receipts')).toEqual([]);
+  });
+
   it('sends the records of the other collections', async () => {
     const { environment, device, account, businessId } = await createSignedInDevice();
     const voidedNcf = {

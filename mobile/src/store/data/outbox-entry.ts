@@ -6,7 +6,9 @@ import { isReceipt, type AnyRecord, type VersionedRecord } from './records.ts';
 export type Patch = Record<string, unknown>;
 
 export type Operation = { idempotencyKey: string } & (
-  { type: 'create' } | { type: 'update'; patch: Patch } | { type: 'delete'; seenRevision: number }
+  | { type: 'create' }
+  | { type: 'update'; patch: Patch }
+  | { type: 'delete'; seenRevision: number; seenRecord: AnyRecord }
 );
 
 /** A receipt that stays off the server until it is read or saved, since creating it uses quota. */
@@ -100,22 +102,36 @@ export function appendUpdate(
 
 /** An entry without operations is complete, and is removed when it is written. */
 export function appendDeletion(entry: OutboxEntry, idempotencyKey: string): OutboxEntry {
-  const deletion: Operation = { type: 'delete', idempotencyKey, seenRevision: entry.base.revision };
+  const deletion: Operation = {
+    type: 'delete',
+    idempotencyKey,
+    seenRevision: entry.base.revision,
+    seenRecord: getLocalRecord(entry),
+  };
   if (isSendable(entry)) return { ...entry, operations: [...entry.operations, deletion] };
   return createEntry(entry.base, isUncreated(entry) ? [] : [deletion]);
 }
 
+/**
+ * Returns the entry that restores a record whose deletion has left the outbox. `entry` is the
+ * record's entry from just before that deletion.
+ */
+export function createRestoration(entry: OutboxEntry, idempotencyKey: string): OutboxEntry {
+  if (!isSendable(entry)) return appendUpdate(entry, {}, idempotencyKey);
+  // Its updates preceded the deletion. Its creation may have been refused, and is safe to repeat.
+  const operations = entry.operations.filter(({ type }) => type === 'create');
+  const base = { ...entry.base, record: getLocalRecord(entry) };
+  return appendUpdate({ ...entry, base, operations }, {}, idempotencyKey);
+}
+
 /** Removes the first operation, which the server answered with `confirmed`. */
 export function confirmOperation(entry: OutboxEntry, confirmed: VersionedRecord): OutboxEntry {
-  const { base, operations } = entry;
-  const expectedRecord = operations.slice(0, 1).reduce(applyOperation, base.record);
-  const hasUnseenEdit = !isEqual(confirmed.record, expectedRecord);
-  // A queued deletion has seen this device's own write, but not another device's.
+  // A queued deletion has seen this device's own writes, but not another device's.
   const advanceRevision = (operation: Operation): Operation =>
-    operation.type === 'delete' && operation.seenRevision === base.revision && !hasUnseenEdit
+    operation.type === 'delete' && isEqual(operation.seenRecord, confirmed.record)
       ? { ...operation, seenRevision: confirmed.revision }
       : operation;
-  return createEntry(confirmed, operations.slice(1).map(advanceRevision));
+  return createEntry(confirmed, entry.operations.slice(1).map(advanceRevision));
 }
 
 /** Merges the later operations into the refused one, since they may remove the cause. */

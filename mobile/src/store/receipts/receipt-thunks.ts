@@ -4,6 +4,7 @@ import { deleteOrphanedFiles } from '../archive/local-files.ts';
 import {
   appendUpdate,
   createLocalDraft,
+  createRestoration,
   getLocalReceipt,
   type OutboxEntry,
 } from '../data/outbox-entry.ts';
@@ -86,14 +87,14 @@ export function undoDeletion({ entries }: DeletionToken): AppThunk {
   return createWriteThunk(async (context) => {
     const ids = entries.map(({ base }) => base.record.id);
     const storedEntries = await readDocuments(context, 'outbox', ids);
-    // An empty update restores a record. Operations that were applied already repeat their keys.
-    const restored = entries.map((entry) =>
-      appendUpdate(
-        storedEntries.get(entry.base.record.id) ?? entry,
-        {},
-        context.services.createId(),
-      ),
-    );
+    const restored = entries.map((entry) => {
+      const unsentDeletion = storedEntries.get(entry.base.record.id);
+      const idempotencyKey = context.services.createId();
+      // On the server, any update restores a deleted record.
+      return unsentDeletion
+        ? appendUpdate(unsentDeletion, {}, idempotencyKey)
+        : createRestoration(entry, idempotencyKey);
+    });
     await commitEntries(context, restored);
   });
 }
