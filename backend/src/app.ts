@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@cuadre/core';
 import compress from '@fastify/compress';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type * as z from 'zod';
 import type { Context } from './context.ts';
 import { accountRoutes } from './routes/account.ts';
 import { changeRoutes } from './routes/changes.ts';
@@ -59,7 +60,10 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // The provider's serializer encodes, which is slower and gives an older record no defaults.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    return (response) => JSON.stringify(schema.parse(response));
+  });
   app.decorate('crashReporter', context.crashReporter);
   app.setErrorHandler(handleError);
   enableConnectionDraining(app);

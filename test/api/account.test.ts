@@ -15,7 +15,7 @@ describe('GET /me/export', () => {
     const { client, email, records } = await createAccountWithRecords(server);
     await client.delete(`/receipts/${records.receipts.id}`);
     const { body } = await client.get('/me/export');
-    expect(body).toMatchObject({ version: 1, user: { email } });
+    expect(body).toMatchObject({ version: 1, user: { email }, subscriptions: [] });
     for (const name of COLLECTION_NAMES) {
       expect(body[name]).toContainEqual(expect.objectContaining(records[name]));
     }

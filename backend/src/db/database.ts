@@ -8,6 +8,9 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The database, or a transaction on it. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
+// Prepared queries are cached by executor, so each connection keeps the same one.
+const executorsByClient = new WeakMap<pg.PoolClient, Executor>();
+
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -38,8 +41,10 @@ export async function runTransaction<Result>(
   const client = await database.$client.connect().catch((cause: unknown) => {
     throw new ConnectionError('Could not connect to the database', { cause });
   });
+  const executor = executorsByClient.get(client) ?? drizzle(client);
+  executorsByClient.set(client, executor);
   try {
-    const result = await drizzle(client).transaction(operation, config);
+    const result = await executor.transaction(() => operation(executor), config);
     client.release();
     return result;
   } catch (error) {

@@ -1,51 +1,77 @@
 import type { CollectionName } from '@cuadre/core';
-import { and, eq, gte, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Executor } from './database.ts';
-import { RECORD_TABLES, selectRecords, type RecordQuery, type RecordRow } from './records.ts';
+import { and, between, gte, sql, type SQL } from 'drizzle-orm';
+import { definePreparedQuery, type PlaceholderValues } from './prepared-query.ts';
+import {
+  buildOwnerFilter,
+  defineRecordQuery,
+  RECORD_TABLES,
+  type OwnerScope,
+  type RecordRow,
+  type RecordTable,
+  type SortKey,
+} from './records.ts';
 
 const MAX_PAGE_RECORDS = 300;
 // One export job can be as large as the JSON body limit, so a count alone does not bound memory.
 const MAX_PAGE_BYTES = 1024 * 1024;
 
-/** Selects the sort key and size of the records that could be in a page, and of one more. */
-export function buildPageCandidates(
-  name: CollectionName,
-  { userId, where, orderBy = 'id' }: RecordQuery,
-): SQL {
-  const table = RECORD_TABLES[name];
-  return sql`(
-    select ${table[orderBy]} as key, ${table.byteCount} from ${table}
-    where ${and(eq(table.userId, userId), where)} order by key limit ${MAX_PAGE_RECORDS + 1})`;
+const MIN_UUID = '00000000-0000-0000-0000-000000000000';
+const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
+interface RecordPage<Name extends CollectionName> {
+  rows: RecordRow<Name>[];
+  /** The first id of the next page. */
+  nextCursor: string | undefined;
 }
 
-/** Returns the first sort key that does not fit in a page, or null when all of `candidates` fit. */
-export async function findNextPageKey(
-  executor: Executor,
-  candidates: SQLWrapper[],
-): Promise<string | null> {
-  const { rows } = await executor.execute<{ key: string }>(sql`
-    select key from (
-      select key, count(*) over earlier as record_offset, sum(byte_count) over earlier as byte_offset
-      from (${sql.join(candidates, sql` union all `)}) as candidates
-      window earlier as (order by key rows between unbounded preceding and 1 preceding)
-    ) as offsets
-    where record_offset >= ${MAX_PAGE_RECORDS} or byte_offset >= ${MAX_PAGE_BYTES}
-    order by key limit 1`);
-  return rows[0]?.key ?? null;
+/** Defines a query for the first sort key, over all of `tables`, that does not fit in one page. */
+export function defineNextPageKeyQuery(
+  tables: RecordTable[],
+  buildFilter: (table: RecordTable) => SQL | undefined,
+  orderBy: SortKey,
+): (scope: OwnerScope, values: PlaceholderValues) => Promise<string | undefined> {
+  const candidates = tables.map(
+    (table) => sql`(
+      select ${table[orderBy]} as key, ${table.byteCount} from ${table}
+      where ${buildOwnerFilter(table, buildFilter(table))}
+      order by key limit ${MAX_PAGE_RECORDS + 1})`,
+  );
+  const offsets = sql`(
+    select key, count(*) over earlier as record_offset, sum(byte_count) over earlier as byte_offset
+    from (${sql.join(candidates, sql` union all `)}) as candidates
+    window earlier as (order by key rows between unbounded preceding and 1 preceding)
+  ) as offsets`;
+  const selectKeys = definePreparedQuery((executor) =>
+    executor
+      .select({ key: sql<string>`key` })
+      .from(offsets)
+      .where(sql`record_offset >= ${MAX_PAGE_RECORDS} or byte_offset >= ${MAX_PAGE_BYTES}`)
+      .orderBy(sql`key`)
+      .limit(1),
+  );
+  return async ({ executor, userId }, values) => {
+    const [row] = await selectKeys(executor, { ...values, userId });
+    return row?.key;
+  };
 }
 
-/** Selects one page in the order of ids. A cursor is the first id of its page. */
-export async function selectRecordPage<Name extends CollectionName>(
-  executor: Executor,
+/** Defines a query for one page of the records that match `filter`, in the order of their ids. */
+export function definePageQuery<Name extends CollectionName>(
   name: Name,
-  { userId, where, cursor }: RecordQuery & { cursor?: string },
-): Promise<{ rows: RecordRow<Name>[]; nextCursor: string | null }> {
-  const { id } = RECORD_TABLES[name];
-  const fromCursor = and(where, cursor ? gte(id, cursor) : undefined);
-  const nextCursor = await findNextPageKey(executor, [
-    buildPageCandidates(name, { userId, where: fromCursor }),
-  ]);
-  const inPage = and(fromCursor, nextCursor ? lt(id, nextCursor) : undefined);
-  const rows = await selectRecords(executor, name, { userId, where: inPage, orderBy: 'id' });
-  return { rows, nextCursor };
+  filter?: SQL,
+): (scope: OwnerScope, cursor?: string, values?: PlaceholderValues) => Promise<RecordPage<Name>> {
+  const table: RecordTable = RECORD_TABLES[name];
+  const fromFirstId = and(filter, gte(table.id, sql.placeholder('firstId')));
+  const inIdRange = and(
+    filter,
+    between(table.id, sql.placeholder('firstId'), sql.placeholder('lastId')),
+  );
+  const findNextCursor = defineNextPageKeyQuery([table], () => fromFirstId, 'id');
+  const selectIdRange = defineRecordQuery(name, inIdRange);
+
+  return async (scope, firstId = MIN_UUID, values) => {
+    const nextCursor = await findNextCursor(scope, { ...values, firstId });
+    const rows = await selectIdRange(scope, { ...values, firstId, lastId: nextCursor ?? MAX_UUID });
+    return { rows: rows.filter((row) => row.id !== nextCursor), nextCursor };
+  };
 }

@@ -1,13 +1,15 @@
-import type {
-  Business,
-  CollectionName,
-  ConsumerTotal,
-  ExportJob,
-  Receipt,
-  VoidedNcf,
+import {
+  COLLECTION_NAMES,
+  type Business,
+  type CollectionName,
+  type ConsumerTotal,
+  type ExportJob,
+  type Receipt,
+  type VoidedNcf,
 } from '@cuadre/core';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from './database.ts';
+import { definePreparedQuery, type PlaceholderValues } from './prepared-query.ts';
 import { businesses } from './schema/businesses.ts';
 import { consumerTotals } from './schema/consumer-totals.ts';
 import { exportJobs } from './schema/export-jobs.ts';
@@ -33,37 +35,65 @@ export interface RecordRow<Name extends CollectionName> {
   deletedAt: Date | null;
 }
 
-export interface RecordQuery {
+export interface OwnerScope {
+  executor: Executor;
   userId: string;
-  where?: SQL;
-  orderBy?: 'id' | 'revision';
 }
 
-/** The only read of a record table, so every read is scoped to `userId`. */
-export async function selectRecords<Name extends CollectionName>(
-  executor: Executor,
-  name: Name,
-  { userId, where, orderBy }: RecordQuery,
-): Promise<RecordRow<Name>[]> {
-  const table = RECORD_TABLES[name as CollectionName];
-  const { id, fields, revision, updatedAt, deletedAt } = table;
-  const query = executor
-    .select({ id, userId: table.userId, fields, revision, updatedAt, deletedAt })
-    .from(table)
-    .where(and(eq(table.userId, userId), where));
-  const rows = await (orderBy ? query.orderBy(table[orderBy]) : query);
-  // `fields` is jsonb that only `upsertRecord` writes.
-  return rows as RecordRow<Name>[];
+export type RecordTable = (typeof RECORD_TABLES)[CollectionName];
+export type SortKey = 'id' | 'revision';
+
+/** Every read of a record table goes through this filter. */
+export function buildOwnerFilter(table: RecordTable, filter: SQL | undefined): SQL | undefined {
+  return and(eq(table.userId, sql.placeholder('userId')), filter);
 }
+
+/** Defines a query on one collection for the records that `scope.userId` owns. */
+export function defineRecordQuery<Name extends CollectionName>(
+  name: Name,
+  filter: SQL | undefined,
+  orderBy: SortKey = 'id',
+): (scope: OwnerScope, values?: PlaceholderValues) => Promise<RecordRow<Name>[]> {
+  const table: RecordTable = RECORD_TABLES[name];
+  const { id, userId, fields, revision, updatedAt, deletedAt } = table;
+  const selectRows = definePreparedQuery((executor) =>
+    executor
+      .select({ id, userId, fields, revision, updatedAt, deletedAt })
+      .from(table)
+      .where(buildOwnerFilter(table, filter))
+      .orderBy(table[orderBy]),
+  );
+  return async (scope, values) => {
+    const rows = await selectRows(scope.executor, { ...values, userId: scope.userId });
+    // `fields` is jsonb that only `upsertRecord` writes.
+    return rows as RecordRow<Name>[];
+  };
+}
+
+type CollectionQueries = { [Name in CollectionName]: ReturnType<typeof defineRecordQuery<Name>> };
+
+/** Defines the same query on every collection. */
+export function defineCollectionQueries(
+  buildFilter: (table: RecordTable) => SQL | undefined,
+  orderBy?: SortKey,
+): CollectionQueries {
+  return Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [
+      name,
+      defineRecordQuery(name, buildFilter(RECORD_TABLES[name]), orderBy),
+    ]),
+  ) as CollectionQueries;
+}
+
+const QUERIES_BY_ID = defineCollectionQueries((table) => eq(table.id, sql.placeholder('id')));
 
 /** Returns a deleted record too. */
 export async function findRecord<Name extends CollectionName>(
-  executor: Executor,
+  scope: OwnerScope,
   name: Name,
-  { userId, id }: { userId: string; id: string },
+  id: string,
 ): Promise<RecordRow<Name> | undefined> {
-  const where = eq(RECORD_TABLES[name].id, id);
-  const [row] = await selectRecords(executor, name, { userId, where });
+  const [row] = await QUERIES_BY_ID[name](scope, { id });
   return row;
 }
 

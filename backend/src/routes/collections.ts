@@ -11,9 +11,9 @@ import * as z from 'zod';
 import { createAccountScope } from '../services/account-scope.ts';
 import type { Principal } from '../services/auth/sessions.ts';
 import {
+  defineRecordList,
   getRecord,
   listBusinesses,
-  listPeriodRecords,
   type PeriodCollectionName,
 } from '../services/records/reads.ts';
 import {
@@ -82,6 +82,7 @@ const recordRoutes: RoutePlugin<{ name: CollectionName }> = async (app, { contex
 
 const periodListRoute: RoutePlugin<{ name: PeriodCollectionName }> = async (app, options) => {
   const { context, name } = options;
+  const listRecords = defineRecordList(name);
   app.get(
     COLLECTIONS[name].path,
     {
@@ -93,7 +94,7 @@ const periodListRoute: RoutePlugin<{ name: PeriodCollectionName }> = async (app,
     },
     async ({ principal, query }) => {
       const scope = createAccountScope(context, principal.user);
-      const { resources, nextCursor } = await listPeriodRecords(scope, name, query);
+      const { resources, nextCursor } = await listRecords(scope, query);
       return { [name]: resources, nextCursor };
     },
   );

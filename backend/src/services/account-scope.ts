@@ -1,19 +1,27 @@
 import type { PlanId, User } from '@cuadre/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { runTransaction, type Executor } from '../db/database.ts';
+import { definePreparedQuery } from '../db/prepared-query.ts';
+import type { OwnerScope } from '../db/records.ts';
 import { users, type UserRow } from '../db/schema/users.ts';
 import { ApiError } from '../lib/api-error.ts';
 
 /** Access to one account's rows at one instant. */
-export interface AccountScope {
-  executor: Executor;
-  userId: string;
+export interface AccountScope extends OwnerScope {
   plan: PlanId;
   now: Date;
 }
 
 type AccountOperation<Result> = (scope: AccountScope, user: UserRow) => Promise<Result>;
+
+const userFilter = eq(users.id, sql.placeholder('userId'));
+const selectUser = definePreparedQuery((executor) =>
+  executor.select().from(users).where(userFilter),
+);
+const lockUser = definePreparedQuery((executor) =>
+  executor.select().from(users).where(userFilter).for('no key update'),
+);
 
 export function createAccountScope(
   context: Context,
@@ -35,9 +43,7 @@ export function runWithAccountLock<Result>(
   operation: AccountOperation<Result>,
 ): Promise<Result> {
   return runTransaction(context.database, async (transaction) => {
-    const user = requireUser(
-      await transaction.select().from(users).where(eq(users.id, userId)).for('no key update'),
-    );
+    const user = requireUser(await lockUser(transaction, { userId }));
     return operation(createAccountScope(context, user, transaction), user);
   });
 }
@@ -51,7 +57,7 @@ export function runWithAccountSnapshot<Result>(
   return runTransaction(
     context.database,
     async (transaction) => {
-      const user = requireUser(await transaction.select().from(users).where(eq(users.id, userId)));
+      const user = requireUser(await selectUser(transaction, { userId }));
       return operation(createAccountScope(context, user, transaction), user);
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },

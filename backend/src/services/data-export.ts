@@ -1,33 +1,50 @@
 import { Readable } from 'node:stream';
-import { COLLECTION_NAMES, type CollectionName, type User } from '@cuadre/core';
+import { COLLECTION_NAMES, type User } from '@cuadre/core';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../context.ts';
-import { selectRecordPage } from '../db/record-pages.ts';
+import { definePageQuery } from '../db/record-pages.ts';
+import { subscriptions } from '../db/schema/subscriptions.ts';
+import { createAccountScope, type AccountScope } from './account-scope.ts';
 import { consumeRateLimits } from './rate-limiter.ts';
 import { serializeRecord } from './records/collection.ts';
 
 const FORMAT_VERSION = 1;
 
+const PAGE_QUERIES = new Map(COLLECTION_NAMES.map((name) => [name, definePageQuery(name)]));
+
 /** Yields the items of a JSON array, a page at a time. */
 async function* generateArrayItems(
-  context: Context,
-  userId: string,
-  name: CollectionName,
+  scope: AccountScope,
+  selectPage: ReturnType<typeof definePageQuery>,
 ): AsyncGenerator<string> {
   let cursor: string | undefined;
+  let separator = '';
   do {
-    const { rows, nextCursor } = await selectRecordPage(context.database, name, { userId, cursor });
-    yield rows.map((row) => `\n${JSON.stringify(serializeRecord(row))}`).join(',');
-    if (nextCursor) yield ',';
-    cursor = nextCursor ?? undefined;
+    const { rows, nextCursor } = await selectPage(scope, cursor);
+    if (rows.length > 0) {
+      yield separator + rows.map((row) => `\n${JSON.stringify(serializeRecord(row))}`).join(',');
+      separator = ',';
+    }
+    cursor = nextCursor;
   } while (cursor);
 }
 
-async function* generateDocument(context: Context, user: User): AsyncGenerator<string> {
-  yield `{"version":${FORMAT_VERSION},"exportedAt":${JSON.stringify(context.getNow())}`;
+// Omits `subscriptionId`, which is a store token.
+function listSubscriptions({ executor, userId }: AccountScope): Promise<object[]> {
+  const { storeId, planId, hasAccess, expiresAt } = subscriptions;
+  return executor
+    .select({ storeId, planId, hasAccess, expiresAt })
+    .from(subscriptions)
+    .where(eq(subscriptions.userId, userId));
+}
+
+async function* generateDocument(scope: AccountScope, user: User): AsyncGenerator<string> {
+  yield `{"version":${FORMAT_VERSION},"exportedAt":${JSON.stringify(scope.now)}`;
   yield `,\n"user":${JSON.stringify(user)}`;
-  for (const name of COLLECTION_NAMES) {
+  yield `,\n"subscriptions":${JSON.stringify(await listSubscriptions(scope))}`;
+  for (const [name, selectPage] of PAGE_QUERIES) {
     yield `,\n"${name}":[`;
-    yield* generateArrayItems(context, user.id, name);
+    yield* generateArrayItems(scope, selectPage);
     yield ']';
   }
   yield '}\n';
@@ -36,5 +53,6 @@ async function* generateDocument(context: Context, user: User): AsyncGenerator<s
 /** Streams all of the user's records, deleted ones included, as one JSON document. */
 export async function exportUserData(context: Context, user: User): Promise<Readable> {
   await consumeRateLimits(context, [['dataExportsPerUser', user.id]]);
-  return Readable.from(generateDocument(context, user), { objectMode: false });
+  const document = generateDocument(createAccountScope(context, user), user);
+  return Readable.from(document, { objectMode: false });
 }

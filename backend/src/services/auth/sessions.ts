@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { Session, User } from '@cuadre/core';
 import { addDays } from 'date-fns/addDays';
 import { min } from 'date-fns/min';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Context } from '../../context.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { sessions, type SessionRow } from '../../db/schema/sessions.ts';
 import { users } from '../../db/schema/users.ts';
 import { ApiError } from '../../lib/api-error.ts';
@@ -19,6 +20,19 @@ export interface Principal {
   user: User;
   session: SessionRow;
 }
+
+const selectLiveSession = definePreparedQuery((executor) =>
+  executor
+    .select({ session: sessions, user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.id, sql.placeholder('sessionId')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
+      ),
+    ),
+);
 
 function signToken(context: Context, { user, session }: Principal): Promise<string> {
   return new SignJWT({ sid: session.id })
@@ -64,11 +78,7 @@ export async function authenticateToken(context: Context, token: string): Promis
     throw new ApiError('unauthorized', 'The bearer token is invalid or expired');
   });
 
-  const [row] = await context.database
-    .select({ session: sessions, user: users })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.id, payload.sid), gt(sessions.expiresAt, now)));
+  const [row] = await selectLiveSession(context.database, { sessionId: payload.sid, now });
   if (!row) throw new ApiError('unauthorized', 'The session was revoked');
   return { user: serializeUser(row.user), session: row.session };
 }

@@ -8,7 +8,18 @@ import {
   type PlanId,
   type UsageCounter,
 } from '@cuadre/core';
-import { and, countDistinct, eq, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  countDistinct,
+  eq,
+  gt,
+  isNull,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { quotaClaims } from '../../db/schema/quota-claims.ts';
 import type { AccountScope } from '../account-scope.ts';
 import { getActiveBusiness, listActiveBusinesses } from '../businesses.ts';
@@ -21,29 +32,46 @@ export function getQuotaPeriod(scope: AccountScope): Period {
 }
 
 /** Matches the account's confirmed claims and its reservations that have not expired. */
-export function buildLiveClaimFilter({ userId, now }: AccountScope): SQL | undefined {
+export function buildLiveClaimFilter({
+  userId,
+  now,
+}: {
+  userId: string | Placeholder;
+  now: Date | Placeholder;
+}): SQL | undefined {
   const { expiresAt } = quotaClaims;
   return and(eq(quotaClaims.userId, userId), or(isNull(expiresAt), gt(expiresAt, now)));
 }
 
 /** A receipt is charged once for each distinct set of files that was read, and at least once. */
-export async function countCharges(scope: AccountScope, period: Period): Promise<ChargeCounts> {
-  const chargesByReceipt = scope.executor
+const selectChargeCounts = definePreparedQuery((executor) => {
+  const isLive = buildLiveClaimFilter({
+    userId: sql.placeholder('userId'),
+    now: sql.placeholder('now'),
+  });
+  const chargesByReceipt = executor
     .select({
       businessId: quotaClaims.businessId,
       chargeCount: sql`greatest(1, ${countDistinct(quotaClaims.filesHash)})`.as('charge_count'),
     })
     .from(quotaClaims)
-    .where(and(buildLiveClaimFilter(scope), eq(quotaClaims.period, period)))
+    .where(and(isLive, eq(quotaClaims.period, sql.placeholder('period'))))
     .groupBy(quotaClaims.businessId, quotaClaims.receiptId)
     .as('charges_by_receipt');
-  const rows = await scope.executor
+  return executor
     .select({
       businessId: chargesByReceipt.businessId,
       chargeCount: sql`sum(${chargesByReceipt.chargeCount})`.mapWith(Number),
     })
     .from(chargesByReceipt)
     .groupBy(chargesByReceipt.businessId);
+});
+
+export async function countCharges(
+  { executor, userId, now }: AccountScope,
+  period: Period,
+): Promise<ChargeCounts> {
+  const rows = await selectChargeCounts(executor, { userId, now, period });
   return new Map(rows.map((row) => [row.businessId, row.chargeCount]));
 }
 

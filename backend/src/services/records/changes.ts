@@ -1,40 +1,36 @@
-import { COLLECTION_NAMES, type Changes, type CollectionName } from '@cuadre/core';
-import { and, gt, lte } from 'drizzle-orm';
+import type { Changes, CollectionName } from '@cuadre/core';
+import { and, gt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { buildPageCandidates, findNextPageKey } from '../../db/record-pages.ts';
-import { RECORD_TABLES, selectRecords, type RecordRow } from '../../db/records.ts';
-import { runWithAccountSnapshot, type AccountScope } from '../account-scope.ts';
+import { defineNextPageKeyQuery } from '../../db/record-pages.ts';
+import { defineCollectionQueries, RECORD_TABLES, type RecordRow } from '../../db/records.ts';
+import { runWithAccountSnapshot } from '../account-scope.ts';
 import { listCurrentUsage } from '../quota/usage.ts';
 import { serializeUser } from '../users.ts';
 import { serializeBusiness } from './business-collection.ts';
 import { serializeRecord } from './collection.ts';
 
-/** Returns null when all of the changes after `cursor` fit in one page. */
-async function findLastRevisionOfPage(
-  { executor, userId }: AccountScope,
-  cursor: number,
-): Promise<number | null> {
-  const candidates = COLLECTION_NAMES.map((name) => {
-    const where = gt(RECORD_TABLES[name].revision, cursor);
-    return buildPageCandidates(name, { userId, where, orderBy: 'revision' });
-  });
-  const nextPageRevision = await findNextPageKey(executor, candidates);
-  return nextPageRevision === null ? null : Number(nextPageRevision) - 1;
-}
+const findNextPageRevision = defineNextPageKeyQuery(
+  Object.values(RECORD_TABLES),
+  ({ revision }) => gt(revision, sql.placeholder('cursor')),
+  'revision',
+);
+
+const CHANGE_QUERIES = defineCollectionQueries(
+  ({ revision }) =>
+    and(gt(revision, sql.placeholder('cursor')), lte(revision, sql.placeholder('nextCursor'))),
+  'revision',
+);
 
 export function getChanges(context: Context, userId: string, cursor: number): Promise<Changes> {
   return runWithAccountSnapshot(context, userId, async (scope, user) => {
     const isUpToDate = cursor >= user.revision;
-    const lastRevisionOfPage = isUpToDate ? null : await findLastRevisionOfPage(scope, cursor);
-    const nextCursor = lastRevisionOfPage ?? user.revision;
+    const nextPageRevision = isUpToDate ? undefined : await findNextPageRevision(scope, { cursor });
+    const nextCursor = nextPageRevision ? Number(nextPageRevision) - 1 : user.revision;
 
     async function selectChanged<Name extends CollectionName>(
       name: Name,
     ): Promise<RecordRow<Name>[]> {
-      if (isUpToDate) return [];
-      const { revision } = RECORD_TABLES[name];
-      const where = and(gt(revision, cursor), lte(revision, nextCursor));
-      return selectRecords(scope.executor, name, { userId, where, orderBy: 'revision' });
+      return isUpToDate ? [] : CHANGE_QUERIES[name](scope, { cursor, nextCursor });
     }
 
     return {

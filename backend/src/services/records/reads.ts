@@ -1,6 +1,6 @@
 import type { CollectionName, Period, Resource } from '@cuadre/core';
-import { and, eq, isNull } from 'drizzle-orm';
-import { selectRecordPage } from '../../db/record-pages.ts';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { definePageQuery } from '../../db/record-pages.ts';
 import { findRecord, RECORD_TABLES, type RecordRow } from '../../db/records.ts';
 import { ApiError } from '../../lib/api-error.ts';
 import type { AccountScope } from '../account-scope.ts';
@@ -41,7 +41,7 @@ export async function getRecord<Name extends CollectionName>(
   name: Name,
   id: string,
 ): Promise<Resource<Name>> {
-  const row = await findRecord(scope.executor, name, { userId: scope.userId, id });
+  const row = await findRecord(scope, name, id);
   if (!row || row.deletedAt) throw createNotFoundError(name);
   return buildResource(scope, name, row);
 }
@@ -52,19 +52,23 @@ export async function listBusinesses(scope: AccountScope): Promise<Resource<'bus
   return businesses.sort((left, right) => left.createdAt.localeCompare(right.createdAt));
 }
 
-export async function listPeriodRecords<Name extends PeriodCollectionName>(
-  scope: AccountScope,
+/** Defines the function that lists one page of a business's records in collection `name`. */
+export function defineRecordList<Name extends PeriodCollectionName>(
   name: Name,
-  { businessId, period, cursor }: ListFilter,
-): Promise<Page<Name>> {
-  await getActiveBusiness(scope, businessId);
-  const { executor, userId } = scope;
+): (scope: AccountScope, filter: ListFilter) => Promise<Page<Name>> {
   const table = RECORD_TABLES[name];
-  const where = and(
-    eq(table.businessId, businessId),
+  const inBusiness = and(
+    eq(table.businessId, sql.placeholder('businessId')),
     isNull(table.deletedAt),
-    period ? eq(table.period, period) : undefined,
   );
-  const { rows, nextCursor } = await selectRecordPage(executor, name, { userId, where, cursor });
-  return { resources: await SERVER_COLLECTIONS[name].buildResources(scope, rows), nextCursor };
+  const inPeriod = and(inBusiness, eq(table.period, sql.placeholder('period')));
+  const selectBusinessPage = definePageQuery(name, inBusiness);
+  const selectPeriodPage = definePageQuery(name, inPeriod);
+
+  return async (scope, { businessId, period, cursor }) => {
+    await getActiveBusiness(scope, businessId);
+    const selectPage = period ? selectPeriodPage : selectBusinessPage;
+    const { rows, nextCursor = null } = await selectPage(scope, cursor, { businessId, period });
+    return { resources: await SERVER_COLLECTIONS[name].buildResources(scope, rows), nextCursor };
+  };
 }

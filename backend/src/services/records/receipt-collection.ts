@@ -8,14 +8,27 @@ import {
   type Receipt,
   type Resource,
 } from '@cuadre/core';
-import { and, eq, inArray, isNull, notInArray, or } from 'drizzle-orm';
-import { findRecord, selectRecords, type RecordRow } from '../../db/records.ts';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { defineRecordQuery, findRecord, type RecordRow } from '../../db/records.ts';
 import { receipts } from '../../db/schema/receipts.ts';
 import { parseRequestData } from '../../lib/parse-request.ts';
 import type { AccountScope } from '../account-scope.ts';
 import { getActiveBusiness } from '../businesses.ts';
 import { claimQuota, moveClaims } from '../quota/claims.ts';
 import { getServerFields, type Collection } from './collection.ts';
+
+const selectRelatedReceipts = defineRecordQuery(
+  'receipts',
+  and(
+    eq(receipts.businessId, sql.placeholder('businessId')),
+    isNull(receipts.deletedAt),
+    sql`${receipts.id} <> all(${sql.placeholder('subjectIds')})`,
+    or(
+      sql`${receipts.ncf} = any(${sql.placeholder('ncfs')})`,
+      sql`${receipts.documentNumber} = any(${sql.placeholder('documentNumbers')})`,
+    ),
+  ),
+);
 
 // Valid input can derive an invalid field: a foreign amount times its rate may exceed the maximum.
 function parseDerivedReceipt(receipt: Receipt): Receipt {
@@ -24,7 +37,7 @@ function parseDerivedReceipt(receipt: Receipt): Receipt {
 
 /** Returns the other receipts that the rules compare with `subjects`. */
 async function findRelatedReceipts(
-  { executor, userId }: AccountScope,
+  scope: AccountScope,
   businessId: string,
   subjects: Receipt[],
 ): Promise<Receipt[]> {
@@ -33,13 +46,12 @@ async function findRelatedReceipts(
     .filter((ncf) => ncf !== null);
   const documentNumbers = subjects.flatMap((receipt) => receipt.documentNumber ?? []);
   const subjectIds = subjects.map((receipt) => receipt.id);
-  const where = and(
-    eq(receipts.businessId, businessId),
-    isNull(receipts.deletedAt),
-    notInArray(receipts.id, subjectIds),
-    or(inArray(receipts.ncf, ncfs), inArray(receipts.documentNumber, documentNumbers)),
-  );
-  const rows = await selectRecords(executor, 'receipts', { userId, where });
+  const rows = await selectRelatedReceipts(scope, {
+    businessId,
+    subjectIds,
+    ncfs,
+    documentNumbers,
+  });
   return rows.map((row) => row.fields);
 }
 
@@ -51,10 +63,7 @@ async function buildReceiptResources(
   const subjects = rows.map((row) => row.fields);
   const businessId = subjects[0]?.businessId;
   if (!businessId) return [];
-  const business = await findRecord(scope.executor, 'businesses', {
-    userId: scope.userId,
-    id: businessId,
-  });
+  const business = await findRecord(scope, 'businesses', businessId);
   if (!business) return [];
 
   const validationContext = createValidationContext({

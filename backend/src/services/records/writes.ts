@@ -45,7 +45,7 @@ function writeRecord<Name extends CollectionName>(
 ): Promise<Resource<Name>> {
   return runWithAccountLock(context, userId, async (scope, user) => {
     const isFirstAttempt = !idempotencyKey || (await registerIdempotencyKey(scope, idempotencyKey));
-    const previous = await findRecord(scope.executor, name, { userId, id });
+    const previous = await findRecord(scope, name, id);
     const nextState = isFirstAttempt ? getNextState(previous, scope.now) : null;
     if (!nextState) {
       if (!previous) throw createNotFoundError(name);
