@@ -57,6 +57,6 @@ test.each([
   expect(addMonths(period, monthCount)).toBe(expected);
 });
 
-it("formats an instant in Santo Domingo's time", () => {
+test("formats an instant in Santo Domingo's time", () => {
   expect(formatTimestamp('2027-01-07T02:05:00.000Z')).toBe('06/01/2027 22:05');
 });
