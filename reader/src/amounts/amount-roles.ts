@@ -1,3 +1,4 @@
+import { hasDecimalAmount } from '../layout/fold-text.ts';
 import { createClassifier } from '../layout/keywords.ts';
 
 export const PAYMENT_KEYWORDS = {
@@ -16,7 +17,7 @@ export const classifyAmountLabel = createClassifier({
     TOTAL INCLUYE ITBIS, TOTAL INCL, TOTAL INCLUDING`,
   change: 'CAMBIO, DEVUELTA, DEVUELTO, VUELTO, DEVOLVER, CHANGE',
   unrelated: `AHORRO, AHORRADO, AHORRASTE, PUNTOS, ANTERIOR, ATRASO, VENCIDO, PENDIENTE, LIMITE, DISPONIBLE,
-    PAGINA, TASA DE CAMBIO, TIPO DE CAMBIO, EQUIVALENTE, SUGERIDA, RETENCION, ASEGURADA, DEDUCIBLE`,
+    PAGINA, TASA DE CAMBIO, TIPO DE CAMBIO, EQUIVALENTE, SUGERIDA, PROPINA ADICIONAL, SUBSIDI, RETENCION, ASEGURADA, DEDUCIBLE`,
   discount: 'DESCUENTO, DESC, DESCTO, DCTO, DSCTO, DTO, REBAJA, BONIFICACION, DISCOUNT',
   exempt: 'EXENTO, EXENTA, EXCENTO, NO GRAVADO, EXONERADO, EXEMPT',
   taxed: 'GRAVADO, GRAVABLE, IMPONIBLE, BASE, TAXABLE',
@@ -45,14 +46,16 @@ export const classifyAmountLabel = createClassifier({
 export type AmountRole = NonNullable<ReturnType<typeof classifyAmountLabel>> | 'itbisColumn';
 export type RoleWeights = Partial<Record<AmountRole, number>>;
 
+/** A quantity or a price may also head a column of the totals. A description never does. */
 const classifyColumnHeading = createClassifier({
-  other: `TOTAL ARTICULOS, TOTAL DE ARTICULOS, TOTAL PRODUCTO, TOTAL CANTIDAD, TOTAL UNIDADES,
-    CANTIDAD DE ARTICULOS, CODIGO DE SEGURIDAD, CODIGO SEGURIDAD`,
-  item: `DESCRIPCION, DETALLE, CONCEPTO, ARTICULO, PRODUCTO, CANTIDAD, CANT, PRECIO, CODIGO, UNIDAD,
-    DESCRIPTION, QUANTITY, QTY, PRICE`,
+  description: 'DESCRIPCION, DETALLE, CONCEPTO, DESCRIPTION',
+  totals: `TOTAL ARTICULOS, TOTAL DE ARTICULOS, TOTAL PRODUCTO, TOTAL CANTIDAD, TOTAL UNIDADES,
+    TOTAL BRUTO, GRAVADO, CANTIDAD DE ARTICULOS, CODIGO DE SEGURIDAD, CODIGO SEGURIDAD`,
+  item: 'ARTICULO, PRODUCTO, CANTIDAD, CANT, PRECIO, CODIGO, UNIDAD, QUANTITY, QTY, PRICE',
 });
 
 /** Whether `rowText` heads the table of items, where "ITBIS" and "TOTAL" name columns. */
 export function isItemHeading(rowText: string): boolean {
-  return !/\d[.,]\d\d/.test(rowText) && classifyColumnHeading(rowText) === 'item';
+  const kind = hasDecimalAmount(rowText) ? undefined : classifyColumnHeading(rowText);
+  return kind === 'description' || kind === 'item';
 }

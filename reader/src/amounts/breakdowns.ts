@@ -42,7 +42,9 @@ function listCharges(figures: Figures): Charges[] {
     ...figures[name].listValues(MAX_VALUE_COUNT.charge),
     sumCents(listDistinctValues(figures.amounts, name)),
   ];
-  const legalTips = figures.labeledSubtotals.slice(0, 1).map((subtotal) => subtotal * TIP_RATE);
+  const legalTips = figures.subtotalValues
+    .slice(0, MAX_VALUE_COUNT.charge)
+    .map((subtotal) => subtotal * TIP_RATE);
   return listDistinct([...listOptions('tip'), ...legalTips]).flatMap((tip) =>
     listDistinct(listOptions('isc')).flatMap((isc) =>
       listDistinct(listOptions('otherTaxes')).map((otherTaxes) => ({ tip, isc, otherTaxes })),

@@ -10,6 +10,7 @@ import { listTenders, type Tender } from './tenders.ts';
 export interface Figures {
   amounts: LabeledAmount[];
   items: ItemTable;
+  mentionsItbis: boolean;
   /** The total in the QR code. */
   knownTotal?: number;
   total: AmountIndex;
@@ -82,7 +83,7 @@ function findItbisByRate(amounts: LabeledAmount[], itbis: AmountIndex): number[]
   return summedPair ?? (firstRows.length === 2 ? firstRows : []);
 }
 
-export function collectFigures(rows: Row[], knownTotal?: number): Figures {
+export function collectFigures(rows: Row[]): Figures {
   const amounts = labelAmounts(rows);
   const itbis = createAmountIndex(amounts, ITBIS_SCORES);
   const subtotal = createAmountIndex(amounts, SUBTOTAL_SCORES);
@@ -90,8 +91,8 @@ export function collectFigures(rows: Row[], knownTotal?: number): Figures {
   const adjustments = listAdjustments(amounts);
   return {
     amounts,
-    knownTotal,
     items: readItemTable(rows, amounts),
+    mentionsItbis: rows.some(({ text }) => text.includes('ITBIS')),
     total: createAmountIndex(amounts, TOTAL_SCORES),
     itbis,
     subtotal,

@@ -1,4 +1,4 @@
-import { countLetters } from '../layout/fold-text.ts';
+import { countLetters, hasDecimalAmount } from '../layout/fold-text.ts';
 import type { Row } from '../layout/rows.ts';
 import {
   findHeading,
@@ -41,12 +41,24 @@ const LINK_WEIGHTS = {
 const UNUSUAL_SHAPE_FACTOR = 0.6;
 const MAX_NEARBY_DISTANCE = 1.4;
 const NEARBY_ROW_COUNT = 2;
+const MIN_DECIMAL_ROW_COUNT = 3;
 /** More letters than this make a sentence or a product's name. */
 const MAX_LABEL_LETTER_COUNT = 45;
 const CURRENCY_MARK = /(R[D0O] ?\$|(?<!CA)RD[S58]?|\bR[0O]?S|US ?[$D]|DOP|\bEUR)(?![A-Z])/g;
 
-function hasWords(span: Span): boolean {
-  return countLetters(getText(span).replace(CURRENCY_MARK, '')) >= 2;
+const ROLES_BY_RATE: Partial<Record<string, AmountRole>> = {
+  '18%': 'itbis',
+  '16%': 'itbis',
+  '10%': 'tip',
+};
+
+function findRateRole(text: string): AmountRole | undefined {
+  return ROLES_BY_RATE[text.replace(/[\s:]/g, '')];
+}
+
+function isLabel(span: Span): boolean {
+  const text = getText(span).replace(CURRENCY_MARK, '');
+  return countLetters(text) >= 2 || findRateRole(text) !== undefined;
 }
 
 function hasCurrencySign({ row, start }: Span): boolean {
@@ -66,25 +78,25 @@ function isLikelyMoney({ decimalCount, span }: PrintedAmount): boolean {
 function createEntry(label: Span): Entry {
   const text = getText(label).replace(CURRENCY_MARK, ' ');
   const role = countLetters(text) > MAX_LABEL_LETTER_COUNT ? undefined : classifyAmountLabel(text);
-  return { label, role, amounts: [] };
+  return { label, role: role ?? findRateRole(text), amounts: [] };
 }
 
 function listLabels(row: Row, start: number, end: number): Span[] {
   return listCells(row)
     .map((cell) => ({ row, start: Math.max(cell.start, start), end: Math.min(cell.end, end) }))
-    .filter(hasWords);
+    .filter(isLabel);
 }
 
 /** On a narrow or curved page, the headings of the items take more than one row. */
 function isInItemHeading(rows: Row[], { index, text }: Row): boolean {
-  if (/\d[.,]\d\d/.test(text)) return false;
+  if (/\d\d/.test(text)) return isItemHeading(text);
   return rows.slice(Math.max(0, index - 1), index + 2).some((row) => isItemHeading(row.text));
 }
 
-function splitIntoEntries(row: Row): Entry[] {
+function splitIntoEntries(row: Row, isDecimalUsual: boolean): Entry[] {
   const entries: Entry[] = [{ amounts: [] }];
   let position = 0;
-  for (const amount of findPrintedAmounts(row).filter(isLikelyMoney)) {
+  for (const amount of findPrintedAmounts(row, isDecimalUsual).filter(isLikelyMoney)) {
     entries.push(...listLabels(row, position, amount.span.start).map(createEntry));
     entries.at(-1)?.amounts.push(amount);
     position = amount.span.end;
@@ -139,7 +151,11 @@ function combineLinks(links: Link[], { decimalCount, span }: PrintedAmount): Rol
 
 /** Finds every amount, and the labels that it may belong to. */
 export function labelAmounts(rows: Row[]): LabeledAmount[] {
-  const entriesByRow = rows.map((row) => (isInItemHeading(rows, row) ? [] : splitIntoEntries(row)));
+  const isDecimalUsual =
+    rows.filter(({ text }) => hasDecimalAmount(text)).length >= MIN_DECIMAL_ROW_COUNT;
+  const entriesByRow = rows.map((row) =>
+    isInItemHeading(rows, row) ? [] : splitIntoEntries(row, isDecimalUsual),
+  );
   return entriesByRow.flat().flatMap((entry) =>
     entry.amounts.map((amount) => {
       const links = [

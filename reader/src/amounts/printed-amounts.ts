@@ -40,7 +40,7 @@ const AMOUNT_SHAPES = [
 ];
 const MAX_CENTS = 1e13;
 
-function readAmount(span: Span): PrintedAmount | undefined {
+function readAmount(span: Span, isDecimalUsual: boolean): PrintedAmount | undefined {
   const { numericText } = span.row;
   if (NON_AMOUNT_SUFFIX.test(numericText.slice(span.end))) return undefined;
 
@@ -54,7 +54,7 @@ function readAmount(span: Span): PrintedAmount | undefined {
 
   const digits = text.replace(/\D/g, '');
   // Five digits of pesos would have a comma, so OCR has lost the decimal point.
-  const hasLostPoint = isRecognized(span) && /^\d{5,}$/.test(text);
+  const hasLostPoint = isDecimalUsual && isRecognized(span) && /^\d{5,}$/.test(text);
   const cents = hasLostPoint
     ? Number(digits)
     : Math.round(Number(`0${integerPart.replace(/\D/g, '')}.${decimals}0e2`));
@@ -69,8 +69,9 @@ function skipMisreadDollarSign(span: Span): Span {
   return isMisread ? { ...span, start: start + 1 } : span;
 }
 
-export function findPrintedAmounts(row: Row): PrintedAmount[] {
+/** `isDecimalUsual` says that the document prints its amounts with decimals. */
+export function findPrintedAmounts(row: Row, isDecimalUsual: boolean): PrintedAmount[] {
   return matchSpans(row, NUMBER, row.numericText).flatMap(
-    ({ span }) => readAmount(skipMisreadDollarSign(span)) ?? [],
+    ({ span }) => readAmount(skipMisreadDollarSign(span), isDecimalUsual) ?? [],
   );
 }

@@ -15,6 +15,7 @@ const CHECK_WEIGHTS: Record<keyof Checks, number> = {
   rateFit: 2,
   isTotalConfirmed: 1.5,
   hasGrossSubtotal: 0.8,
+  hasAdjustedGrossSubtotal: 1.5,
   isTendered: -2,
   isItbisRowSum: 0.2,
   isItbisOfOneRate: -0.5,
@@ -62,6 +63,12 @@ function isItbisFounded(
   return checks.sumFit > 0 || checks.rateFit > 0 || checks.isItbisRowSum || checks.isItbisColumnSum;
 }
 
+/** Without its label, a tip is recognized only as the 10% that accompanies the 18%. */
+function isTipFounded(figures: Figures, { breakdown: { tip }, checks }: ScoredBreakdown): boolean {
+  if (tip === 0 || figures.tip.getEvidence(tip).score > 0) return true;
+  return checks.isLegalTip && checks.rateFit > 0;
+}
+
 export function rankBreakdowns(figures: Figures): ScoredBreakdown[] {
   const scoredBreakdowns = listBreakdowns(figures).map((breakdown) => {
     const checks = checkBreakdown(figures, breakdown);
@@ -72,5 +79,9 @@ export function rankBreakdowns(figures: Figures): ScoredBreakdown[] {
       sumWeights(CHECK_WEIGHTS, checks);
     return { breakdown, checks, score };
   });
-  return rankByScore(scoredBreakdowns.filter((scored) => isItbisFounded(figures, scored)));
+  return rankByScore(
+    scoredBreakdowns.filter(
+      (scored) => isItbisFounded(figures, scored) && isTipFounded(figures, scored),
+    ),
+  );
 }

@@ -58,6 +58,11 @@ describe('total and ITBIS', () => {
     ['decimal commas', 'Base imponible|1.000,00; IVA|160,00; Total|1.160,00', '1160.00', '160.00'],
     ['negative amounts', 'Subtotal|-200.00; ITBIS|-36.00; Total|(236.00)', '236.00', '36.00'],
     ['whole pesos', 'Subtotal|5,000; ITBIS|900; Total|5,900', '5900.00', '900.00'],
+    ['whole pesos without commas', 'Subtotal|15000; ITBIS|2700; Total|17700', '17700.00', '2700.00'],
+    ['ITBIS included in a discounted total', 'Total bruto|1,200.00; Descuento|95.00; Total neto|1,105.00; ITBIS incluido|38.14', '1105.00', '38.14'],
+    ['rates for labels', 'Neto|2,500.00; 18%|450.00; 10%|250.00; Total|3,200.00; Propina adicional|300.00; Total pagado|3,500.00', '3200.00', '450.00'],
+    ['a quantity among the labels above', 'Cant.|Total bruto|ITBIS|Total neto; 15.00|8,500.00|930.00|9,430.00', '9430.00', '930.00'],
+    ['unlabeled cash and change', 'Monto|274.60; xq|500.00; vv|225.40', '274.60', undefined],
     ['no totals', 'DESCRIPCION|PRECIO|TOTAL; Cemento|450.00|900.00; Arena|80.00|80.00; Balance pendiente|0.00', undefined, undefined],
   ])('reads an invoice with %s', (_, table, total, itbis) => {
     const findings = readAmounts(table);

@@ -8,9 +8,9 @@ import {
 import { getLowestConfidence } from '../layout/spans.ts';
 import type { Evidence } from './amount-index.ts';
 import type { AmountRole } from './amount-roles.ts';
+import { findRoundedNet } from './arithmetic-fit.ts';
 import { CHARGE_NAMES, getNetCents } from './breakdowns.ts';
 import { CENTS_PER_PESO, convertToMoney } from './cents.ts';
-import { findRoundedNet } from './check-breakdown.ts';
 import type { Figures } from './figures.ts';
 import { listAmountsWithRole } from './label-amounts.ts';
 import { rankBreakdowns, type ScoredBreakdown } from './rank-breakdowns.ts';
@@ -19,6 +19,7 @@ import { rankBreakdowns, type ScoredBreakdown } from './rank-breakdowns.ts';
 const MIN_SCORE = 2;
 const MIN_SCORE_MARGIN = 1;
 const MIN_CLEAR_LABEL_SCORE = 2;
+const WEAK_LABEL_SCORE = 1;
 /** A sum that holds only within rounding fits less, since it cannot confirm the last digit. */
 const MIN_CONFIRMING_FIT = 0.88;
 
@@ -67,7 +68,7 @@ function describeTotal(
     isCorroborated,
     isContested:
       hasCloseRival(best, others, 'total') ||
-      (evidence.score <= 1 && !isProven) ||
+      (evidence.score <= WEAK_LABEL_SCORE && !isProven) ||
       (isUnclear && !isCorroborated),
   });
 }
@@ -97,7 +98,7 @@ function describeItbis(
       hasCloseRival(best, others, 'itbis') ||
       checks.isItbisExcessive ||
       (mayBeCount && checks.sumFit + checks.rateFit === 0) ||
-      (evidence.score < 1 && checks.sumFit * checks.rateFit < MIN_CONFIRMING_FIT) ||
+      (evidence.score < WEAK_LABEL_SCORE && checks.sumFit * checks.rateFit < MIN_CONFIRMING_FIT) ||
       (isUnclear && !isCorroborated),
   });
 }
@@ -115,16 +116,20 @@ function describeCharges(figures: Figures, { breakdown, checks }: ScoredBreakdow
   return charges;
 }
 
+/** An ITBIS that is illegible, or on another page, would be counted in the net amount. */
+function mayLackItbis(figures: Figures, { breakdown, checks }: ScoredBreakdown): boolean {
+  const isExplained =
+    figures.items.lineSum === 0 || checks.isTotalConfirmed || checks.hasGrossSubtotal;
+  return breakdown.itbis === undefined && (figures.mentionsItbis || !isExplained);
+}
+
 /** The net amount follows from the other amounts, so it is as sure as the least sure of them. */
-function describeSubtotal(
-  figures: Figures,
-  { breakdown }: ScoredBreakdown,
-  parts: Findings,
-): Finding {
-  const net = findRoundedNet(figures, breakdown) ?? getNetCents(breakdown);
+function describeSubtotal(figures: Figures, best: ScoredBreakdown, parts: Findings): Finding {
+  const net = findRoundedNet(figures, best.breakdown) ?? getNetCents(best.breakdown);
+  const confidences = Object.values(parts).map((part) => part?.confidence ?? 1);
   return {
     value: convertToMoney(net),
-    confidence: Math.min(...Object.values(parts).map((part) => part?.confidence ?? 1)),
+    confidence: Math.min(mayLackItbis(figures, best) ? CONFIDENCE.ambiguous : 1, ...confidences),
     span: figures.subtotal.getEvidence(net).amount?.span ?? parts.total?.span,
   };
 }

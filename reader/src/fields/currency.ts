@@ -1,4 +1,5 @@
 import { CURRENCY_LABELS } from '@cuadre/core';
+import { hasDecimalAmount } from '../layout/fold-text.ts';
 import type { Row } from '../layout/rows.ts';
 import type { Span } from '../layout/spans.ts';
 import { CONFIDENCE, type Finding } from './finding.ts';
@@ -37,7 +38,7 @@ export function findStatedCurrency(rows: Row[], totalSpan: Span | undefined): Fi
 
 /** The currency that is printed beside other amounts, if there is only one. */
 export function findImpliedCurrency(rows: Row[]): Finding | undefined {
-  const amountRows = rows.filter(({ text }) => /\d[.,]\d\d/.test(text) && !/TASA|RATE/.test(text));
+  const amountRows = rows.filter(({ text }) => hasDecimalAmount(text) && !/TASA|RATE/.test(text));
   const value = findOnlyCurrency(amountRows);
   return value === undefined ? undefined : { value, confidence: CONFIDENCE.trusted };
 }

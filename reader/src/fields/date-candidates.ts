@@ -50,6 +50,7 @@ const NUMERIC_PATTERNS = compilePatterns([
 const NAMED_MONTH_PATTERNS = compilePatterns([
   `(?<!\\d)${DAY}${GAP}(?:DIAS DEL MES )?(?:DE ?)?${MONTH_NAME}${GAP}(?:DEL? ?)?(?:ANO )?${YEAR}`,
   `(?<![A-Z])${MONTH_NAME}${GAP}${DAY}(?:ST|ND|RD|TH)?${GAP}(?:DEL? ?)?${FULL_YEAR}`,
+  `(?<![A-Z])${MONTH_NAME}${GAP}${DAY}[,/-] ?${YEAR}`,
 ]);
 const DAMAGED_PATTERNS = compilePatterns([
   `(?<!\\d)(?<day>[0-3]\\d)[\\s/.,:17-]{0,2}?(?<month>[01]\\d)[\\s/.,:17-]{0,2}${FULL_YEAR}`,
@@ -68,6 +69,13 @@ function readDate({ span, groups }: SpanMatch, isDamaged: boolean): DateCandidat
   return { dayFirst, monthFirst, span, isDamaged };
 }
 
+/** A slashed zero is read as 6, 8 or 9, with which no day, month or century starts. */
+function restoreZeros(text: string): string {
+  return text.replace(/\d\d[/-]\d\d[/-]2\d{3}/g, (date) =>
+    date.replace(/(?<=^|^...|^.{7})[689]/g, '0'),
+  );
+}
+
 function isOnCalendar({ dayFirst, monthFirst }: DateCandidate): boolean {
   return dayFirst !== null || monthFirst !== null;
 }
@@ -81,7 +89,7 @@ function findRowDates(row: Row): DateCandidate[] {
     ...matchDates(NUMERIC_PATTERNS, row.numericText, false),
     ...matchDates(NAMED_MONTH_PATTERNS, row.text, false).filter(isOnCalendar),
     ...matchDates(NAMED_MONTH_PATTERNS, row.numericText, false).filter(isOnCalendar),
-    ...matchDates(DAMAGED_PATTERNS, row.numericText, true).filter(isOnCalendar),
+    ...matchDates(DAMAGED_PATTERNS, restoreZeros(row.numericText), true).filter(isOnCalendar),
   ];
 
   // Where patterns overlap, the stricter one comes first.

@@ -15,6 +15,7 @@ describe('issue date', () => {
     'Fecha: 07-Sep-2026',
     'Fecha: 07-8ep-2026',
     'Fecha: 07SEP26',
+    'Fecha: SEP 07, 26',
     'Fecha: sept. 7, 2026',
     'Fecha: lunes, 7 de septiembre del 2026',
     'Fecha:7deseptiembrede2026',
@@ -42,6 +43,7 @@ describe('issue date', () => {
 
   it.each([
     ['an unsure digit', 'Fecha: 0{7}/09/2026'],
+    ['slashed zeros read as 8', 'Fecha: 87/89/2826'],
     ['a lost slash', 'Fecha: 7/92026'],
     ['a slash read as 1', 'Fecha: 07/0912026'],
     ['the month first, as in another date', 'Fecha: 09/07/2026\nVence: 10/22/2026'],

@@ -1,5 +1,5 @@
 import { LIMITS, sanitizeText } from '@cuadre/core';
-import { countLetters } from '../layout/fold-text.ts';
+import { countLetters, hasDecimalAmount } from '../layout/fold-text.ts';
 import { createClassifier } from '../layout/keywords.ts';
 import type { Row } from '../layout/rows.ts';
 import {
@@ -36,12 +36,12 @@ const WEIGHTS = {
   hasLegalForm: 3,
   hasTradeWord: 1.5,
   hasSeveralWords: 1,
-  isFirst: 1,
+  isFirst: 1.4,
   isTallest: 0.5,
   taxIdProximity: 3,
   textConfidence: 1,
 };
-const MIN_SCORE = 2.6;
+const MIN_SCORE = 2.4;
 const MIN_CERTAIN_SCORE = 4.5;
 const LETTERHEAD_ROW_COUNT = 12;
 const MAX_NAME_ROW_DISTANCE = 3;
@@ -108,7 +108,7 @@ function listLetterheadNames(
   const lastRowIndex = Math.max(LETTERHEAD_ROW_COUNT, (issuerTaxId?.span?.row.index ?? 0) + 1);
   return rows
     .slice(0, Math.min(lastRowIndex, buyerRowIndex, 2 * LETTERHEAD_ROW_COUNT) + 1)
-    .filter(({ text }) => !/\d\.\d\d$/.test(text))
+    .filter(({ text }) => !hasDecimalAmount(text))
     .flatMap(listCells)
     .map((cell) =>
       ['issuer', 'name'].includes(classifyParty(getText(cell)) ?? '') ? removeLabel(cell) : cell,

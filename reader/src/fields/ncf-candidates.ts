@@ -48,7 +48,10 @@ const NCF_START = new RegExp(`(?=(?<body>.(?:[\\s.-]{0,2}:?[\\d${DIGIT_LOOKALIKE
 /** Issued until April 2018. */
 const LEGACY_NCF = /[AP]\d{18}(?!\d)/g;
 /** Without a letter or a label, only these types and leading zeros tell an NCF from a barcode. */
-const TYPICAL_NUMBER = /^(0[12]|3[12])00/;
+const TYPICAL_START = /^[A-Z1-9](0[12]|3[12])00/;
+/** Sequences count up from 1, so a 6, 8 or 9 among their leading zeros is a misread zero. */
+const SLASHED_ZERO = /(?<=^\d\d)[689](?=0)|(?<=^\d\d0{1,3})[689](?=00\d\d)/;
+const MIN_SURE_DIGIT_CONFIDENCE = 0.99;
 
 function getLabel(rows: Row[], span: Span): NcfCandidate['label'] {
   const paddingStart = span.row.text.slice(0, span.start).replace(/[0O]{3,}$/, '').length;
@@ -67,29 +70,32 @@ function classifyStart(
   return /[\s:.]/.test(character) ? 'gap' : undefined;
 }
 
+/** Corrects the digits that an NCF cannot, or hardly ever does, have in their position. */
+function correctDigits(digits: string, span: Span, series: Series): string {
+  const confidences = listConfidences(span).slice(1);
+  return digits
+    .replace(series.misreadDigit, series.firstDigit)
+    .replace(SLASHED_ZERO, (digit, index: number) =>
+      (confidences[index] ?? 1) < MIN_SURE_DIGIT_CONFIDENCE ? '0' : digit,
+    );
+}
+
 function readCandidate(rows: Row[], body: Span, series: Series): NcfCandidate | undefined {
   const { row, start, end } = body;
   const startKind = classifyStart(body, series);
-  const number =
-    startKind &&
-    readNcfNumber(row.text.slice(start + 1, end), row.text.slice(end), series.digitCount);
+  if (!startKind) return undefined;
+  const number = readNcfNumber(getText(body).slice(1), row.text.slice(end), series.digitCount);
   if (!number) return undefined;
 
   const span = { row, start, end: start + 1 + number.textLength };
   const label = getLabel(rows, span);
   const isLabeled = label === 'ncf' || label === 'modified';
-  const isTypical =
-    !label &&
-    !number.isRepaired &&
-    TYPICAL_NUMBER.test(number.digits) &&
-    !getText(span).startsWith('0');
-  if (startKind !== 'letter' && !isLabeled && !(startKind === 'lookalike' && isTypical))
-    return undefined;
+  const hasSeriesLetter = startKind === 'letter';
+  const isTypical = !label && !number.isRepaired && TYPICAL_START.test(getText(span));
+  if (!hasSeriesLetter && !isLabeled && !isTypical) return undefined;
 
   const digits =
-    isLabeled && isRecognized(span)
-      ? number.digits.replace(series.misreadDigit, series.firstDigit)
-      : number.digits;
+    isLabeled && isRecognized(span) ? correctDigits(number.digits, span, series) : number.digits;
   const value = series.letter + digits;
   if (!findNcfTypeDefinition(value)) return undefined;
 
@@ -97,7 +103,7 @@ function readCandidate(rows: Row[], body: Span, series: Series): NcfCandidate | 
   // The series and the first digit of the type follow from the shape.
   const confidences = listConfidences(span).slice(2, value.length);
   const confidence = Math.min(isRepaired ? CONFIDENCE.doubtful : 1, ...confidences);
-  return { value, confidence, span, label, hasSeriesLetter: startKind === 'letter', isRepaired };
+  return { value, confidence, span, label, hasSeriesLetter, isRepaired };
 }
 
 function findRowCandidates(rows: Row[], row: Row): NcfCandidate[] {

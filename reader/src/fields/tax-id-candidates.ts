@@ -1,4 +1,5 @@
 import { getTaxIdType, hasValidCheckDigit } from '@cuadre/core';
+import { hasDecimalAmount } from '../layout/fold-text.ts';
 import { createClassifier } from '../layout/keywords.ts';
 import type { Row } from '../layout/rows.ts';
 import {
@@ -32,7 +33,7 @@ const DAMAGED_RNC_LABEL =
 const DIGIT_GROUPS = /\d+(?:(?: ?[.-] ?| )\d+)*/g;
 const PRINTED_SHAPE =
   /^(\d{9}|\d{11}|\d-\d\d-\d{5}-\d|\d{3}-\d{5}-\d|\d{3}-\d{3}-?\d{3}|\d{3}-\d{7}-\d)$/;
-const PHONE_NUMBER = /^1?8[024]9\d{7}$/;
+const PHONE_NUMBER = /(?<![\d-])(1[ -]?)?\(?8[024]9\)?[ .-]?\d{3}[ .-]?\d{4}(?!\d)/g;
 /** Companies start with 1, public and non-profit bodies with 4, and foreign persons with 5. */
 const RNC_PREFIX = /^(1[0-3]|4[0-3]|5[0-3])/;
 const CONFUSED_DIGITS = ['0689', '568', '38', '17', '27', '14', '35', '39', '59'];
@@ -114,21 +115,25 @@ function readUnlabeledNumber(prefixes: Span[]): TaxIdCandidate | undefined {
   const span = prefixes.find((prefix) => PRINTED_SHAPE.test(getNumberText(prefix)));
   if (!span || !isPlausibleTaxId(getDigits(span))) return undefined;
 
-  const isProductCode = /^\d{11}$/.test(getNumberText(span)) || /\d\.\d\d\b/.test(span.row.text);
+  const isProductCode = /^\d{11}$/.test(getNumberText(span)) || hasDecimalAmount(span.row.text);
   return isProductCode ? undefined : createCheckedCandidate(span, false);
 }
 
 function readCandidate(rows: Row[], span: Span): TaxIdCandidate | undefined {
-  const prefixes = listPrefixes(span).filter((prefix) => !PHONE_NUMBER.test(getDigits(prefix)));
+  const prefixes = listPrefixes(span);
   const labelText = getLabelText(rows, span);
   const label = DAMAGED_RNC_LABEL.test(labelText) ? 'taxId' : classifyLabel(labelText);
   if (label === 'other') return undefined;
   return label === 'taxId' ? readLabeledNumber(prefixes) : readUnlabeledNumber(prefixes);
 }
 
+function maskPhoneNumbers(text: string): string {
+  return text.replace(PHONE_NUMBER, (phoneNumber) => '#'.repeat(phoneNumber.length));
+}
+
 export function findTaxIdCandidates(rows: Row[]): TaxIdCandidate[] {
   return rows
-    .flatMap((row) => matchSpans(row, DIGIT_GROUPS, row.numericText))
+    .flatMap((row) => matchSpans(row, DIGIT_GROUPS, maskPhoneNumbers(row.numericText)))
     .filter(({ span }) => getDigits(span).length >= 8)
     .flatMap(({ span }) => readCandidate(rows, span) ?? []);
 }

@@ -15,6 +15,7 @@ describe('tax id text', () => {
     'RNC\n130999015',
     'Tel. 809-555-0142 RNC 130999015',
     'RNC 130999015 809-555-0142',
+    'Tel. 809-555-0142 130999015',
     '130999015',
   ])('trusts %j', (text) => {
     expect(parseText(text).fields.issuerTaxId).toMatchObject({ value: ISSUER, needsReview: false });
@@ -54,7 +55,8 @@ describe('issuer and buyer', () => {
     ['the buyer first', `RNC cliente: ${BUYER}\nRNC: ${ISSUER}`],
     ['two columns', `Facturar a\nRNC: ${BUYER}                    RNC: ${ISSUER}`],
     ['an unlabeled issuer', `${ISSUER}\nCliente: Taller Uno\nRNC: ${BUYER}`],
-    ['the issuer in the footer', `Taller Uno\nRNC: ${BUYER}\nTotal   118.00\nRNC: ${ISSUER}`],
+    ['the issuer in the footer', `Taller Uno\nRNC: ${BUYER}\nNCF B0100007315\nTotal   118.00\nRNC: ${ISSUER}`],
+    ['the NCF and the buyer in the footer', `RNC ${ISSUER}\nTotal   118.00\nNCF B0100007315\nRNC ${BUYER}`],
     ['a customer service line', `Servicio al cliente\nRNC ${ISSUER}\nFecha 15/12/2026\nRNC ${BUYER}`],
     ['a legal name label on both', `Razón social: Uno SRL\nRNC: ${ISSUER}\n\nRazón social: Dos SRL\nRNC: ${BUYER}`],
   ])('tells them apart with %s', (_, text) => {

@@ -40,7 +40,7 @@ const ISSUER_WEIGHTS = {
   isInLetterhead: 0.5,
   isBelowNcf: -1.2,
   isBelowDate: -0.8,
-  isInFooter: 3,
+  isInFooter: 2.2,
   isOnConsumerInvoice: 1.5,
   isFilerAsIssuer: 2.5,
   isFilerAsBuyer: -2.5,
@@ -58,8 +58,25 @@ function isBelow(span: Span, landmark: Span | undefined): boolean {
   return isInColumn && span.row.index > landmark.row.index;
 }
 
-function scoreAsIssuer(candidate: TaxIdCandidate, isFirst: boolean, context: TaxIdContext): number {
+/** Some letterheads are at the foot. A ticket that prints its NCF there puts the buyer there too. */
+function isOnlyInFooter(
+  value: string,
+  candidates: TaxIdCandidate[],
+  { findings }: TaxIdContext,
+): boolean {
+  const totalRowIndex = findings.total?.span?.row.index ?? Infinity;
+  if ((findings.ncf?.span?.row.index ?? 0) > totalRowIndex) return false;
+  return candidates.every((other) => other.value !== value || other.span.row.index > totalRowIndex);
+}
+
+function scoreAsIssuer(
+  candidate: TaxIdCandidate,
+  candidates: TaxIdCandidate[],
+  context: TaxIdContext,
+): number {
   const { rows, findings, form, filerTaxId } = context;
+  const isFirst = candidate === candidates[0];
+  const isInFooter = isOnlyInFooter(candidate.value, candidates, context);
   const span = candidate.isLabeled ? extendOverLabel(candidate.span) : getCell(candidate.span);
   const party = classifyParty(getLabelText(rows, candidate.span));
   const blockHeading = findBlockHeading(rows, span);
@@ -74,9 +91,9 @@ function scoreAsIssuer(candidate: TaxIdCandidate, isFirst: boolean, context: Tax
     isUnderNameLabel: blockHeading === 'name',
     isFirst,
     isInLetterhead: isFirst && span.row.index <= (findings.issueDate?.span?.row.index ?? Infinity),
-    isBelowNcf: isBelow(span, findings.ncf?.span),
-    isBelowDate: isBelow(span, findings.issueDate?.span),
-    isInFooter: span.row.index > (findings.total?.span?.row.index ?? Infinity),
+    isBelowNcf: !isInFooter && isBelow(span, findings.ncf?.span),
+    isBelowDate: !isInFooter && isBelow(span, findings.issueDate?.span),
+    isInFooter: isInFooter && ncfKind !== 'consumer',
     isOnConsumerInvoice: ncfKind === 'consumer',
     isFilerAsIssuer: isFiler && isIssuedByFiler,
     isFilerAsBuyer: isFiler && !isIssuedByFiler,
@@ -124,9 +141,9 @@ export function assignTaxIds(
   candidates: TaxIdCandidate[],
   context: TaxIdContext,
 ): Pick<Findings, 'issuerTaxId' | 'buyerTaxId'> {
-  const scoredCandidates = candidates.slice(0, MAX_CANDIDATE_COUNT).map((candidate, index) => ({
+  const scoredCandidates = candidates.slice(0, MAX_CANDIDATE_COUNT).map((candidate) => ({
     ...candidate,
-    issuerScore: scoreAsIssuer(candidate, index === 0, context),
+    issuerScore: scoreAsIssuer(candidate, candidates, context),
   }));
   const ranking = rankByScore(listAssignments(scoredCandidates));
   return {

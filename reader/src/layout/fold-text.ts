@@ -49,3 +49,7 @@ export function repairNumbers(foldedText: string): string {
 export function countLetters(foldedText: string): number {
   return foldedText.replace(/[^A-Z]/g, '').length;
 }
+
+export function hasDecimalAmount(text: string): boolean {
+  return /\d[.,]\d\d(?![\d.])/.test(text);
+}

@@ -83,6 +83,15 @@ describe('goods and services', () => {
   });
 });
 
+describe('taxes', () => {
+  it("takes an insurer's tax for ISC", () => {
+    const { isc, itbis } = parseText(
+      'Póliza 2-501\nPrima       1,000.00\nImpuesto      160.00\nTotal       1,160.00',
+    ).values;
+    expect([isc, itbis]).toEqual(['160.00', undefined]);
+  });
+});
+
 describe('notices', () => {
   it.each([TOTALS, `COTIZACIÓN\nVálida para crédito fiscal\n${TOTALS}`])(
     'reports that %j is not a fiscal document',

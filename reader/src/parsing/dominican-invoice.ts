@@ -41,6 +41,15 @@ function readAmounts(rows: Row[], figures: Figures, qrTotal: Finding | undefined
   return { ...amounts, total, currency: PESOS };
 }
 
+/** Insurance is exempt from ITBIS. What an insurer calls "impuesto" is ISC. */
+function reclassifyInsuranceTax(rows: Row[], amounts: Findings): Findings {
+  const hasWord = (word: string): boolean => rows.some(({ text }) => text.includes(word));
+  const isInsurance = hasWord('POLIZA') && hasWord('PRIMA') && !hasWord('ITBIS');
+  return isInsurance && !amounts.isc
+    ? { ...amounts, isc: amounts.itbis, itbis: undefined }
+    : amounts;
+}
+
 /** An invoice whose NCF is illegible still has the label or the title of a fiscal receipt. */
 function looksFiscal(rows: Row[], titles: DocumentTitle[]): boolean {
   if (titles.some(({ kind }) => kind === 'notFiscal')) return false;
@@ -58,7 +67,7 @@ export function parseDominicanInvoice(
   const values = {
     ...selectNcfs(findNcfCandidates(rows), titles),
     ...findDates(rows, options),
-    ...readAmounts(rows, figures, qrTotal),
+    ...reclassifyInsuranceTax(rows, readAmounts(rows, figures, qrTotal)),
   };
   const taxIds = assignTaxIds(findTaxIdCandidates(rows), {
     ...options,

@@ -1,6 +1,7 @@
 import { classifyAmountLabel, type AmountRole } from '../amounts/amount-roles.ts';
 import { CONFIDENCE, omitAbsent, type FieldName, type Findings } from '../fields/finding.ts';
 import type { ReadOptions } from '../invoice-reader.ts';
+import { hasDecimalAmount } from '../layout/fold-text.ts';
 import { buildRows, type Row } from '../layout/rows.ts';
 import { getText, listCells, listSegments, matchSpans, type Span } from '../layout/spans.ts';
 import type { TextSegment } from '../page-text.ts';
@@ -28,8 +29,8 @@ const MAX_AMOUNT_COUNT = 6;
 /** The key fields that are missing or need review. */
 export function listDoubtfulFields({ findings }: Pass, options: ReadOptions): FieldName[] {
   const names: FieldName[] = [...listKeyFields(options), 'itbis'];
-  // A confirmed total with no ITBIS beside it is a complete invoice.
-  const isUntaxed = !findings.itbis && (findings.total?.confidence ?? 0) >= CONFIDENCE.trusted;
+  // The subtotal is trusted only if nothing suggests an ITBIS that was not read.
+  const isUntaxed = !findings.itbis && (findings.subtotal?.confidence ?? 0) >= CONFIDENCE.trusted;
   return names
     .filter((name) => (findings[name]?.confidence ?? 0) < CONFIDENCE.trusted)
     .filter((name) => name !== 'itbis' || !isUntaxed);
@@ -52,7 +53,7 @@ function listRemnantSegments(rows: Row[], findings: Findings, name: FieldName): 
   const isUsed = ({ row, start, end }: Span): boolean =>
     usedSpans.some((used) => used.row.index === row.index && used.start < end && used.end > start);
   return rows
-    .filter(({ text }) => !/\d\.\d\d\b|TEL/.test(text))
+    .filter(({ text }) => !hasDecimalAmount(text) && !text.startsWith('TEL'))
     .flatMap((row) => matchSpans(row, pattern))
     .filter(({ span }) => !isUsed(span))
     .flatMap(({ span }) => listSegments(span).slice(-1))
@@ -78,4 +79,8 @@ export function mayHaveMissedLines({ findings, notices }: Pass, options: ReadOpt
   const missingCount = keyFields.filter((name) => !findings[name]).length;
   const isInformalReceipt = notices.includes('notFiscalDocument') && findings.total !== undefined;
   return missingCount > 0 && missingCount < keyFields.length && !isInformalReceipt;
+}
+
+export function hasGarbledName({ findings: { issuerName } }: Pass): boolean {
+  return issuerName !== undefined && issuerName.confidence < CONFIDENCE.ambiguous;
 }

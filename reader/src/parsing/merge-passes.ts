@@ -7,7 +7,7 @@ import {
 } from '../fields/finding.ts';
 import type { Pass } from './first-pass.ts';
 
-type VotedField = 'ncf' | 'issuerTaxId' | 'issueDate' | 'total' | 'itbis';
+type VotedField = 'ncf' | 'issuerTaxId' | 'issuerName' | 'issueDate' | 'total' | 'itbis';
 
 /** The passes vote on `voted`. The fields that depend on those come from the winning pass. */
 interface FieldGroup {
@@ -17,7 +17,8 @@ interface FieldGroup {
 
 const FIELD_GROUPS: FieldGroup[] = [
   { voted: ['ncf'], dependent: ['modifiedNcf'] },
-  { voted: ['issuerTaxId'], dependent: ['buyerTaxId', 'issuerName', 'buyerName'] },
+  { voted: ['issuerTaxId'], dependent: ['buyerTaxId', 'buyerName'] },
+  { voted: ['issuerName'], dependent: [] },
   { voted: ['issueDate'], dependent: [] },
   {
     voted: ['total', 'itbis'],

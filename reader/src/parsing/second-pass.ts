@@ -3,7 +3,12 @@ import { CONFIDENCE, type FieldName } from '../fields/finding.ts';
 import type { ReadOptions } from '../invoice-reader.ts';
 import type { CropName } from '../ocr/recognize-line.ts';
 import type { OrientedPageText, TextSegment } from '../page-text.ts';
-import { listDoubtfulFields, listDoubtfulSegments, mayHaveMissedLines } from './doubts.ts';
+import {
+  hasGarbledName,
+  listDoubtfulFields,
+  listDoubtfulSegments,
+  mayHaveMissedLines,
+} from './doubts.ts';
 import { createPass, type Pass } from './first-pass.ts';
 import { mergePasses } from './merge-passes.ts';
 
@@ -35,14 +40,12 @@ function createRereader(doubtfulSegments: TextSegment[], cropName: CropName): Pa
   };
 }
 
-/** Whether every pass so far gave the same value, so that another one would not help. */
+/** Whether enough passes gave the same value that another one would not help. */
 function isStable(name: FieldName, { findings }: Pass, laterPasses: Pass[]): boolean {
-  const value = findings[name]?.value;
+  const { value, confidence = 0 } = findings[name] ?? {};
+  const requiredPassCount = confidence >= CONFIDENCE.ambiguous ? 1 : 2;
   const isUnanimous = laterPasses.every((pass) => pass.findings[name]?.value === value);
-  return (
-    isUnanimous &&
-    laterPasses.length >= ((findings[name]?.confidence ?? 0) > CONFIDENCE.doubtful ? 1 : 2)
-  );
+  return isUnanimous && laterPasses.length >= requiredPassCount;
 }
 
 /**
@@ -67,6 +70,8 @@ export async function runSecondPass(
     const names = listDoubtfulFields(result, options).filter(
       (name) => !isStable(name, firstPass, laterPasses),
     );
+    // No file carries the issuer's name, so it is worth one more reading at most.
+    if (laterPasses.length === 0 && hasGarbledName(firstPass)) names.push('issuerName');
     const segments = listDoubtfulSegments(firstPass, names);
     if (segments.length > 0) await addPass(createRereader(segments, cropName));
   }
