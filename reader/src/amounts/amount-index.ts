@@ -30,14 +30,15 @@ const SIMILARITY = {
 };
 /** Shorter numbers resemble each other by chance. */
 const MIN_COMPARABLE_LENGTH = 4;
+/** Only the best labeled amounts are checked for being a misreading. */
+const MAX_COMPARED_COUNT = 16;
 const REPETITION_FACTOR = 0.4;
 const MIN_REPETITION_SCORE = 0.5;
 
 function isOneDigitLonger(longer: string, shorter: string): boolean {
   if (longer.length !== shorter.length + 1) return false;
-  return [...longer].some(
-    (_, index) => longer.slice(0, index) + longer.slice(index + 1) === shorter,
-  );
+  const index = [...longer].findIndex((digit, position) => digit !== shorter[position]);
+  return longer.slice(index + 1) === shorter.slice(index);
 }
 
 /** How likely it is that `amount` is `cents`, printed in full, cut short or misread. */
@@ -75,12 +76,20 @@ export function createAmountIndex(amounts: LabeledAmount[], roleScores: RoleWeig
   const entries = rankByScore(
     amounts.map((amount) => ({ amount, score: scoreLabels(amount, roleScores) })),
   );
+  const labeledEntries = entries.filter(({ score }) => score > 0);
+  const entriesByCents = new Map<number, typeof entries>();
+  for (const entry of entries) {
+    const { cents } = entry.amount;
+    entriesByCents.set(cents, [...(entriesByCents.get(cents) ?? []), entry].slice(0, 2));
+  }
   const evidenceByCents = new Map<number, Evidence>();
 
   function collectEvidence(cents: number): Evidence {
+    const otherEntries = labeledEntries
+      .slice(0, MAX_COMPARED_COUNT)
+      .filter(({ amount }) => amount.cents !== cents);
     const [best, second] = rankByScore(
-      entries
-        .filter(({ amount, score }) => score > 0 || amount.cents === cents)
+      [...(entriesByCents.get(cents) ?? []), ...otherEntries]
         .map(({ amount, score }) => {
           const similarity = getSimilarity(amount, cents);
           return { amount, similarity, score: score * similarity };
@@ -99,7 +108,7 @@ export function createAmountIndex(amounts: LabeledAmount[], roleScores: RoleWeig
 
   return {
     listValues(maxCount) {
-      const values = entries.filter(({ score }) => score > 0).map(({ amount }) => amount.cents);
+      const values = labeledEntries.map(({ amount }) => amount.cents);
       return [...new Set(values)].slice(0, maxCount);
     },
     getEvidence(cents) {

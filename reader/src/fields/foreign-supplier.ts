@@ -46,7 +46,7 @@ function extendOverCountryPrefix(span: Span): Span {
   return { ...span, start: prefix?.index ?? span.start };
 }
 
-function findCountry(rows: Row[]): Finding | undefined {
+export function findSupplierCountry(rows: Row[]): Finding | undefined {
   const countries = rows.flatMap(listCells).flatMap((span) => {
     const value = findCountryCode(getText(span));
     return value && !isInBuyerBlock(rows, span) ? [{ value, span }] : [];
@@ -76,6 +76,6 @@ export function findForeignSupplier(
   return {
     issuerTaxId: createIdentifierFinding(taxId && extendOverCountryPrefix(taxId.span)),
     documentNumber: createIdentifierFinding(documentNumber?.span),
-    country: findCountry(rows),
+    country: findSupplierCountry(rows),
   };
 }

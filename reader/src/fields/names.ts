@@ -20,7 +20,7 @@ const classifyLine = createClassifier({
   other: `RNC, NCF, NIF, TEL, TELEFONO, FAX, EMAIL, WWW, COM, AV, AVE, AVENIDA, CALLE, CARRETERA, AUTOPISTA,
     ESQ, KM, ENSANCHE, SANTO DOMINGO, REPUBLICA DOMINICANA, REP DOM, DIRECCION, DIR, SUCURSAL, FACTURA,
     COMPROBANTE, CREDITO, CONTADO, CONSUMIDOR, FECHA, HORA, VALIDO, VENCE, VENCIMIENTO, DGII, ORIGINAL, COPIA,
-    PAGINA, CODIGO, VENDEDOR, CAJERO, GRACIAS, BIENVENIDO, DESCRIPCION, PRECIO, TOTAL, INVOICE, RECEIPT, PAGE,
+    PAGINA, CODIGO, VENDEDOR, CAJERO, GRACIAS, BIENVENIDO, DESCRIPCION, PRECIO, UNIDAD, ITBIS, TOTAL, INVOICE, RECEIPT, PAGE,
     DATE, STREET, PHONE, PAID`,
   trade: `SUPERMERCADO, HIPERMERCADO, MARKET, COLMADO, FERRETERIA, FARMACIA, RESTAURANT, CAFETERIA, ESTACION,
     ALMACEN, COMERCIAL, DISTRIBUIDORA, IMPORTADORA, INVERSIONES, GRUPO, TIENDA, PAPELERIA, REPUESTOS,
@@ -28,7 +28,7 @@ const classifyLine = createClassifier({
 });
 
 const LEGAL_FORM =
-  /(S\.? ?R\.? ?L|E\.?I\.?R\.?L|[ ,](S\.? ?A\.?(S| DE C\.?V)?|C\.? ?(POR|X) ?A|S\.?L\.?U?|INC|LLC|LTDA?|LIMITED|CORP(ORATION)?|GMBH|B\.?V))\.?$/;
+  /(S\.? ?R\.? ?[LI1]|[ ,]S[A-Z]L|,? SR|E\.?I\.?R\.?L|[ ,](S\.? ?A\.?(S| DE C\.?V)?|C\.? ?(POR|X) ?A|S\.?L\.?U?|INC|LLC|LTDA?|LIMITED|CORP(ORATION)?|GMBH|B\.?V))\.?$/;
 /** A label, and the customer number that may follow it. */
 const NAME_LABEL = /^([^:]{0,32}:|(NOMBRE|RAZON SOCIAL|CLIENTE|SENORES)\b\.?) *(\d+ ?- ?)?/;
 
@@ -38,7 +38,7 @@ const WEIGHTS = {
   hasSeveralWords: 1,
   isFirst: 1.4,
   isTallest: 0.5,
-  taxIdProximity: 3,
+  taxIdProximity: 2.5,
   textConfidence: 1,
 };
 const MIN_SCORE = 2.4;
@@ -47,7 +47,7 @@ const LETTERHEAD_ROW_COUNT = 12;
 const MAX_NAME_ROW_DISTANCE = 3;
 /** In line heights. A cell further to the right belongs to another column. */
 const MAX_LABEL_GAP = 9;
-const MIN_NAME_LETTER_COUNT = 3;
+const MIN_NAME_LETTER_COUNT = 4;
 
 function isPossibleName(span: Span): boolean {
   const text = getText(span);
@@ -130,14 +130,16 @@ export function findIssuerName(rows: Row[], findings: Findings): Finding | undef
   const [best] = rankByScore(
     names.map((span) => {
       const text = getText(span);
+      const textConfidence = getLowestConfidence(span);
       const score = sumWeights(WEIGHTS, {
         hasLegalForm: LEGAL_FORM.test(text),
         hasTradeWord: classifyLine(text) === 'trade',
         hasSeveralWords: text.includes(' '),
-        isFirst: span.row.index === 0,
-        isTallest: getLineHeight(span) === maxHeight,
+        // A logo is first and tall too, but it is read badly.
+        isFirst: span.row.index === 0 && textConfidence,
+        isTallest: getLineHeight(span) === maxHeight && textConfidence,
         taxIdProximity: getTaxIdProximity(span, findings.issuerTaxId?.span),
-        textConfidence: getLowestConfidence(span),
+        textConfidence,
       });
       return { span, score };
     }),

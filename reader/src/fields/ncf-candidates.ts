@@ -88,16 +88,16 @@ function readCandidate(rows: Row[], body: Span, series: Series): NcfCandidate | 
   if (!number) return undefined;
 
   const span = { row, start, end: start + 1 + number.textLength };
+  const digits = isRecognized(span) ? correctDigits(number.digits, span, series) : number.digits;
+  const value = series.letter + digits;
+  if (!findNcfTypeDefinition(value)) return undefined;
+
   const label = getLabel(rows, span);
   const isLabeled = label === 'ncf' || label === 'modified';
   const hasSeriesLetter = startKind === 'letter';
   const isTypical = !label && !number.isRepaired && TYPICAL_START.test(getText(span));
-  if (!hasSeriesLetter && !isLabeled && !isTypical) return undefined;
-
-  const digits =
-    isLabeled && isRecognized(span) ? correctDigits(number.digits, span, series) : number.digits;
-  const value = series.letter + digits;
-  if (!findNcfTypeDefinition(value)) return undefined;
+  const hasPrintedType = digits.charAt(0) === number.digits.charAt(0);
+  if (!isLabeled && !(hasSeriesLetter && hasPrintedType) && !isTypical) return undefined;
 
   const isRepaired = number.isRepaired || digits !== number.digits;
   // The series and the first digit of the type follow from the shape.

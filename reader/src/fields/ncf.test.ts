@@ -28,7 +28,7 @@ describe('NCF', () => {
     ['an unsure digit', 'NCF: B01000073{1}5'],
     ['a lost zero', 'NCF: B010007315'],
     ['an extra zero', 'NCF: B01000007315'],
-    ['a slashed zero read as 8', 'NCF: B0180007315'],
+    ['a slashed zero read as 8', 'NCF: B01{8}0007315'],
     ['a misread type', 'NCF: B8100007315'],
     ['a colon for a digit', 'NCF: B01000073:5'],
     ['a letter that resembles several digits', 'NCF: B010000731S'],

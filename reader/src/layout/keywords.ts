@@ -64,7 +64,7 @@ function compileKeyword<Kind>(kind: Kind, phrase: string): Keyword<Kind> {
 
 /** The less a match says by itself, the more of its two ends must be the ends of words. */
 function getRequiredBoundaryCount(keywordLength: number, errorCount: number): number {
-  if (keywordLength - errorCount <= MAX_SHORT_LENGTH) return 2;
+  if (keywordLength - ERROR_PENALTY * errorCount <= MAX_SHORT_LENGTH) return 2;
   return errorCount > 0 ? 1 : 0;
 }
 

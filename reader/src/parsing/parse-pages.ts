@@ -1,6 +1,7 @@
 import type { QrLink } from '../ecf/qr-link.ts';
 import { findTitles } from '../fields/document-title.ts';
 import { CONFIDENCE, type ParsedInvoice } from '../fields/finding.ts';
+import { findSupplierCountry } from '../fields/foreign-supplier.ts';
 import { findNcfCandidates } from '../fields/ncf-candidates.ts';
 import { selectNcfs } from '../fields/ncf.ts';
 import type { ReadOptions } from '../invoice-reader.ts';
@@ -26,9 +27,14 @@ function countFirstInvoicePages(rows: Row[], pageCount: number): number {
   return nextInvoiceIndex === -1 ? pageCount : nextInvoiceIndex;
 }
 
+function hasForeignAddress(rows: Row[]): boolean {
+  const isDominican = rows.some(({ text }) => DOMINICAN_MARK.test(text));
+  return !isDominican && findSupplierCountry(rows) !== undefined;
+}
+
 function parseIfForeign(rows: Row[], options: ReadOptions): ParsedInvoice | undefined {
   const isExpected = options.form === '609';
-  if (!isExpected && rows.some(({ text }) => DOMINICAN_MARK.test(text))) return undefined;
+  if (!isExpected && !hasForeignAddress(rows)) return undefined;
   // The payer's own B17 or E47 also belongs on the 609, and it is a Dominican document.
   if (findNcfCandidates(rows).some(({ hasSeriesLetter }) => hasSeriesLetter)) return undefined;
 
