@@ -12,6 +12,9 @@ const EXCLUSION_TEXTS: Record<ExclusionReason, string> = {
   textCorrection: 'nota sin monto',
 };
 
+/** These warnings only repeat why their receipt has no row. */
+const EXCLUSION_WARNING_CODES = ['consumerPurchase', 'consumerPurchaseNote', 'consumerSale'];
+
 function indentLine(line: string): string {
   return `  ${line}`;
 }
@@ -58,7 +61,7 @@ function describeFiling(filing: Filing): string[] {
       ({ receipt, reason }) => `Sin fila: ${describeRecord(receipt)}, ${EXCLUSION_TEXTS[reason]}.`,
     ),
     ...filing.warnings
-      .filter(({ issue }) => issue.code !== 'consumerPurchase' && issue.code !== 'consumerSale')
+      .filter(({ issue }) => !EXCLUSION_WARNING_CODES.includes(issue.code))
       .map(({ record, issue }) => `Aviso en ${describeRecord(record)}: ${issue.message}`),
     ...(filing.consumerSummary ? describeSummary(filing.consumerSummary) : []),
   ];

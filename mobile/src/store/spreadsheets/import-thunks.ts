@@ -3,6 +3,7 @@ import { MIME_TYPES, type PickedFile } from '../../services/index.ts';
 import { addReceipts, updateReceipt } from '../receipts/receipt-thunks.ts';
 import { addRecords } from '../records/record-thunks.ts';
 import type { AppThunk, RootState } from '../state.ts';
+import { syncNow } from '../sync/sync-thunks.ts';
 import { importQueueSlice } from './import-queue-slice.ts';
 import { loadSpreadsheets, type Spreadsheets } from './load-spreadsheets.ts';
 
@@ -30,7 +31,9 @@ export function setImportQueue(files: readonly PickedFile[]): AppThunk {
 export type ImportFileResult = SpreadsheetResult & { spreadsheets: Spreadsheets };
 
 export function readImportFile(file: PickedFile): AppThunk<Promise<ImportFileResult>> {
-  return async (_dispatch, _getState, { services }) => {
+  return async (dispatch, _getState, { services }) => {
+    // The preview updates when what other devices have imported arrives.
+    void dispatch(syncNow());
     const [spreadsheets, bytes] = await Promise.all([
       loadSpreadsheets(),
       services.pickedFiles.readBytes(file),
