@@ -1,11 +1,7 @@
 import type { OcrModels } from '../ocr/load-models.ts';
 import { CROPS, recognizeLine } from '../ocr/recognize-line.ts';
-import {
-  detectLayout,
-  type PageLayout,
-  recognizePage,
-  refineLayout,
-} from '../ocr/recognize-page.ts';
+import { detectLayout, type PageLayout, refineLayout } from '../ocr/page-layout.ts';
+import { recognizePage } from '../ocr/recognize-page.ts';
 import { toTextBox } from '../ocr/text-box.ts';
 import type { PageSource } from '../page-source.ts';
 import { type Raster, toSharp } from '../raster.ts';

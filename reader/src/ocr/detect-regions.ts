@@ -28,9 +28,14 @@ function normalizeRaster({ pixels, width, height }: Raster): PlanarImage {
   const pixelCount = width * height;
   const values = new Float32Array(CHANNEL_COUNT * pixelCount);
   PLANES.forEach(({ channelIndex, mean, deviation }, planeIndex) => {
+    const lookupTable = Float32Array.from(
+      { length: 256 },
+      (_, value) => (value / 255 - mean) / deviation,
+    );
+    const plane = values.subarray(planeIndex * pixelCount);
     for (let index = 0; index < pixelCount; index++) {
       const value = pixels[index * CHANNEL_COUNT + channelIndex] ?? 0;
-      values[planeIndex * pixelCount + index] = (value / 255 - mean) / deviation;
+      plane[index] = lookupTable[value] ?? 0;
     }
   });
   return { values, width, height };

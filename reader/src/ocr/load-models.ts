@@ -8,8 +8,6 @@ import { loadNetwork, type Network } from './network.ts';
 
 export interface OcrModels {
   detector: Network;
-  /** Tells upright text from inverted text. */
-  classifier: Network;
   recognizer: Network;
   /** The columns of the recognizer's output. */
   classes: CharacterClass[];
@@ -28,7 +26,6 @@ export async function loadOcrModels(): Promise<OcrModels> {
   );
   return {
     detector: await loadNetwork(detectorGraph.encode()),
-    classifier: await loadNetwork(await readFile(MODEL_PATHS.classifier)),
     recognizer: await loadNetwork(recognizerGraph.encode()),
     classes,
   };

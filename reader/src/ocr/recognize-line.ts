@@ -22,6 +22,14 @@ export const CROPS = {
   padded: { stripHeight: 48, columnsPerHeight: 60, marginX: 0.5, marginY: 0.12 },
 } satisfies Record<string, Crop>;
 
+/** Half the cost of a standard crop, and a little less accurate. */
+export const DRAFT_CROP: Crop = {
+  stripHeight: 32,
+  columnsPerHeight: 56,
+  marginX: 0,
+  marginY: -0.07,
+};
+
 export type CropName = keyof typeof CROPS;
 
 const TIME_STEP_WIDTH = 8;

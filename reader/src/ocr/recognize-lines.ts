@@ -2,7 +2,7 @@ import type { TextSegment } from '../page-text.ts';
 import type { Raster } from '../raster.ts';
 import type { RecognizedText } from './decode-text.ts';
 import type { OcrModels } from './load-models.ts';
-import { type Crop, CROPS, recognizeLine } from './recognize-line.ts';
+import { type Crop, CROPS, DRAFT_CROP, recognizeLine } from './recognize-line.ts';
 import { getCorners, type TextBox } from './text-box.ts';
 
 const DRAFT_COLUMNS_PER_CHARACTER = 18;
@@ -14,12 +14,11 @@ const MIN_PITCH_SAMPLE_LENGTH = 8;
 const MIN_FIGURE_DIGIT_COUNT = 3;
 const MIN_DRAFT_CONFIDENCE = 0.9;
 
-/** The smallest legible strip for the median pitch so far: about half a standard one. */
+/** The smallest legible strip for the median pitch so far. */
 function getDraftCrop(pitches: number[]): Crop {
   const median = pitches.toSorted((a, b) => a - b)[Math.ceil(pitches.length / 2) - 1];
   const pitch = Math.min(Math.max(median ?? PITCH.typical, PITCH.narrow), PITCH.wide);
-  const columnsPerHeight = DRAFT_COLUMNS_PER_CHARACTER / pitch;
-  return { stripHeight: 32, columnsPerHeight, marginX: 0, marginY: -0.07 };
+  return { ...DRAFT_CROP, columnsPerHeight: DRAFT_COLUMNS_PER_CHARACTER / pitch };
 }
 
 function hasUncertainFigure({ text, characterConfidences }: RecognizedText): boolean {

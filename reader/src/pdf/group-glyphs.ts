@@ -37,11 +37,13 @@ function extendRun(run: TextRun, next: TextRun, separator: string): void {
   run.bottom = Math.max(run.bottom, next.bottom);
 }
 
+/** A word keeps the space that follows it, since kerning can close the gap that shows it. */
 function groupWords(glyphs: TextRun[]): TextRun[] {
   const words: TextRun[] = [];
   let word: TextRun | undefined;
   for (const glyph of glyphs) {
     if (glyph.text.trim() === '') {
+      if (word && glyph.text === ' ') word.text += ' ';
       word = undefined;
     } else if (word && getGap(word, glyph) <= MAX_SEGMENT_GAP) {
       extendRun(word, glyph, '');
@@ -54,7 +56,7 @@ function groupWords(glyphs: TextRun[]): TextRun[] {
 }
 
 function toSegment({ text, left, top, right, bottom }: TextRun): TextSegment {
-  const normalizedText = text.normalize('NFKC');
+  const normalizedText = text.normalize('NFKC').replace(/ +/g, ' ').trim();
   return {
     text: normalizedText,
     characterConfidences: new Array<number>(normalizedText.length).fill(1),

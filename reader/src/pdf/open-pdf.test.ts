@@ -60,6 +60,11 @@ describe('text layer', () => {
     expect(await readTexts(file)).toEqual(['Total a pagar', '1,180.00']);
   });
 
+  test('keeps a space that kerning narrows', async () => {
+    const file = await createPdf((pdf) => pdf.font('Helvetica-Bold').text('El Yunque'));
+    expect(await readTexts(file)).toEqual(['El Yunque']);
+  });
+
   test('keeps slanted text', async () => {
     const file = await createPdf((pdf) => pdf.text('Factura', 50, 100, { oblique: 20 }));
     expect(await readTexts(file)).toEqual(['Factura']);

@@ -45,7 +45,7 @@ function readGlyphs(
     // PDFium reports a hyphen at the end of a line as a control character.
     if (api.FPDFText_IsHyphen(textPage, index) === 1) return '-';
     const character = String.fromCharCode(api.FPDFText_GetUnicode(textPage, index));
-    return character.replace(CONTROL_CHARACTER, ' ');
+    return character.normalize('NFKC').replace(CONTROL_CHARACTER, '\n');
   }
 
   /** In radians clockwise. FPDFText_GetCharAngle would report the slant of italics too. */
@@ -79,7 +79,7 @@ function getMostFrequentRotation(glyphs: Glyph[]): Rotation {
   const counts = { 0: 0, 90: 0, 180: 0, 270: 0 };
   let mostFrequent: Rotation = 0;
   for (const { text, rotation } of glyphs) {
-    if (text !== ' ') counts[rotation]++;
+    if (text.trim() !== '') counts[rotation]++;
     if (counts[rotation] > counts[mostFrequent]) mostFrequent = rotation;
   }
   return mostFrequent;
@@ -107,7 +107,7 @@ export function readTextLayer(
   const rotation = getMostFrequentRotation(glyphs);
   const segments = groupGlyphs(
     glyphs
-      .filter((glyph) => glyph.rotation === rotation || glyph.text === ' ')
+      .filter((glyph) => glyph.rotation === rotation || glyph.text.trim() === '')
       .map((glyph) => toUprightRun(glyph, size)),
   );
   if (segments.length === 0) return undefined;

@@ -1,5 +1,6 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { getPriority, setPriority } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
@@ -23,11 +24,14 @@ function getLoaderArguments(entryPath: string): string[] {
   return ['--import', pathToFileURL(createRequire(modulePath).resolve('tsx')).href];
 }
 
-export function forkChild(entryPath: string): ChildProcess {
-  return fork(entryPath, {
+export function forkChild(entryPath: string, priority: number): ChildProcess {
+  const child = fork(entryPath, {
     env: CHILD_ENVIRONMENT,
     execArgv: getLoaderArguments(entryPath),
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
+  // A higher number is a lower priority, the only change that needs no privilege.
+  if (child.pid && priority > getPriority()) setPriority(child.pid, priority);
+  return child;
 }

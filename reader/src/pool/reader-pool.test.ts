@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
+import { constants, getPriority } from 'node:os';
 import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -31,6 +32,12 @@ test('serves jobs while another process is blocked', async () => {
   const { runCommand } = startPool({ processCount: 2 });
   runCommand('block');
   expect(await runCommand('getPid')).toBeTypeOf('number');
+});
+
+test('lowers the priority of its processes', async () => {
+  const priority = Math.min(getPriority() + 1, constants.priority.PRIORITY_LOW);
+  const pid = await startPool({ priority }).runCommand('getPid');
+  expect(getPriority(pid)).toBe(priority);
 });
 
 test('passes a ReadError on and keeps the process', async () => {

@@ -1,4 +1,4 @@
-import { availableParallelism } from 'node:os';
+import { availableParallelism, getPriority } from 'node:os';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Reading } from '@cuadre/core';
 import { type InvoiceReader, ReadError, type ReadOptions } from '../invoice-reader.ts';
@@ -14,6 +14,8 @@ export interface ReaderPoolOptions {
   maxQueueBytes?: number;
   /** How long one job may run, not counting its wait. */
   timeoutMs?: number;
+  /** The processes' scheduling priority, from `os.constants.priority`. By default, the caller's. */
+  priority?: number;
   /** The script that each process runs. */
   entryPath?: string;
 }
@@ -135,7 +137,15 @@ export function createReaderPool({
   maxQueueLength = 16 * processCount,
   maxQueueBytes = 256 * 1024 * 1024,
   timeoutMs = 90_000,
+  priority = getPriority(),
   entryPath = CHILD_ENTRY_PATH,
 }: ReaderPoolOptions = {}): InvoiceReader {
-  return new ReaderPool({ processCount, maxQueueLength, maxQueueBytes, timeoutMs, entryPath });
+  return new ReaderPool({
+    processCount,
+    maxQueueLength,
+    maxQueueBytes,
+    timeoutMs,
+    priority,
+    entryPath,
+  });
 }

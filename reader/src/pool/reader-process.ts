@@ -15,6 +15,7 @@ export interface Job {
 interface ReaderProcessOptions {
   entryPath: string;
   timeoutMs: number;
+  priority: number;
   onIdle(): void;
 }
 
@@ -31,7 +32,7 @@ export class ReaderProcess {
   constructor(options: ReaderProcessOptions) {
     this.options = options;
     this.timer = setTimeout(() => this.stop('did not start'), START_TIMEOUT_MS);
-    this.child = forkChild(options.entryPath);
+    this.child = forkChild(options.entryPath, options.priority);
     this.child.on('message', (message: ChildMessage) => this.handleMessage(message));
     this.child.on('error', (error) => this.stop(`failed: ${error.message}`));
     this.exited = new Promise((resolve) => {
