@@ -42,7 +42,7 @@ function isOneDigitLonger(longer: string, shorter: string): boolean {
 }
 
 /** How likely it is that `amount` is `cents`, printed in full, cut short or misread. */
-export function getSimilarity(amount: LabeledAmount, cents: number): number {
+function getSimilarity(amount: LabeledAmount, cents: number): number {
   if (amount.cents === cents) return SIMILARITY.exact;
   const { digits, decimalCount, span } = amount;
   const expected = String(cents);

@@ -15,7 +15,7 @@ import {
   type AmountRole,
   type RoleWeights,
 } from './amount-roles.ts';
-import { findPrintedAmounts, type PrintedAmount } from './printed-amounts.ts';
+import { findPrintedAmounts, hasCurrencySign, type PrintedAmount } from './printed-amounts.ts';
 
 export interface LabeledAmount extends PrintedAmount {
   /** From 0 to 1: how firmly the layout ties the amount to a label of each role. */
@@ -59,10 +59,6 @@ function findRateRole(text: string): AmountRole | undefined {
 function isLabel(span: Span): boolean {
   const text = getText(span).replace(CURRENCY_MARK, '');
   return countLetters(text) >= 2 || findRateRole(text) !== undefined;
-}
-
-function hasCurrencySign({ row, start }: Span): boolean {
-  return /[$€£] ?$/.test(row.text.slice(0, start));
 }
 
 /** A whole number is usually a quantity or a code, unless it is marked as money or ends its row. */

@@ -38,7 +38,13 @@ const AMOUNT_SHAPES = [
   // The decimal point was lost.
   /^(\d{1,3}(?:[.,]\d{3})+)(\d{2})$/,
 ];
+/** "$ 285.000", in a currency without cents. */
+const POINT_GROUPED_SHAPE = /^([1-9]\d{0,2}\.\d{3})()$/;
 const MAX_CENTS = 1e13;
+
+export function hasCurrencySign({ row, start }: Span): boolean {
+  return /[$€£] ?$/.test(row.text.slice(Math.max(0, start - 2), start));
+}
 
 function readAmount(span: Span, isDecimalUsual: boolean): PrintedAmount | undefined {
   const { numericText } = span.row;
@@ -47,7 +53,11 @@ function readAmount(span: Span, isDecimalUsual: boolean): PrintedAmount | undefi
   const text = numericText
     .slice(span.start, span.end)
     .replace(/\D+/g, (separator) => (separator.includes(',') ? ',' : '.'));
-  const match = AMOUNT_SHAPES.map((shape) => shape.exec(text)).find(Boolean);
+  const shapes =
+    !isDecimalUsual && hasCurrencySign(span)
+      ? [POINT_GROUPED_SHAPE, ...AMOUNT_SHAPES]
+      : AMOUNT_SHAPES;
+  const match = shapes.map((shape) => shape.exec(text)).find(Boolean);
   if (!match) return undefined;
   const [, integerPart = '', decimals = ''] = match;
   if (decimals === '' && NON_AMOUNT_PREFIX.test(numericText.slice(0, span.start))) return undefined;

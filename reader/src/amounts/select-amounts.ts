@@ -16,7 +16,7 @@ import { listAmountsWithRole } from './label-amounts.ts';
 import { rankBreakdowns, type ScoredBreakdown } from './rank-breakdowns.ts';
 
 /** Below this, no label and no arithmetic shows that any amount is the total. */
-const MIN_SCORE = 2;
+const MIN_SCORE = 1.4;
 const MIN_SCORE_MARGIN = 1;
 const MIN_CLEAR_LABEL_SCORE = 2;
 const WEAK_LABEL_SCORE = 1;

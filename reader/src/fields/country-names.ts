@@ -17,8 +17,10 @@ const ALIASES: Record<string, string[]> = {
   AE: ['UAE'],
 };
 
-/** A state's abbreviation and a ZIP code. */
-const US_ADDRESS = /[A-Z], ?(?!CP)[A-Z]{2},? \d{5}(-\d{4})?$/;
+const US_STATES =
+  `AK AL AR AZ CA CO CT DC DE FL GA HI IA ID IL IN KS KY LA MA MD ME MI MN MO MS MT NC ND
+  NE NH NJ NM NV NY OH OK OR PA RI SC SD TN TX UT VA VT WA WI WV WY`.split(/\s+/);
+const US_ADDRESS = new RegExp(`[A-Z](, ?| )(${US_STATES.join('|')}),? ?\\d{5}(-\\d{4})?$`);
 
 function removeNonLetters(foldedText: string): string {
   return foldedText.replace(/^\s*THE |[^A-Z]/g, '');

@@ -42,7 +42,7 @@ function listIdentifiers(row: Row): Span[] {
 
 /** A European VAT number starts with a country's two letters, sometimes set apart. */
 function extendOverCountryPrefix(span: Span): Span {
-  const prefix = /(?<=: ?)[A-Z]{2} $/.exec(span.row.text.slice(0, span.start));
+  const prefix = /(?<=[:.#] ?|VAT )(?!NO|NR|ID)[A-Z]{2} $/.exec(span.row.text.slice(0, span.start));
   return { ...span, start: prefix?.index ?? span.start };
 }
 

@@ -36,6 +36,7 @@ describe('issue date', () => {
     'Periodo: 01/08/2026 al 31/08/2026\nFecha factura: 07/09/2026',
     'VALIDA PARA CREDITO FISCAL\n07/09/2026 10:58',
     'DIA   MES   AÑO\n07    09    2026',
+    'Fecha: 07/09/2026\nFecha         Valor\n01/09/2026    900.00\n01/09/2026    450.00',
     'Santo Domingo, 7 de septiembre de 2026',
   ])('picks it out of %j', (text) => {
     expect(parseText(text).values.issueDate).toBe(value);

@@ -1,4 +1,5 @@
 import { countDaysBetween, type Day } from '@cuadre/core';
+import { hasDecimalAmount } from '../layout/fold-text.ts';
 import { createClassifier } from '../layout/keywords.ts';
 import type { Row } from '../layout/rows.ts';
 import {
@@ -46,6 +47,7 @@ const LABEL_SCORES = { issue: 4, date: 3, secondary: 0, unrelated: -6, modified:
 const WEIGHTS = {
   hasTime: 1.5,
   followsTimestamp: -0.6,
+  isBesideAmount: -1.5,
   isRepeated: 1,
   isDamaged: -0.8,
   /** Bare digits may as well be an invoice number. */
@@ -108,6 +110,7 @@ function getFeatures(date: LabeledDate, dates: LabeledDate[], today?: Day): Date
   const others = dates.filter((other) => other !== date && !other.isDamaged);
   return {
     hasTime,
+    isBesideAmount: hasDecimalAmount(span.row.text.slice(span.end)) && !hasTime,
     followsTimestamp: dates
       .slice(0, dates.indexOf(date))
       .some((earlier) => isFollowedByTime(earlier.span)),

@@ -147,3 +147,12 @@ export function findIssuerName(rows: Row[], findings: Findings): Finding | undef
   if (!best || best.score < MIN_SCORE) return undefined;
   return createNameFinding(best.span, best.score >= MIN_CERTAIN_SCORE);
 }
+
+/** The first name with a legal form, wherever it is. Foreign suppliers often sign at the foot. */
+export function findCompanyName(rows: Row[], buyerName: string | undefined): Finding | undefined {
+  const span = rows
+    .flatMap(listCells)
+    .filter((cell) => LEGAL_FORM.test(getText(cell)) && isPossibleName(cell))
+    .find((cell) => getPrintedText(cell) !== buyerName && !isInBuyerBlock(rows, cell));
+  return span && createNameFinding(span, false);
+}

@@ -96,8 +96,11 @@ function readCandidate(rows: Row[], body: Span, series: Series): NcfCandidate | 
   const isLabeled = label === 'ncf' || label === 'modified';
   const hasSeriesLetter = startKind === 'letter';
   const isTypical = !label && !number.isRepaired && TYPICAL_START.test(getText(span));
-  const hasPrintedType = digits.charAt(0) === number.digits.charAt(0);
-  if (!isLabeled && !(hasSeriesLetter && hasPrintedType) && !isTypical) return undefined;
+  const hasPrintedStart = getText(span)
+    .replaceAll('O', '0')
+    .replace(/\W/g, '')
+    .startsWith(value.slice(0, 2));
+  if (!isLabeled && !hasPrintedStart && !isTypical) return undefined;
 
   const isRepaired = number.isRepaired || digits !== number.digits;
   // The series and the first digit of the type follow from the shape.

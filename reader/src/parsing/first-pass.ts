@@ -1,4 +1,4 @@
-import type { DocumentPage, QrEffort } from '../documents/index.ts';
+import type { DocumentPage } from '../documents/index.ts';
 import { parseQrLink, type QrLink } from '../ecf/qr-link.ts';
 import type { ParsedInvoice } from '../fields/finding.ts';
 import type { ReadOptions } from '../invoice-reader.ts';
@@ -32,12 +32,9 @@ export function createPass(
 }
 
 /** The code is printed on the first or the last page. */
-export async function findQrLink(
-  pages: DocumentPage[],
-  effort: QrEffort,
-): Promise<QrLink | undefined> {
+async function findQrLink(pages: DocumentPage[]): Promise<QrLink | undefined> {
   for (const page of new Set([...pages.slice(0, 1), ...pages.slice(-1)])) {
-    const qrLink = (await page.readQrCodes(effort)).map(parseQrLink).find(Boolean);
+    const qrLink = (await page.readQrCodes('quick')).map(parseQrLink).find(Boolean);
     if (qrLink) return qrLink;
   }
   return undefined;
@@ -50,7 +47,7 @@ async function parseWithQrCode(
 ): Promise<Pass> {
   const pass = createPass(texts, undefined, options);
   const mayBeElectronic = pass.findings.ncf?.value.startsWith('E') ?? options.form !== '609';
-  const qrLink = mayBeElectronic ? await findQrLink(pages, 'quick') : undefined;
+  const qrLink = mayBeElectronic ? await findQrLink(pages) : undefined;
   return qrLink ? createPass(texts, qrLink, options) : pass;
 }
 

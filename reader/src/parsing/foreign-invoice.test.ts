@@ -94,6 +94,22 @@ describe('foreign invoices', () => {
     expect(readValues('Amount due    $75.00').total).toBe('75.00');
   });
 
+  it('finds a supplier that is named only at the foot', () => {
+    const text =
+      'Bill to: Taller Uno\nTotal    $75.00\n\n\n\n\n\nNimbus Lane, Inc.\nAustin TX 78701';
+    expect(readValues(text)).toMatchObject({ issuerName: 'Nimbus Lane, Inc.', country: '840' });
+  });
+
+  it('reads a point as the thousands separator of a currency without cents', () => {
+    expect(readValues('Total COP    $ 285.000').total).toBe('285000.00');
+  });
+
+  it('does not take an invoice number for a damaged NCF', () => {
+    expect(readValues('Invoice No.: BC20261203\nTotal    $75.00').documentNumber).toBe(
+      'BC20261203',
+    );
+  });
+
   it('flags a bare dollar sign outside the United States', () => {
     const { currency } = parseText('Toronto, Canada\nTotal    $75.00', { form: '609' }).fields;
     expect(currency).toMatchObject({ value: 'USD', needsReview: true });

@@ -5,7 +5,7 @@ import { findImpliedCurrency, findStatedCurrency } from '../fields/currency.ts';
 import { CONFIDENCE, type Findings } from '../fields/finding.ts';
 import { findForeignSupplier } from '../fields/foreign-supplier.ts';
 import { findDates } from '../fields/issue-date.ts';
-import { findBuyerName, findIssuerName } from '../fields/names.ts';
+import { findBuyerName, findCompanyName, findIssuerName } from '../fields/names.ts';
 import type { ReadOptions } from '../invoice-reader.ts';
 import type { Row } from '../layout/rows.ts';
 
@@ -27,6 +27,7 @@ export function parseForeignInvoice(rows: Row[], { filerTaxId, today }: ReadOpti
     findImpliedCurrency(rows) ??
     (rows.some(({ text }) => text.includes('$')) ? assumedDollars : undefined);
   const buyerName = findBuyerName(rows, { total });
-  const issuerName = findIssuerName(rows, { ...supplier, buyerName });
+  const issuerName =
+    findIssuerName(rows, { ...supplier, buyerName }) ?? findCompanyName(rows, buyerName?.value);
   return { ...supplier, issuerName, buyerName, issueDate, currency, total };
 }

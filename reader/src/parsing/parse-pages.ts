@@ -36,7 +36,12 @@ function parseIfForeign(rows: Row[], options: ReadOptions): ParsedInvoice | unde
   const isExpected = options.form === '609';
   if (!isExpected && !hasForeignAddress(rows)) return undefined;
   // The payer's own B17 or E47 also belongs on the 609, and it is a Dominican document.
-  if (findNcfCandidates(rows).some(({ hasSeriesLetter }) => hasSeriesLetter)) return undefined;
+  if (
+    findNcfCandidates(rows).some(
+      ({ hasSeriesLetter, isRepaired }) => hasSeriesLetter && !isRepaired,
+    )
+  )
+    return undefined;
 
   const findings = parseForeignInvoice(rows, options);
   if (isExpected) return { findings, notices: [] };
