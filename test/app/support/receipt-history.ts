@@ -22,7 +22,8 @@ export function buildReceiptHistory(businessId: string, monthCount: number) {
   return Array.from({ length: monthCount * RECEIPTS_PER_MONTH }, (_, index) => {
     const period = addMonths('202612', -Math.floor(index / RECEIPTS_PER_MONTH));
     const receipt = buildReceipt({
-      id: randomUUID(),
+      // The last digit selects the storage page, so equal histories get equal pages.
+      id: randomUUID().slice(0, -1) + (index % 16).toString(16),
       businessId,
       form: '606',
       period,
