@@ -26,7 +26,7 @@ import { createHttpClient } from './http-client.ts';
 
 const LONG_REQUEST = { timeout: 180_000 };
 
-export interface WriteTarget {
+interface WriteTarget {
   collection: CollectionName;
   id: string;
   idempotencyKey: string;

@@ -1,17 +1,15 @@
 export { paywallOpened } from './activity-slice.ts';
 export { findArchivedFiles } from './archive/receipt-files.ts';
-export type { ArchivedFile, ReceiptFiles, ReceiptPage } from './archive/receipt-files.ts';
+export type { ReceiptFiles, ReceiptPage } from './archive/receipt-files.ts';
 export { useReceiptFiles } from './archive/use-receipt-files.ts';
 export * from './businesses/business-selectors.ts';
 export * from './businesses/business-thunks.ts';
 export { selectBatchProgress, selectExtraction } from './capture/capture-selectors.ts';
-export type { BatchProgress, Extraction } from './capture/capture-selectors.ts';
 export * from './capture/capture-thunks.ts';
 export * from './create-store.ts';
 export * from './filings/export-thunks.ts';
 export * from './hooks.ts';
 export { selectIsPaywallRequested, selectUsage, type Usage } from './quota/usage.ts';
-export type { NewReceipt, ReceiptEdit } from './receipts/edit-receipt.ts';
 export * from './receipts/draft-moves.ts';
 export * from './receipts/draft-selectors.ts';
 export * from './receipts/receipt-selectors.ts';
@@ -21,7 +19,7 @@ export {
   selectExportJobs,
   selectVoidedNcfs,
 } from './records/record-selectors.ts';
-export { addRecords, deleteRecord, updateRecord, type NewRecord } from './records/record-thunks.ts';
+export { addRecords, deleteRecord, updateRecord } from './records/record-thunks.ts';
 export * from './session/account-thunks.ts';
 export { updatePreferences } from './session/device-settings.ts';
 export * from './session/session-selectors.ts';
@@ -30,11 +28,11 @@ export * from './session/start-app.ts';
 export * from './spreadsheets/export-thunks.ts';
 export * from './spreadsheets/import-thunks.ts';
 export type { Spreadsheets } from './spreadsheets/load-spreadsheets.ts';
-export type { AppDispatch, AppThunk, RootState } from './state.ts';
+export type { AppThunk, RootState } from './state.ts';
 export {
   selectIsServerReachable,
   selectRefusedWrites,
   selectSyncStatus,
 } from './sync/sync-selectors.ts';
-export type { RefusedWrite, SyncStatus } from './sync/sync-selectors.ts';
+export type { RefusedWrite } from './sync/sync-selectors.ts';
 export * from './sync/sync-thunks.ts';

@@ -33,7 +33,7 @@ export function selectActivePeriod(state: RootState): Period {
   return state.data.selection.periodsByBusiness[business.id] ?? business.defaultPeriod;
 }
 
-export function selectIsBusinessLoaded(state: RootState, businessId: string): boolean {
+function selectIsBusinessLoaded(state: RootState, businessId: string): boolean {
   return businessId in state.data.views;
 }
 

@@ -100,10 +100,6 @@ export function setActivePeriod(period: Period): AppThunk {
   );
 }
 
-export function loadBusiness(businessId: string): AppThunk {
-  return createAccountThunk((context) => loadScopes(context, [businessId]));
-}
-
 export function loadAllBusinesses(): AppThunk {
   return createAccountThunk((context) => {
     const businessIds = selectBusinesses(context.getState()).map(({ id }) => id);

@@ -61,7 +61,7 @@ export function isDeletion(entry: OutboxEntry): boolean {
   return entry.operations.at(-1)?.type === 'delete';
 }
 
-export function applyPatch(record: AnyRecord, patch: Patch): AnyRecord {
+function applyPatch(record: AnyRecord, patch: Patch): AnyRecord {
   return isReceipt(record) ? applyReceiptPatch(record, patch) : { ...record, ...patch };
 }
 

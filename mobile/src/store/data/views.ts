@@ -25,7 +25,7 @@ export const EMPTY_VIEW: ScopeView = {
 };
 
 /** Returns the newest loaded version of a record. Another device may have changed its scope. */
-export function findLatestVersion(pages: PagesByScope, known: VersionedRecord): VersionedRecord {
+function findLatestVersion(pages: PagesByScope, known: VersionedRecord): VersionedRecord {
   const pageName = getPageName(known);
   return Object.values(pages)
     .flatMap((scopePages) => scopePages[pageName] ?? [])
