@@ -4,6 +4,9 @@ import { App } from '../../mobile/App.tsx';
 import { TestDevice } from '../app/support/test-device.ts';
 import { TestEnvironment } from '../app/support/test-environment.ts';
 
+// Only `findBy…` queries advance these timers, so no debounce elapses on a slow machine.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
 /** Renders the whole app on an in-memory phone, and signs in to Home. */
 export async function renderApp(environment = new TestEnvironment()) {
   // jest-expo's image loader takes callbacks, where React Native expects a promise.

@@ -9,6 +9,7 @@ import type { Filer } from '../records/business.ts';
 import { getFirstDay } from '../values/period.ts';
 import { recallCounterparty } from './counterparty-memory.ts';
 import { mapReadFields, type ReadReceiptFields } from './read-fields.ts';
+import { listActiveNotices, listFlaggedFields } from './reading-doubts.ts';
 import type { FieldEvidence, Reading } from './reading.ts';
 
 interface ReadingInput {
@@ -140,7 +141,7 @@ export function canAcceptUnseen(receipt: ValidatedReceipt): boolean {
     receipt.awaiting === 'review' &&
     receipt.extractionConfidence !== null &&
     receipt.issues.length === 0 &&
-    receipt.readingNotices.length === 0 &&
-    !Object.values(receipt.fieldEvidence).some(({ needsReview }) => needsReview)
+    listActiveNotices(receipt).length === 0 &&
+    listFlaggedFields(receipt).length === 0
   );
 }

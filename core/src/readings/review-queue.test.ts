@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import {
   BUSINESS,
   createBlankReceipt,
+  createPaymentAbroad,
   createPurchase,
   TODAY,
 } from '../../../test/filings/records.ts';
@@ -33,6 +34,26 @@ describe('groupDrafts', () => {
       clean: [clean],
       unread: [unread],
     });
+  });
+
+  test('counts a purchase whose only doubt is the name as clean', () => {
+    const draft = createDraft({
+      counterpartyName: 'Ferreteria',
+      fieldEvidence: { counterpartyName: { confidence: 0.5, needsReview: true } },
+    });
+    expect(groupDrafts([draft]).clean).toEqual([draft]);
+  });
+
+  test('counts a foreign invoice as clean once it is moved from the 606 to the 609', () => {
+    const drafts = validateAll(
+      createPaymentAbroad({
+        awaiting: 'review',
+        extractionConfidence: 1,
+        fieldEvidence: { ncf: { confidence: 0, needsReview: true } },
+        readingNotices: ['notFiscalDocument'],
+      }),
+    );
+    expect(groupDrafts(drafts).clean).toEqual(drafts);
   });
 
   test('puts a draft with an error before an earlier flagged one', () => {

@@ -5,6 +5,7 @@ import { compareByCreation } from '../receipts/validation-context.ts';
 import type { ExportJob } from '../records/export-job.ts';
 import { addMonths, getPeriod, type Period } from '../values/period.ts';
 import { canAcceptUnseen } from './apply-reading.ts';
+import { listFlaggedFields } from './reading-doubts.ts';
 import { suggestPeriod } from './suggest-move.ts';
 
 export interface DraftGroups {
@@ -41,15 +42,11 @@ export function groupDrafts(receipts: readonly ValidatedReceipt[]): DraftGroups 
 }
 
 /** Lists the fields that have an issue or, in a draft, were flagged by the reader. */
-export function listDoubtfulFields({
-  awaiting,
-  fieldEvidence,
-  issues,
-}: ValidatedReceipt): InvoiceField[] {
+export function listDoubtfulFields(receipt: ValidatedReceipt): InvoiceField[] {
+  const flaggedFields = receipt.awaiting === null ? [] : listFlaggedFields(receipt);
   return INVOICE_FIELDS.filter(
     (field) =>
-      issues.some((issue) => issue.field === field) ||
-      (awaiting !== null && fieldEvidence[field]?.needsReview),
+      flaggedFields.includes(field) || receipt.issues.some((issue) => issue.field === field),
   );
 }
 

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { trackSystemDialog, useServices } from '../../services/index.ts';
 
 /** `blocked`: only the system settings can grant the permission. */
-export type CameraAccess = 'requesting' | 'granted' | 'denied' | 'blocked' | 'unavailable';
+type CameraAccess = 'requesting' | 'granted' | 'denied' | 'blocked' | 'unavailable';
 
 async function requestCameraAccess(): Promise<CameraAccess> {
   try {

@@ -1,6 +1,7 @@
 import {
   countErrors,
   describeIssue,
+  listActiveNotices,
   listDoubtfulFields,
   suggestMove,
   type ValidatedReceipt,
@@ -39,7 +40,7 @@ function useDoubtText(draft: ValidatedReceipt): string | null {
       ? t('queue.otherBusiness', { business })
       : t(`review.move.${move.reason}`, { form: move.form });
   }
-  const [notice] = draft.readingNotices;
+  const [notice] = listActiveNotices(draft);
   if (notice) return t(`review.notices.${notice}`);
   const [issue] = draft.issues;
   if (issue) return describeIssue(issue, language);

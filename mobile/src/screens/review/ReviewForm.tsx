@@ -62,8 +62,8 @@ export function ReviewForm({ files, shouldAutoFocus }: ReviewFormProps): ReactNo
         {(isSaved || receipt.extractionConfidence !== null) && (
           <SummaryCard onShowDoubt={focusNextDoubt} />
         )}
-        <ReadingBanners />
         <DestinationSuggestion />
+        <ReadingBanners />
         <PeriodSuggestion />
         {receipt.form === '609' ? <ForeignSections /> : <DomesticSections />}
         <MoreDetails />

@@ -24,7 +24,7 @@ export interface FieldFocus {
 }
 
 export function useFieldFocus({ fieldEvidence }: Receipt): FieldFocus {
-  // In the order of mounting, which is the order on screen.
+  // In the order in which React attaches the refs, which is the order on screen.
   const controlsRef = useRef(new Map<string, FieldControl>());
   // An edit drops a field's evidence, but its box is still needed while the user corrects it.
   const boxesRef = useRef(new Map<string, Box>());
@@ -36,7 +36,8 @@ export function useFieldFocus({ fieldEvidence }: Receipt): FieldFocus {
     highlightedBox,
     visitedFields,
     registerControl(field, control) {
-      controlsRef.current.set(field, control);
+      if (control.input ?? control.picker) controlsRef.current.set(field, control);
+      else controlsRef.current.delete(field);
     },
     handleFocus(field) {
       const box = fieldEvidence[field]?.box ?? boxesRef.current.get(field);
@@ -48,9 +49,7 @@ export function useFieldFocus({ fieldEvidence }: Receipt): FieldFocus {
       setVisitedFields((fields) => (fields.includes(field) ? fields : [...fields, field]));
     },
     focusNextField(fields, revealPicker) {
-      const entries = [...controlsRef.current].filter(
-        ([field, { input, picker }]) => fields.includes(field) && (input ?? picker),
-      );
+      const entries = [...controlsRef.current].filter(([field]) => fields.includes(field));
       const lastIndex = entries.findIndex(([field]) => field === lastFocusedRef.current);
       const entry = entries[lastIndex + 1] ?? entries[0];
       if (!entry) return;

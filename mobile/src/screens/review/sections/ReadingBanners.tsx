@@ -1,4 +1,4 @@
-import { listEnteredFields } from '@cuadre/core';
+import { listActiveNotices, listEnteredFields } from '@cuadre/core';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -108,12 +108,12 @@ function ExtractionBanner(): ReactNode {
 
 export function ReadingBanners(): ReactNode {
   const { t } = useTranslation();
-  const { awaiting, readingNotices } = useReceiptEditor().receipt;
-  if (awaiting === null) return null;
+  const { receipt } = useReceiptEditor();
+  if (receipt.awaiting === null) return null;
   return (
     <>
       <ExtractionBanner />
-      {readingNotices.map((notice) => (
+      {listActiveNotices(receipt).map((notice) => (
         <Banner key={notice} tone="warning" message={t(`review.notices.${notice}`)} />
       ))}
     </>

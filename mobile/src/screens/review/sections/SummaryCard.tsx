@@ -72,7 +72,7 @@ export function SummaryCard({ onShowDoubt }: { onShowDoubt: () => void }): React
           </Text>
         </View>
         {receipt.form !== '609' && (
-          <View className="items-end">
+          <View>
             <Text variant="overline" tone="inverse-muted">
               {t('review.fields.itbis')}
             </Text>
