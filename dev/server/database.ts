@@ -10,12 +10,20 @@ function getAdminUrl(): URL {
   return url;
 }
 
+/** Creating a database that exists is not an error. */
 async function runAdminStatement(statement: string): Promise<void> {
-  const connectionString = getAdminUrl().href;
-  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 15_000 });
-  await client.connect();
+  const { href, host } = getAdminUrl();
+  const client = new pg.Client({ connectionString: href, connectionTimeoutMillis: 15_000 });
   try {
+    await client.connect();
     await client.query(statement);
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException;
+    if (code === DUPLICATE_DATABASE) return;
+    throw new SetupError(
+      `Cannot use PostgreSQL at ${host} (${message || code}). ` +
+        'Set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/ with a role that has CREATEDB.',
+    );
   } finally {
     await client.end();
   }
@@ -23,16 +31,8 @@ async function runAdminStatement(statement: string): Promise<void> {
 
 /** Creates `databaseName` on the server at DATABASE_URL unless it exists, and returns its URL. */
 export async function ensureDatabase(databaseName: string): Promise<string> {
+  await runAdminStatement(`create database ${pg.escapeIdentifier(databaseName)}`);
   const url = getAdminUrl();
-  await runAdminStatement(`create database ${pg.escapeIdentifier(databaseName)}`).catch(
-    (error: NodeJS.ErrnoException) => {
-      if (error.code === DUPLICATE_DATABASE) return;
-      throw new SetupError(
-        `Cannot create a database on PostgreSQL at ${url.host} (${error.message || error.code}). ` +
-          'Set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/ with a role that has CREATEDB.',
-      );
-    },
-  );
   url.pathname = `/${databaseName}`;
   return url.href;
 }

@@ -15,7 +15,6 @@ import { queryDatabase } from './database.ts';
 
 const REPOSITORY_ROOT = fileURLToPath(new URL('../../..', import.meta.url));
 const RUNTIME_PATHS = ['backend/migrations', 'backend/views', 'mobile/assets'];
-const START_ARGUMENTS = rootPackage.scripts.start.replace('exec node ', '').split(' ');
 
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
 export type ProductionServer = Awaited<ReturnType<Deployment['startServer']>>;
@@ -35,9 +34,10 @@ async function buildRelease(directory: string) {
 }
 
 async function spawnServer(directory: string, settings: Record<string, string>) {
-  const child = spawn(process.execPath, START_ARGUMENTS, {
+  const child = spawn(rootPackage.scripts.start, {
+    shell: true,
     cwd: directory,
-    env: { ...settings, HOME: directory, TMPDIR: directory },
+    env: { ...settings, PATH: process.env.PATH, HOME: directory, TMPDIR: directory },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr])

@@ -7,7 +7,6 @@ import {
 } from '@cuadre/core';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Context } from '../../context.ts';
-import { ApiError } from '../../lib/api-error.ts';
 import { computeHmac } from '../../lib/hmac.ts';
 import { runWithAccountLock } from '../account-scope.ts';
 import { getActiveBusiness } from '../businesses.ts';
