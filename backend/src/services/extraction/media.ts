@@ -4,10 +4,11 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Context } from '../../context.ts';
-import { getFirstRow, runTransaction } from '../../db/database.ts';
+import { getFirstRow } from '../../db/database.ts';
 import { mediaChunks } from '../../db/schema/media-chunks.ts';
 import { ApiError } from '../../lib/api-error.ts';
 import type { ReserveBytes } from '../../lib/upload-budget.ts';
+import { runWithAccountLock } from '../account-scope.ts';
 
 const CIPHER_ALGORITHM = 'aes-256-gcm';
 // A constant IV is safe because each key encrypts exactly one message.
@@ -78,9 +79,9 @@ export async function storeMedia(context: Context, userId: string, file: Buffer)
   const key = randomBytes(32);
   const cipher = createCipheriv(CIPHER_ALGORITHM, key, INITIALIZATION_VECTOR);
   const expiresAt = addMinutes(context.getNow(), MEDIA_LIFETIME_MINUTES);
-  await runTransaction(context.database, async (transaction) => {
+  await runWithAccountLock(context, userId, async ({ executor }) => {
     for (let offset = 0; offset < file.length; offset += CHUNK_BYTES) {
-      await transaction.insert(mediaChunks).values({
+      await executor.insert(mediaChunks).values({
         mediaId: storageId,
         chunkIndex: offset / CHUNK_BYTES,
         userId,
