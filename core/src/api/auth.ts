@@ -48,4 +48,3 @@ export const accountSchema = z.object({
   user: userSchema,
   businesses: z.array(COLLECTIONS.businesses.resource),
 });
-export type Account = z.infer<typeof accountSchema>;

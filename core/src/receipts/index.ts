@@ -6,13 +6,8 @@ export * from './issue.ts';
 export * from './receipt.ts';
 export * from './classification.ts';
 export { describeIssue } from './describe-issue.ts';
-export type { IssueCode } from './messages/es.ts';
 export * from './payment.ts';
 export { validateReceipt, validateReceipts } from './validate-receipt.ts';
-export {
-  compareByCreation,
-  createValidationContext,
-  type ValidationContext,
-} from './validation-context.ts';
+export { createValidationContext } from './validation-context.ts';
 export * from './labels.ts';
 export * from './edit-receipt.ts';

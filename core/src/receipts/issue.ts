@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { receiptSchema } from './receipt.ts';
 
-export const issueSchema = z.object({
+const issueSchema = z.object({
   code: z.string(),
   /** The property that the user changes to resolve the issue. */
   field: z.string(),

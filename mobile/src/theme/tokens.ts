@@ -34,7 +34,7 @@ const light = {
   'chart-deductible': '#4D8DFF',
 };
 
-export type ColorName = keyof typeof light;
+type ColorName = keyof typeof light;
 export type Palette = Record<ColorName, string>;
 
 const dark: Palette = {
