@@ -2,6 +2,7 @@ import type { Size } from '../page-geometry.ts';
 import { CHANNEL_COUNT, type Raster, toRaster, toSharp } from '../raster.ts';
 import { findRegions, type Region } from './find-regions.ts';
 import type { Network, PlanarImage } from './network.ts';
+import { getToneCurve } from './tone-curve.ts';
 
 const SIDE_MULTIPLE = 32;
 const MAX_SIDE = 6400;
@@ -27,11 +28,9 @@ function getInputSize({ width, height }: Size, pixelBudget: number): Size {
 function normalizeRaster({ pixels, width, height }: Raster): PlanarImage {
   const pixelCount = width * height;
   const values = new Float32Array(CHANNEL_COUNT * pixelCount);
+  const toneCurve = getToneCurve(pixels);
   PLANES.forEach(({ channelIndex, mean, deviation }, planeIndex) => {
-    const lookupTable = Float32Array.from(
-      { length: 256 },
-      (_, value) => (value / 255 - mean) / deviation,
-    );
+    const lookupTable = toneCurve.map((value) => (value - mean) / deviation);
     const plane = values.subarray(planeIndex * pixelCount);
     for (let index = 0; index < pixelCount; index++) {
       const value = pixels[index * CHANNEL_COUNT + channelIndex] ?? 0;

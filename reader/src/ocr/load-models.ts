@@ -25,7 +25,8 @@ export async function loadOcrModels(): Promise<OcrModels> {
     classes.map(({ classIndex }) => classIndex),
   );
   return {
-    detector: await loadNetwork(detectorGraph.encode()),
+    // An arena never shrinks, so it would hold the detector's peak memory for good.
+    detector: await loadNetwork(detectorGraph.encode(), { enableCpuMemArena: false }),
     recognizer: await loadNetwork(recognizerGraph.encode()),
     classes,
   };

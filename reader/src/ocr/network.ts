@@ -2,7 +2,7 @@ import { InferenceSession, Tensor } from 'onnxruntime-node';
 import type { Size } from '../page-geometry.ts';
 import { CHANNEL_COUNT } from '../raster.ts';
 
-/** A normalized image as blue, green and red planes, the input of all three PP-OCR models. */
+/** A normalized image as blue, green and red planes, the input of both PP-OCR models. */
 export interface PlanarImage extends Size {
   values: Float32Array;
 }
@@ -17,8 +17,11 @@ const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   logSeverityLevel: 3,
 };
 
-export async function loadNetwork(model: Uint8Array): Promise<Network> {
-  const session = await InferenceSession.create(model, SESSION_OPTIONS);
+export async function loadNetwork(
+  model: Uint8Array,
+  options: InferenceSession.SessionOptions = {},
+): Promise<Network> {
+  const session = await InferenceSession.create(model, { ...SESSION_OPTIONS, ...options });
   return async ({ values, width, height }) => {
     const input = new Tensor('float32', values, [1, CHANNEL_COUNT, height, width]);
     const [output] = Object.values(await session.run({ x: input }));

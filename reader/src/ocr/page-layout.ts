@@ -7,7 +7,7 @@ import type { OcrModels } from './load-models.ts';
 import { findReadingDirection } from './reading-direction.ts';
 
 const STANDARD_DETECTOR_PIXELS = 560_000;
-const CLOSE_DETECTOR_PIXELS = 1_300_000;
+const CLOSE_DETECTOR_PIXELS = 1_100_000;
 
 /** A page turned by `rotation`, and the lines that were detected on it. */
 export interface PageLayout {

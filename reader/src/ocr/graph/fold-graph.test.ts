@@ -24,7 +24,8 @@ test.each([
   const model = readFileSync(MODEL_PATHS[name]);
   const graph = new ModelGraph(model);
   edit(graph);
-  const [runOriginal, runEdited] = await Promise.all([model, graph.encode()].map(loadNetwork));
+  const runOriginal = await loadNetwork(model);
+  const runEdited = await loadNetwork(graph.encode());
 
   const expected = await runOriginal(sampleTitle(height));
   const actual = await runEdited(sampleTitle(height));
