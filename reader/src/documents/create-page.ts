@@ -33,6 +33,7 @@ export function createPage(models: OcrModels, source: PageSource): DocumentPage 
       return { ...(await recognizeLine(models, raster, toTextBox(corners), CROPS[crop])), corners };
     },
     async readQrCodes(effort) {
+      if (cachedLayout) return readQrCodes(cachedLayout.raster, effort);
       if (effort === 'thorough') return readQrCodes(source.renderRaster(), effort);
       cachedPreview ??= source.renderPreview();
       return readQrCodes(cachedPreview, effort);

@@ -25,8 +25,7 @@ export async function loadOcrModels(): Promise<OcrModels> {
     classes.map(({ classIndex }) => classIndex),
   );
   return {
-    // An arena never shrinks, so it would hold the detector's peak memory for good.
-    detector: await loadNetwork(detectorGraph.encode(), { enableCpuMemArena: false }),
+    detector: await loadNetwork(detectorGraph.encode()),
     recognizer: await loadNetwork(recognizerGraph.encode()),
     classes,
   };

@@ -17,11 +17,8 @@ const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   logSeverityLevel: 3,
 };
 
-export async function loadNetwork(
-  model: Uint8Array,
-  options: InferenceSession.SessionOptions = {},
-): Promise<Network> {
-  const session = await InferenceSession.create(model, { ...SESSION_OPTIONS, ...options });
+export async function loadNetwork(model: Uint8Array): Promise<Network> {
+  const session = await InferenceSession.create(model, SESSION_OPTIONS);
   return async ({ values, width, height }) => {
     const input = new Tensor('float32', values, [1, CHANNEL_COUNT, height, width]);
     const [output] = Object.values(await session.run({ x: input }));

@@ -15,9 +15,13 @@ export const CHILD_ENTRY_PATH = path.join(
 /** The child's whole environment: it parses untrusted files, so it inherits no secret. */
 const CHILD_ENVIRONMENT = {
   ORT_DISABLE_TELEMETRY: '1',
-  // With one glibc arena per thread, freed image buffers are not reused and memory keeps growing.
+  // With its defaults, glibc keeps freed image buffers in fragmented per-thread heaps.
   MALLOC_ARENA_MAX: '1',
+  MALLOC_MMAP_THRESHOLD_: String(1024 * 1024),
 };
+
+/** V8 sizes its heap by the machine's memory unless it is told otherwise. In megabytes. */
+const HEAP_ARGUMENTS = ['--max-semi-space-size=4', '--max-old-space-size=384'];
 
 function getLoaderArguments(entryPath: string): string[] {
   if (path.extname(entryPath) !== '.ts') return [];
@@ -27,7 +31,7 @@ function getLoaderArguments(entryPath: string): string[] {
 export function forkChild(entryPath: string, priority: number): ChildProcess {
   const child = fork(entryPath, {
     env: CHILD_ENVIRONMENT,
-    execArgv: getLoaderArguments(entryPath),
+    execArgv: [...HEAP_ARGUMENTS, ...getLoaderArguments(entryPath)],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
