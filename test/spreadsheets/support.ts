@@ -1,7 +1,12 @@
 import { buildReceipt } from '@cuadre/core';
-import { matchColumns, previewImport, readSpreadsheet } from '@cuadre/core/spreadsheets';
+import {
+  matchColumns,
+  previewImport,
+  readSpreadsheet,
+  type ImportInput,
+} from '@cuadre/core/spreadsheets';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import writeXlsxFile from 'write-excel-file/node';
+import writeXlsxFile, { type Row } from 'write-excel-file/node';
 import {
   BUSINESS,
   COMPANY_RNC,
@@ -27,15 +32,16 @@ export function createCsv(overridesList: Record<string, string>[]) {
   return lines.map((cells) => cells.join(';')).join('\n');
 }
 
-export function createXlsx(rowsOrSheets): Promise<Buffer> {
-  return writeXlsxFile(rowsOrSheets).toBuffer();
+export function createXlsx(rows: Row[]): Promise<Buffer> {
+  return writeXlsxFile(rows).toBuffer();
 }
 
 /** Returns `workbook` with the XML of its first sheet transformed. */
 export function editSheetXml(workbook: Uint8Array, transform: (xml: string) => string) {
   const path = 'xl/worksheets/sheet1.xml';
   const parts = unzipSync(workbook);
-  return zipSync({ ...parts, [path]: strToU8(transform(strFromU8(parts[path]))) }, { level: 1 });
+  const xml = strFromU8(parts[path] ?? new Uint8Array());
+  return zipSync({ ...parts, [path]: strToU8(transform(xml)) }, { level: 1 });
 }
 
 export function readContent(content: string | Uint8Array, fileName = 'archivo') {
@@ -64,11 +70,11 @@ export async function previewFile(content: string | Uint8Array, overrides = {}) 
 }
 
 /** Returns `records` with everything that importing `content` adds to them. */
-export async function importFile(content: string | Uint8Array, records = {}) {
+export async function importFile(content: string | Uint8Array, records: Partial<ImportInput> = {}) {
   const { receipts = [], consumerTotals = [] } = records;
   const { changes } = await previewFile(content, records);
   const patchById = new Map(changes.payments.map(({ receiptId, patch }) => [receiptId, patch]));
-  const addIdentity = (fields) => ({ ...createRecordFields(), ...fields });
+  const addIdentity = <Fields>(fields: Fields) => ({ ...createRecordFields(), ...fields });
   return {
     ...records,
     receipts: [

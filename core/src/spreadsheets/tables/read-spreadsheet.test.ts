@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import writeXlsxFile from 'write-excel-file/node';
 import { createXlsx, editSheetXml, readContent } from '../../../../test/spreadsheets/support.ts';
 import { LIMITS } from '../../limits.ts';
 
@@ -71,11 +72,11 @@ test.each([
 });
 
 test('lists the sheets that have the required columns first', async () => {
-  const workbook = await createXlsx([
+  const workbook = await writeXlsxFile([
     { sheet: 'Notas', data: [['Preparado para el contador']] },
     { sheet: 'Anulados', data: ROWS.map((cells) => cells.slice(0, 2)) },
     { sheet: 'Ventas', data: ROWS },
-  ]);
+  ]).toBuffer();
 
   expect((await readContent(workbook)).tables.map(({ name }) => name)).toEqual([
     'Ventas',
