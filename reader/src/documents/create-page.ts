@@ -41,7 +41,7 @@ export function createPage(models: OcrModels, source: PageSource): DocumentPage 
     async renderJpeg() {
       // Does not fill the cache, which would hold every page of a long PDF.
       return toSharp(cachedPreview ?? source.renderPreview())
-        .jpeg({ quality: JPEG_QUALITY })
+        .jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
         .toBuffer();
     },
   };

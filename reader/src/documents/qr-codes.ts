@@ -24,7 +24,10 @@ export async function loadQrDecoder(): Promise<void> {
 
 /** Includes codes that were located but not decoded. */
 async function scanImage(image: Sharp): Promise<ReadResult[]> {
-  const { data, info } = await image.greyscale().raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await image
+    .extractChannel('green')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   // PGM takes a quarter of the memory of RGBA, the only raw format that zxing-wasm accepts.
   const pgm = Buffer.concat([Buffer.from(`P5 ${info.width} ${info.height} 255\n`), data]);
   return readBarcodes(pgm, { formats: ['QRCodeModel2'], tryInvert: false, returnErrors: true });

@@ -10,7 +10,7 @@ import { readTextLayer } from './text-layer.ts';
 
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
-const PREVIEW_PIXELS = 1_400_000;
+const PREVIEW_PIXELS = 1_800_000;
 
 interface PdfDocument {
   pages: PageSource[];

@@ -4,7 +4,7 @@ import type { Pdfium } from './pdfium.ts';
 const FPDF_PAGEOBJ_IMAGE = 3;
 const FPDF_PAGEOBJ_FORM = 5;
 /** As a fraction of the page's width. A logo or a QR code is narrower. */
-const MIN_WIDE_IMAGE_WIDTH = 0.35;
+const MIN_WIDE_IMAGE_WIDTH = 0.5;
 
 function listObjects({ api }: Pdfium, page: number): number[] {
   const length = api.FPDFPage_CountObjects(page);
