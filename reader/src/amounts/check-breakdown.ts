@@ -23,9 +23,11 @@ export interface Checks extends ArithmeticFit {
 
 function isTotalConfirmed(figures: Figures, breakdown: Breakdown): boolean {
   const { total, itbis = 0 } = breakdown;
-  const { lineSum } = figures.items;
+  const { lineSum, lineTotals } = figures.items;
   if (figures.tenders.some(({ paid }) => paid === total)) return true;
-  if (lineSum === 0 || figures.total.getEvidence(total).score === 0) return false;
+  const { score, amount } = figures.total.getEvidence(total);
+  const isItselfAnItem = lineTotals.some((lineTotal) => lineTotal === amount);
+  if (lineSum === 0 || score === 0 || isItselfAnItem) return false;
   // The items may be priced with or without ITBIS.
   const net = getNetCents(breakdown);
   return figures.adjustments.some((adjustment) =>

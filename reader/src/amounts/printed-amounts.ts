@@ -18,7 +18,7 @@ const NUMBER = new RegExp(
     // A space or a dash for the decimal point, in a cell that holds nothing else: "359 95".
     /(?<=^|[\t$] ?)\d{1,3}(?:[.,]?\d{3})?[ -]\d\d(?=\t|$)/,
     // A space or a colon for the comma, at the start of a cell: "1 180.00".
-    /(?<=^|[\t$:] ?)[1-9]\d{0,2}[ :]\d{3}[.,]\d\d(?!\d)/,
+    /(?<=^|[\t$:] ?)[1-9]\d{0,2}(?:[ :]\d{3})+[.,]\d\d(?!\d)/,
     // Digits with separators, beside which OCR may put a space.
     /(?:(?<![\dA-Z.])\.(?=\d\d(?![\d.,])))?\d+(?:[.,]\d+|(?<![.,]\d\d)(?:[.,] | [.,]|[.,]{2})\d{2,3}(?!\d))*/,
   ]
@@ -26,9 +26,9 @@ const NUMBER = new RegExp(
     .join('|'),
   'g',
 );
-/** Marks a number as a rate, a time, a date, a phone number or a code. */
+/** Marks a number as a rate, a time, a date, a phone number, a code or a card's last digits. */
 const NON_AMOUNT_SUFFIX = /^(\s?%|[:/-]\d)/;
-const NON_AMOUNT_PREFIX = /(\d[:/-]|[#*X]{2,} ?|#)$/;
+const NON_AMOUNT_PREFIX = /(\d[:/-]|[#*X·•]{2,} ?|#|(VISA|CARD|AMEX|ENDING IN)[ -]*)$/;
 
 /** Each captures the integer part and the decimals. A comma and a point are read as each other. */
 const AMOUNT_SHAPES = [

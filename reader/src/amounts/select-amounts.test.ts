@@ -56,6 +56,7 @@ describe('total and ITBIS', () => {
     ['a space after the point', 'ITBIS|90. 36; Total|592. 36', '592.36', '90.36'],
     ['two joined amounts', 'TOTAL|72.00472.00', '472.00', '72.00'],
     ['decimal commas', 'Base imponible|1.000,00; IVA|160,00; Total|1.160,00', '1160.00', '160.00'],
+    ['spaces between thousands', 'Total|1 234 567,89', '1234567.89', undefined],
     ['negative amounts', 'Subtotal|-200.00; ITBIS|-36.00; Total|(236.00)', '236.00', '36.00'],
     ['whole pesos', 'Subtotal|5,000; ITBIS|900; Total|5,900', '5900.00', '900.00'],
     ['whole pesos without commas', 'Subtotal|15000; ITBIS|2700; Total|17700', '17700.00', '2700.00'],
@@ -100,6 +101,11 @@ describe('other charges', () => {
 describe('confidence', () => {
   it('restores a lost decimal point that the sum confirms', () => {
     expect(readAmounts('Subtotal|700.00; ITBIS|126.00; Total|82600').total.value).toBe('826.00');
+  });
+
+  it('flags a zero ITBIS that leaves the total unexplained', () => {
+    const { itbis } = readAmounts('Subtotal|700.00; ITBIS|0.00; Total|813.45');
+    expect(itbis.confidence).toBeLessThan(CONFIDENCE.trusted);
   });
 
   it('trusts an unsure digit that the sum confirms', () => {

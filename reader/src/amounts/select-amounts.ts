@@ -44,6 +44,10 @@ function hasCloseRival(
   return rival !== undefined && best.score - rival.score < MIN_SCORE_MARGIN;
 }
 
+function contradictsSubtotal(figures: Figures, { checks }: ScoredBreakdown): boolean {
+  return figures.labeledSubtotals.length > 0 && checks.sumFit === 0 && !checks.hasGrossSubtotal;
+}
+
 function describeTotal(
   figures: Figures,
   best: ScoredBreakdown,
@@ -57,12 +61,11 @@ function describeTotal(
   const isCorroborated =
     checks.sumFit >= MIN_CONFIRMING_FIT || checks.isTotalConfirmed || evidence.isRepeated;
   const isProven = evidence.score > 0 && checks.sumFit === 1 && checks.rateFit === 1;
-  const contradictsSubtotal =
-    figures.labeledSubtotals.length > 0 && checks.sumFit === 0 && !checks.hasGrossSubtotal;
+
   const isUnclear =
     evidence.score < MIN_CLEAR_LABEL_SCORE ||
     checks.isTotalBelowItem ||
-    contradictsSubtotal ||
+    contradictsSubtotal(figures, best) ||
     evidence.amount?.decimalCount !== 2;
   return createFinding(breakdown.total, evidence, {
     isCorroborated,
@@ -85,6 +88,7 @@ function describeItbis(
     checks.sumFit >= MIN_CONFIRMING_FIT ||
     evidence.isRepeated ||
     (evidence.similarity === 1 &&
+      evidence.amount?.decimalCount !== 3 &&
       (checks.rateFit >= MIN_CONFIRMING_FIT || checks.isItbisRowSum || checks.isItbisColumnSum));
   const isUnclear = evidence.score < MIN_CLEAR_LABEL_SCORE || evidence.amount?.decimalCount !== 2;
   // A row of totals may also hold the number of items.
@@ -97,6 +101,7 @@ function describeItbis(
     isContested:
       hasCloseRival(best, others, 'itbis') ||
       checks.isItbisExcessive ||
+      (breakdown.itbis === 0 && contradictsSubtotal(figures, best)) ||
       (mayBeCount && checks.sumFit + checks.rateFit === 0) ||
       (evidence.score < WEAK_LABEL_SCORE && checks.sumFit * checks.rateFit < MIN_CONFIRMING_FIT) ||
       (isUnclear && !isCorroborated),

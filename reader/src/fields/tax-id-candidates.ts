@@ -33,6 +33,7 @@ const DAMAGED_RNC_LABEL =
 const DIGIT_GROUPS = /\d+(?:(?: ?[.-] ?| )\d+)*/g;
 const PRINTED_SHAPE =
   /^(\d{9}|\d{11}|\d-\d\d-\d{5}-\d|\d{3}-\d{5}-\d|\d{3}-\d{3}-?\d{3}|\d{3}-\d{7}-\d)$/;
+const UNFORMATTED_CEDULA = /^\d{11}$/;
 const PHONE_NUMBER = /(?<![\d-])(1[ -]?)?\(?8[024]9\)?[ .-]?\d{3}[ .-]?\d{4}(?!\d)/g;
 /** Companies start with 1, public and non-profit bodies with 4, and foreign persons with 5. */
 const RNC_PREFIX = /^(1[0-3]|4[0-3]|5[0-3])/;
@@ -87,7 +88,8 @@ function createCheckedCandidate(span: Span, isLabeled: boolean): TaxIdCandidate 
   // An invoice number after its prefix passes the check one time in ten.
   const isJoinedToWord = !isLabeled && /[A-Z]/.test(span.row.text.charAt(span.start - 1));
   const rating = applyVerdict(textConfidence, {
-    isCorroborated: true,
+    // Two stray characters turn an RNC into a cédula, unless dashes confirm the length.
+    isCorroborated: !UNFORMATTED_CEDULA.test(getNumberText(span)),
     isContested: isJoinedToWord || textConfidence < MIN_CHECKED_CONFIDENCE,
   });
   return { value: getDigits(span), span, isLabeled, ...rating };
@@ -115,7 +117,8 @@ function readUnlabeledNumber(prefixes: Span[]): TaxIdCandidate | undefined {
   const span = prefixes.find((prefix) => PRINTED_SHAPE.test(getNumberText(prefix)));
   if (!span || !isPlausibleTaxId(getDigits(span))) return undefined;
 
-  const isProductCode = /^\d{11}$/.test(getNumberText(span)) || hasDecimalAmount(span.row.text);
+  const isProductCode =
+    UNFORMATTED_CEDULA.test(getNumberText(span)) || hasDecimalAmount(span.row.text);
   return isProductCode ? undefined : createCheckedCandidate(span, false);
 }
 

@@ -78,6 +78,10 @@ describe('issuer and buyer', () => {
     expect(parseText(text).values.issuerTaxId).toBe(ISSUER);
   });
 
+  it('flags a lone tax id on a tax-credit invoice', () => {
+    expect(parseText(`RNC ${ISSUER}\nNCF B0100007315`).fields.issuerTaxId.needsReview).toBe(true);
+  });
+
   it.each([
     ['606', 'buyerTaxId'],
     ['607', 'issuerTaxId'],

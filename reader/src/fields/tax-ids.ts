@@ -90,7 +90,11 @@ function scoreAsIssuer(
     isInBuyerBlock: blockHeading === 'buyer',
     isUnderNameLabel: blockHeading === 'name',
     isFirst,
-    isInLetterhead: isFirst && span.row.index <= (findings.issueDate?.span?.row.index ?? Infinity),
+    // A tax-credit invoice prints both ids, so a lone one may be either.
+    isInLetterhead:
+      isFirst &&
+      ncfKind !== 'taxCredit' &&
+      span.row.index <= (findings.issueDate?.span?.row.index ?? Infinity),
     isBelowNcf: !isInFooter && isBelow(span, findings.ncf?.span),
     isBelowDate: !isInFooter && isBelow(span, findings.issueDate?.span),
     isInFooter: isInFooter && ncfKind !== 'consumer',

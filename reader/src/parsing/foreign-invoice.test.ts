@@ -110,6 +110,10 @@ describe('foreign invoices', () => {
     );
   });
 
+  it("does not take a card's last digits for the total", () => {
+    expect(readValues('Visa - 4417\nPaid    $25.00').total).toBe('25.00');
+  });
+
   it('flags a bare dollar sign outside the United States', () => {
     const { currency } = parseText('Toronto, Canada\nTotal    $75.00', { form: '609' }).fields;
     expect(currency).toMatchObject({ value: 'USD', needsReview: true });
