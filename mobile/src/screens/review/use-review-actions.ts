@@ -40,10 +40,9 @@ export function useReviewActions(
     if (!receipt) return;
     if (isBlankDraft(receipt))
       return showToast({ tone: 'info', message: t('review.nothingToSave') });
-    if (canSaveDraft(receipt)) {
-      await store.dispatch(saveReceipts([id]));
-      showSavedToast(receipt);
-    }
+    if (!canSaveDraft(receipt)) return navigation.goBack();
+    await store.dispatch(saveReceipts([id]));
+    showSavedToast(receipt);
     leaveReceipt();
   };
 
