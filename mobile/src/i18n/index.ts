@@ -1,18 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import accountEn from './parts/account.en.json';
-import accountEs from './parts/account.es.json';
-import captureEn from './parts/capture.en.json';
-import captureEs from './parts/capture.es.json';
-import filingsEn from './parts/filings.en.json';
-import filingsEs from './parts/filings.es.json';
-import shellEn from './parts/shell.en.json';
-import shellEs from './parts/shell.es.json';
-import spreadsheetsEn from './parts/spreadsheets.en.json';
-import spreadsheetsEs from './parts/spreadsheets.es.json';
-
-const es = { ...shellEs, ...captureEs, ...filingsEs, ...accountEs, ...spreadsheetsEs };
-const en = { ...shellEn, ...captureEn, ...filingsEn, ...accountEn, ...spreadsheetsEn };
+import en from './en.json';
+import es from './es.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
