@@ -12,6 +12,9 @@ import { WEB_APP_DIRECTORY } from './paths.ts';
 import { parseSettings, SettingsError, type Settings } from './settings.ts';
 import { startServer } from './start-server.ts';
 
+// On a contended core the API gets three times a reader's CPU share, and readers still progress.
+const READER_NICE_VALUE = 5;
+
 function createDependencies(settings: Settings): ServerDependencies {
   const logger = createLogger(settings.LOG_LEVEL);
   const senderEmail = parseAddresses(settings.MAIL_FROM)[0]?.address ?? settings.MAIL_FROM;
@@ -31,7 +34,10 @@ function createDependencies(settings: Settings): ServerDependencies {
     },
     logger,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    reader: createReaderPool({ processCount: settings.READER_PROCESSES }),
+    reader: createReaderPool({
+      processCount: settings.READER_PROCESSES,
+      priority: READER_NICE_VALUE,
+    }),
     rateSources: settings.RATES_URL ? createCentralBankSources(settings.RATES_URL) : [],
     purchaseVerifiers: createPurchaseVerifiers(settings),
     crashReporter: apiKey ? startCrashReporter({ apiKey }, logger) : null,
