@@ -8,6 +8,7 @@ import { prorateMoney, subtractMoney, sumMoney, ZERO, type Money } from '../valu
 import type { Period } from '../values/period.ts';
 import { getBoxRoute } from './box-route.ts';
 import { applySign } from './entries.ts';
+import { omitLaterPaymentIssues } from './filing-receipts.ts';
 import { validateLedger, type Ledger, type LedgerInput } from './ledger.ts';
 
 /** The columns "Compras locales" and "Servicios". Imports come from customs, not from the 606. */
@@ -85,6 +86,7 @@ function sumBoxes(entries: readonly AnnexAEntry[]): AnnexA['boxes'] {
 export function buildAnnexA({ receipts, context }: Ledger, period: Period): AnnexA {
   const classified = receipts
     .filter((receipt) => isPurchaseOfPeriod(receipt, period))
+    .map(omitLaterPaymentIssues)
     .map((receipt) => ({ receipt, reason: findExclusionReason(receipt, context) }));
   const entries = classified.flatMap(({ receipt, reason }) =>
     reason ? [] : createEntries(receipt, context),

@@ -4,7 +4,9 @@ import { compareByCreation } from '../receipts/validation-context.ts';
 import type { ConsumerSummary, ConsumerTotal } from '../records/consumer-total.ts';
 import { sumMoney } from '../values/money.ts';
 import type { Period } from '../values/period.ts';
+import { classifyConsumerImports } from './consumer-imports.ts';
 import { getReportedReceipt } from './entries.ts';
+import { omitLaterPaymentIssues } from './filing-receipts.ts';
 import { isReportable, type Ledger } from './ledger.ts';
 import { createNcfRangeLookup } from './ncf-ranges.ts';
 import { getPaymentColumns } from './rows.ts';
@@ -18,17 +20,6 @@ export function findTypedConsumerTotal(
     .filter((total) => total.period === period && total.source === 'typed')
     .sort(compareByCreation)
     .pop();
-}
-
-/** Two devices can each import the same spreadsheet. The later copy does not count. */
-function listDistinctImports(consumerTotals: readonly ConsumerTotal[]): ConsumerTotal[] {
-  const newestFirst = consumerTotals
-    .filter(({ source }) => source === 'import')
-    .sort(compareByCreation)
-    .reverse();
-  const getKey = ({ id, ncfRanges }: ConsumerTotal): string =>
-    ncfRanges.map(({ first, last }) => first + last).join() || id;
-  return [...new Map(newestFirst.map((total) => [getKey(total), total])).values()];
 }
 
 export function summarizeSale(sale: Receipt): ConsumerSummary {
@@ -58,10 +49,11 @@ export function sumSummaries(parts: readonly ConsumerSummary[]): ConsumerSummary
  * that have a 607 row. Returns null for a month without consumer sales.
  */
 export function getConsumerSummary(ledger: Ledger, period: Period): ConsumerSummary | null {
-  const imports = listDistinctImports(ledger.consumerTotals);
+  const imports = classifyConsumerImports(ledger.consumerTotals).counted;
   const isImported = createNcfRangeLookup(imports.flatMap(({ ncfRanges }) => ncfRanges));
   const sales = ledger.receipts
     .filter((receipt) => receipt.period === period && receipt.form === '607' && receipt.isConsumer)
+    .map(omitLaterPaymentIssues)
     .filter((sale) => isReportable(sale) && !isImported(sale.ncf ?? ''))
     .map((sale) => summarizeSale(getReportedReceipt(sale, sale, ledger.context)));
   const typedTotal = findTypedConsumerTotal(ledger.consumerTotals, period);

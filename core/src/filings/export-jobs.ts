@@ -1,6 +1,5 @@
-import { PAYMENT_COLUMNS } from '../receipts/amounts.ts';
 import { compareByCreation } from '../receipts/validation-context.ts';
-import type { ConsumerSummary } from '../records/consumer-total.ts';
+import { serializeSummary } from '../records/consumer-total.ts';
 import type { ExportJob } from '../records/export-job.ts';
 import type { FilingKey } from './entries.ts';
 import type { Filing } from './prepare-filing.ts';
@@ -32,13 +31,6 @@ export function listFilingExports(
   return exportJobs
     .filter((job) => job.form === form && job.period === period)
     .sort((left, right) => compareByCreation(right, left));
-}
-
-function serializeSummary(summary: ConsumerSummary | null): string {
-  if (summary === null) return '';
-  const { invoiceCount, amount, itbis, isc, otherTaxes, tip, payments } = summary;
-  const paymentAmounts = PAYMENT_COLUMNS.map((column) => payments[column]);
-  return [invoiceCount, amount, itbis, isc, otherTaxes, tip, ...paymentAmounts].join();
 }
 
 /** Whether exporting now would give what `job` gave. */

@@ -9,6 +9,7 @@ import {
   createVoidedNcf,
   MONTH,
 } from '../../../test/filings/records.ts';
+import { annexA } from './annex-a.ts';
 import { prepareFiling } from './prepare-filing.ts';
 
 const prepareForm = (form, receipts, overrides = {}) =>
@@ -148,6 +149,32 @@ describe('an invoice paid in a later month', () => {
       modifiedIssueDate: '2026-09-01',
     };
     expect(prepareForm('606', [lateNote]).blockers).toMatchObject([{ reason: 'error' }]);
+  });
+
+  describe('with an error in its withholding', () => {
+    const excessive = { ...paid, itbisWithheld: '2000.00' };
+
+    it.each(['606', '607'])('leaves its own %s unblocked and unchanged', (form) => {
+      const [before, after] = [unpaid, excessive].map((receipt) =>
+        prepareForm(form, [{ ...receipt, form }], NOVEMBER),
+      );
+      expect(after).toMatchObject({ isBlocked: false, recordCount: 1, content: before.content });
+    });
+
+    it("stays in its own month's Annex A", () => {
+      expect(annexA({ ...MONTH, ...NOVEMBER, receipts: [excessive] }).boxes[51].total).toBe(
+        '1800.00',
+      );
+    });
+
+    it('blocks the month of payment', () => {
+      expect(prepareForm('606', [excessive]).blockers).toMatchObject([{ reason: 'error' }]);
+    });
+  });
+
+  it('blocks its own month when the payment date is in the future', () => {
+    const mistyped = { ...withheld, paymentDate: '2027-11-25' };
+    expect(prepareForm('606', [mistyped], NOVEMBER).isBlocked).toBe(true);
   });
 
   it('is not reported again without a withholding', () => {

@@ -1,9 +1,10 @@
 import type { Issue, ValidatedReceipt } from '../receipts/issue.ts';
-import type { ConsumerSummary } from '../records/consumer-total.ts';
+import type { ConsumerSummary, ConsumerTotal } from '../records/consumer-total.ts';
 import type { ReceiptForm } from '../regime/forms.ts';
 import { LAYOUTS, type LayoutColumn } from '../regime/layouts.ts';
 import { isElectronicNcf } from '../values/ncf.ts';
 import type { Period } from '../values/period.ts';
+import { listOverlappingImports } from './consumer-imports.ts';
 import { getConsumerSummary } from './consumer-summary.ts';
 import {
   findExclusionReason,
@@ -15,6 +16,7 @@ import {
   type FilingTotals,
 } from './entries.ts';
 import { createFilingRows, getFileName, serializeFiling, type FilingRow } from './file-format.ts';
+import { listFilingReceipts } from './filing-receipts.ts';
 import { isReportable, validateLedger, type Ledger, type LedgerInput } from './ledger.ts';
 import { ROW_FACTORIES } from './rows.ts';
 import type { ValidatedVoidedNcf } from './voided-ncfs.ts';
@@ -23,6 +25,7 @@ export type FilingRecord = ValidatedReceipt | ValidatedVoidedNcf;
 
 export type FilingBlocker =
   | { reason: 'error' | 'draft'; record: FilingRecord }
+  | { reason: 'overlappingImport'; total: ConsumerTotal }
   | { reason: 'tooManyRows'; maxRowCount: number };
 
 export interface Filing extends FilingKey {
@@ -53,13 +56,13 @@ type FilingBody = Pick<Filing, 'rows' | 'totals' | 'leftOut'>;
 export function listFilingRecords(ledger: Ledger, key: FilingKey): FilingRecord[] {
   return key.form === '608'
     ? ledger.voidedNcfs.filter(({ period }) => period === key.period)
-    : ledger.receipts.filter((receipt) => isReceiptInFiling(receipt, key));
+    : listFilingReceipts(ledger.receipts, key);
 }
 
 function buildReceiptBody(ledger: Ledger, form: ReceiptForm, period: Period): FilingBody {
   const key = { form, period };
-  const classified = ledger.receipts
-    .filter((receipt) => isReceiptInFiling(receipt, key) && isReportable(receipt))
+  const classified = listFilingReceipts(ledger.receipts, key)
+    .filter(isReportable)
     .map((receipt) => ({ receipt, reason: findExclusionReason(receipt) }));
   const reported = classified
     .filter(({ reason }) => reason === null)
@@ -101,6 +104,11 @@ function listBlockers(
   return rowCount > maxRowCount ? [...blockers, { reason: 'tooManyRows', maxRowCount }] : blockers;
 }
 
+export function listImportBlockers(ledger: Ledger, { form, period }: FilingKey): FilingBlocker[] {
+  const totals = form === '607' ? listOverlappingImports(ledger.consumerTotals, period) : [];
+  return totals.map((total) => ({ reason: 'overlappingImport', total }));
+}
+
 function areAllSalesElectronic({ receipts, consumerTotals }: Ledger, period: Period): boolean {
   const saleNcfs = receipts
     .filter((receipt) => receipt.period === period && receipt.form === '607')
@@ -121,7 +129,10 @@ export function buildFiling(ledger: Ledger, { form, period }: FilingKey): Filing
   const body =
     form === '608' ? buildVoidedBody(ledger, period) : buildReceiptBody(ledger, form, period);
   const recordCount = body.rows.length;
-  const blockers = listBlockers(records, recordCount, layout.maxRowCount);
+  const blockers = [
+    ...listBlockers(records, recordCount, layout.maxRowCount),
+    ...listImportBlockers(ledger, { form, period }),
+  ];
   const isBlocked = blockers.length > 0;
   const header = { form, period, taxId: ledger.context.business.taxId };
   return {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.ts';
-import { paymentSplitSchema } from '../receipts/amounts.ts';
+import { PAYMENT_COLUMNS, paymentSplitSchema } from '../receipts/amounts.ts';
 import { moneySchema } from '../values/money.ts';
 import { isWellFormedNcf } from '../values/ncf.ts';
 import { periodRecordSchema } from './period-record.ts';
@@ -19,6 +19,14 @@ export const consumerSummarySchema = z.object({
   payments: paymentSplitSchema,
 });
 export type ConsumerSummary = z.infer<typeof consumerSummarySchema>;
+
+/** Equal figures give equal text. */
+export function serializeSummary(summary: ConsumerSummary | null): string {
+  if (summary === null) return '';
+  const { invoiceCount, amount, itbis, isc, otherTaxes, tip, payments } = summary;
+  const paymentAmounts = PAYMENT_COLUMNS.map((column) => payments[column]);
+  return [invoiceCount, amount, itbis, isc, otherTaxes, tip, ...paymentAmounts].join();
+}
 
 /** Consumer sales of a month that have no receipt of their own. It uses no quota. */
 export const consumerTotalSchema = periodRecordSchema.extend({

@@ -29,6 +29,8 @@ export function describeRecord(record: FilingRecord | Receipt): string {
 function describeBlocker(blocker: FilingBlocker): string {
   if (blocker.reason === 'tooManyRows')
     return `Pasa de ${blocker.maxRowCount} filas, el máximo de la DGII.`;
+  if (blocker.reason === 'overlappingImport')
+    return 'Dos importaciones de ventas de consumo repiten facturas.';
   const { record } = blocker;
   if (blocker.reason === 'draft') return `Por revisar: ${describeRecord(record)}`;
   return `Error en ${describeRecord(record)}: ${record.issues[0]?.message}`;

@@ -1,6 +1,7 @@
 import {
   consumerSummarySchema,
   findTypedConsumerTotal,
+  listOverlappingImports,
   typedTotalSchema,
   ZERO,
   ZERO_PAYMENT_SPLIT,
@@ -109,6 +110,7 @@ export function ConsumerTotalScreen(): ReactNode {
       </Text>
       <ImportedTotals
         totals={monthTotals.filter(({ source }) => source === 'import')}
+        overlappingTotals={listOverlappingImports(consumerTotals, period)}
         onDelete={deleteImportAction.run}
       />
       <ConsumerTotalFields

@@ -37,6 +37,7 @@ function BlockerRow({ record }: { record: FilingRecord }): ReactNode {
 
 export function Blockers({ filing: { blockers } }: { filing: Filing }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const records = blockers.flatMap((blocker) => ('record' in blocker ? [blocker.record] : []));
   const errorCount = records.filter(({ status }) => status === 'error').length;
   const draftCount = records.length - errorCount;
@@ -45,6 +46,17 @@ export function Blockers({ filing: { blockers } }: { filing: Filing }): ReactNod
     <>
       {rowLimit && (
         <Banner tone="error" message={t('export.tooManyRows', { limit: rowLimit.maxRowCount })} />
+      )}
+      {blockers.some(({ reason }) => reason === 'overlappingImport') && (
+        <Banner
+          tone="error"
+          title={t('consumerTotal.overlap.title')}
+          message={t('consumerTotal.overlap.message')}
+          action={{
+            label: t('consumerTotal.overlap.open'),
+            onPress: () => navigation.navigate('ConsumerTotal'),
+          }}
+        />
       )}
       {errorCount > 0 && (
         <Banner tone="error" message={t('export.blockedByErrors', { count: errorCount })} />

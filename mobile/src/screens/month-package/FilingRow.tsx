@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Row } from '../../components/ui/index.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 
-/** Says whether the package holds a form's file. A blocked form leads to its records. */
+/** Says whether the package holds a form's file. A blocked form leads to what blocks it. */
 export function FilingRow({ filing }: { filing: Filing }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -17,11 +17,7 @@ export function FilingRow({ filing }: { filing: Filing }): ReactNode {
         title={title}
         description={t('monthPackage.blockerCount', { count: filing.blockers.length })}
         trailing={<Badge tone="error" label={t('monthPackage.leftOut')} />}
-        onPress={() =>
-          form === '608'
-            ? navigation.navigate('VoidedNcfs')
-            : navigation.navigate('FormList', { form })
-        }
+        onPress={() => navigation.navigate('Export', { form })}
       />
     );
   }
