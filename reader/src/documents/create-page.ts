@@ -32,11 +32,10 @@ export function createPage(models: OcrModels, source: PageSource): DocumentPage 
       const { raster } = await getLayout();
       return { ...(await recognizeLine(models, raster, toTextBox(corners), CROPS[crop])), corners };
     },
-    async readQrCodes(effort) {
-      if (cachedLayout) return readQrCodes(cachedLayout.raster, effort);
-      if (effort === 'thorough') return readQrCodes(source.renderRaster(), effort);
+    async readQrCodes() {
+      if (cachedLayout) return readQrCodes(cachedLayout.raster);
       cachedPreview ??= source.renderPreview();
-      return readQrCodes(cachedPreview, effort);
+      return readQrCodes(cachedPreview);
     },
     async renderJpeg() {
       // Does not fill the cache, which would hold every page of a long PDF.

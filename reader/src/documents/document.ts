@@ -1,8 +1,6 @@
 import type { CropName } from '../ocr/recognize-line.ts';
 import type { OrientedPageText, TextSegment } from '../page-text.ts';
 
-export type QrEffort = 'quick' | 'thorough';
-
 /** Nothing is computed until it is asked for. Await each call before making the next. */
 export interface DocumentPage {
   /** A PDF page's embedded text. Undefined for a photo, and for a page that has none. */
@@ -19,8 +17,7 @@ export interface DocumentPage {
   ): Promise<OrientedPageText>;
   /** Recognizes a rectangle, in the coordinates of `recognizeText`, under another crop. */
   rereadSegment(segment: Pick<TextSegment, 'corners'>, crop: CropName): Promise<TextSegment>;
-  /** "thorough" enlarges the page first, and costs several times more. */
-  readQrCodes(effort: QrEffort): Promise<string[]>;
+  readQrCodes(): Promise<string[]>;
   /** The page before `rotation` is applied. */
   renderJpeg(): Promise<Buffer>;
 }

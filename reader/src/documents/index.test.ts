@@ -56,7 +56,7 @@ test.each([
 ])('finds nothing on a blank image of %i x %i', async (width, height) => {
   const page = await openFirstPage(await createBlankImage(width, height).png().toBuffer());
   expect(getTexts(await page.recognizeText())).toEqual([]);
-  expect(await page.readQrCodes('thorough')).toEqual([]);
+  expect(await page.readQrCodes()).toEqual([]);
 });
 
 test('recognizes a rendered PDF page', async () => {
@@ -80,14 +80,13 @@ test('a close pass keeps the known segments and adds the missing ones', async ()
 });
 
 test.each([
-  ['photo', 'quick', createInvoicePhoto],
-  ['photo', 'thorough', createInvoicePhoto],
-  ['PDF', 'quick', createInvoicePdf],
-])('reads the QR code of a %s with %s effort', async (_, effort, createFile) => {
+  ['photo', createInvoicePhoto],
+  ['PDF', createInvoicePdf],
+])('reads the QR code of a %s', async (_, createFile) => {
   const invoice = createInvoice({ ncf: 'E310000000001' });
   const qrText = createQrLink(invoice);
   const page = await openFirstPage(await createFile(invoice, { qrText, rotation: 4 }));
-  expect(await page.readQrCodes(effort)).toEqual([qrText]);
+  expect(await page.readQrCodes()).toEqual([qrText]);
 });
 
 test('renders a PDF page as a JPEG', async () => {

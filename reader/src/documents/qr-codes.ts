@@ -8,10 +8,7 @@ import {
 } from 'zxing-wasm/reader';
 import { WASM_PATHS } from '../package-files.ts';
 import { type Raster, toSharp } from '../raster.ts';
-import type { QrEffort } from './document.ts';
 
-const MAX_PAGE_SCALE = 2;
-const MAX_ENLARGED_PAGE_PIXELS = 7_000_000;
 /** Whether a blurred code decodes depends on how its modules fall on the pixel grid. */
 const CLOSE_UP_SIDES = [400, 480, 560, 640, 760];
 /** As a fraction of the code's side. */
@@ -37,11 +34,10 @@ function getDecodedTexts(results: ReadResult[]): string[] {
   return results.filter(({ isValid }) => isValid).map(({ text }) => text);
 }
 
-/** `position` is on a copy of `raster` that was enlarged by `scale`. */
-function getCloseUpRegion(raster: Raster, position: Position, scale: number): Region {
+function getCloseUpRegion(raster: Raster, position: Position): Region {
   const corners = [position.topLeft, position.topRight, position.bottomRight, position.bottomLeft];
   function getRange(axis: 'x' | 'y', limit: number): [start: number, end: number] {
-    const values = corners.map((corner) => corner[axis] / scale);
+    const values = corners.map((corner) => corner[axis]);
     const [start, end] = [Math.min(...values), Math.max(...values)];
     const margin = CLOSE_UP_MARGIN * (end - start);
     return [Math.max(0, Math.floor(start - margin)), Math.min(limit, Math.ceil(end + margin))];
@@ -61,18 +57,12 @@ async function decodeCloseUp(raster: Raster, region: Region): Promise<string[]> 
   return [];
 }
 
-function getPageScale({ width, height }: Raster, effort: QrEffort): number {
-  if (effort === 'quick') return 1;
-  return Math.min(MAX_PAGE_SCALE, Math.sqrt(MAX_ENLARGED_PAGE_PIXELS / (width * height)));
-}
-
 /** Scans the whole page, then a close-up of a code that it located but could not decode. */
-export async function readQrCodes(raster: Raster, effort: QrEffort): Promise<string[]> {
-  const width = Math.floor(raster.width * getPageScale(raster, effort));
-  const results = await scanImage(toSharp(raster).resize({ width }));
+export async function readQrCodes(raster: Raster): Promise<string[]> {
+  const results = await scanImage(toSharp(raster));
   const texts = getDecodedTexts(results);
   const failure = results.find(({ isValid }) => !isValid);
   if (!failure) return texts;
-  const region = getCloseUpRegion(raster, failure.position, width / raster.width);
+  const region = getCloseUpRegion(raster, failure.position);
   return [...new Set([...texts, ...(await decodeCloseUp(raster, region))])];
 }

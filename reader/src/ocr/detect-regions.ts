@@ -25,18 +25,21 @@ function getInputSize({ width, height }: Size, pixelBudget: number): Size {
   return { width: scaleSide(width), height: scaleSide(height) };
 }
 
+function fillPlane(plane: Float32Array, pixels: Uint8Array, lookupTable: Float32Array): void {
+  for (let index = 0; index < plane.length; index++) {
+    plane[index] = lookupTable[pixels[index * CHANNEL_COUNT] ?? 0] ?? 0;
+  }
+}
+
 function normalizeRaster({ pixels, width, height }: Raster): PlanarImage {
   const pixelCount = width * height;
   const values = new Float32Array(CHANNEL_COUNT * pixelCount);
   const toneCurve = getToneCurve(pixels);
-  PLANES.forEach(({ channelIndex, mean, deviation }, planeIndex) => {
+  for (const [planeIndex, { channelIndex, mean, deviation }] of PLANES.entries()) {
+    const plane = values.subarray(planeIndex * pixelCount, (planeIndex + 1) * pixelCount);
     const lookupTable = toneCurve.map((value) => (value - mean) / deviation);
-    const plane = values.subarray(planeIndex * pixelCount);
-    for (let index = 0; index < pixelCount; index++) {
-      const value = pixels[index * CHANNEL_COUNT + channelIndex] ?? 0;
-      plane[index] = lookupTable[value] ?? 0;
-    }
-  });
+    fillPlane(plane, pixels.subarray(channelIndex), lookupTable);
+  }
   return { values, width, height };
 }
 

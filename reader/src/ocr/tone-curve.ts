@@ -1,6 +1,6 @@
 const LEVEL_COUNT = 256;
 /** Prime, so that the samples cover every channel and column. */
-const SAMPLE_STRIDE = 101;
+const SAMPLE_STRIDE = 211;
 const OUTLIER_FRACTION = 0.002;
 /** Limits the gain, so that a nearly blank page does not turn into noise. */
 const MIN_RANGE = 100;

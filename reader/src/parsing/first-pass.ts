@@ -34,7 +34,7 @@ export function createPass(
 /** The code is printed on the first or the last page. */
 async function findQrLink(pages: DocumentPage[]): Promise<QrLink | undefined> {
   for (const page of new Set([...pages.slice(0, 1), ...pages.slice(-1)])) {
-    const qrLink = (await page.readQrCodes('quick')).map(parseQrLink).find(Boolean);
+    const qrLink = (await page.readQrCodes()).map(parseQrLink).find(Boolean);
     if (qrLink) return qrLink;
   }
   return undefined;
