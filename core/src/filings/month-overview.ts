@@ -1,4 +1,5 @@
 import type { ReceiptStatus, ValidatedReceipt } from '../receipts/issue.ts';
+import type { ConsumerSummary } from '../records/consumer-total.ts';
 import type { ExportJob } from '../records/export-job.ts';
 import type { FilingForm } from '../regime/forms.ts';
 import { FILING_DUE_DAY } from '../regime/thresholds.ts';
@@ -40,6 +41,7 @@ interface Deadline {
 
 export interface MonthOverview {
   forms: Record<FilingForm, FormOverview>;
+  consumerSummary: ConsumerSummary | null;
   estimate: ItbisEstimate;
   deadline: Deadline;
 }
@@ -102,6 +104,7 @@ export function getMonthOverview(
       608: getOverview('608'),
       609: getOverview('609'),
     },
+    consumerSummary: getConsumerSummary(ledger, period),
     estimate: buildItbisEstimate(ledger, period),
     deadline: getDeadline(period, today),
   };

@@ -1,4 +1,5 @@
 import type { Language, Period } from '@cuadre/core';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export function useLanguage(): Language {
@@ -13,7 +14,8 @@ interface PeriodFormatters {
 }
 
 export function usePeriodFormatters(): PeriodFormatters {
-  const monthNames = useTranslation().t('period.months', { returnObjects: true });
+  const { t } = useTranslation();
+  const monthNames = useMemo(() => t('period.months', { returnObjects: true }), [t]);
   const getMonthName = (period: Period): string => monthNames[Number(period.slice(4)) - 1] ?? '';
   return {
     formatPeriod: (period) => `${getMonthName(period)} ${period.slice(0, 4)}`,

@@ -8,6 +8,7 @@ export { selectBatchProgress, selectExtraction } from './capture/capture-selecto
 export * from './capture/capture-thunks.ts';
 export * from './create-store.ts';
 export * from './filings/export-thunks.ts';
+export * from './filings/overview-selectors.ts';
 export * from './hooks.ts';
 export { selectIsPaywallRequested, selectUsage, type Usage } from './quota/usage.ts';
 export * from './receipts/draft-moves.ts';

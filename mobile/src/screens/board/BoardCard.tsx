@@ -1,4 +1,11 @@
-import { filingFormSchema, formatTaxId, type FilingForm, type FormOverview } from '@cuadre/core';
+import {
+  filingFormSchema,
+  formatTaxId,
+  type Business,
+  type FilingForm,
+  type FormOverview,
+  type Period,
+} from '@cuadre/core';
 import { clsx } from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
@@ -9,6 +16,7 @@ import { Icon, Text } from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import {
+  selectMonthOverview,
   selectUsage,
   setActiveBusiness,
   useAppDispatch,
@@ -16,7 +24,6 @@ import {
 } from '../../store/index.ts';
 import { useIsWideLayout } from '../../theme/hooks.ts';
 import { SHADOWS } from '../../theme/tokens.ts';
-import type { BoardRow } from './board-rows.ts';
 
 interface FormCellProps {
   form: FilingForm;
@@ -51,11 +58,17 @@ function FormCell({ form, overview, className, onPress }: FormCellProps): ReactN
   );
 }
 
-export const BoardCard = memo(function BoardCard({ business, forms }: BoardRow): ReactNode {
+interface BoardCardProps {
+  business: Business;
+  period: Period;
+}
+
+export const BoardCard = memo(function BoardCard({ business, period }: BoardCardProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isWide = useIsWideLayout();
+  const { forms } = useAppSelector((state) => selectMonthOverview(state, business, period));
   const { count, limit } = useAppSelector((state) => selectUsage(state, business.id));
 
   const openBusiness = useAction(async (form?: FilingForm) => {

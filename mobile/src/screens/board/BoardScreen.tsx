@@ -1,3 +1,4 @@
+import type { MonthOverview } from '@cuadre/core';
 import { clsx } from 'clsx';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import Users from 'lucide-react-native/icons/users';
@@ -12,19 +13,19 @@ import { Button, IconButton, NavyCard, Text } from '../../components/ui/index.ts
 import { useDeadlineText } from '../../hooks/use-deadline-text.ts';
 import { useExportReadyFilings } from '../../hooks/use-export-ready-filings.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
+import { SHORTCUTS, useShortcut } from '../../hooks/use-shortcut.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import {
-  loadAllBusinesses,
   selectActivePeriod,
   selectAreAllBusinessesLoaded,
-  useAppDispatch,
+  selectBusinesses,
   useAppSelector,
 } from '../../store/index.ts';
 import { useIsWideLayout } from '../../theme/hooks.ts';
-import { countReadyForms, isMonthFiled, selectBoardRows, type BoardRow } from './board-rows.ts';
+import { countReadyForms, isMonthFiled, selectAllOverviews } from './board-overviews.ts';
 import { BoardCard } from './BoardCard.tsx';
 
-function BoardProgress({ rows }: { rows: BoardRow[] }): ReactNode {
+function BoardProgress({ overviews }: { overviews: MonthOverview[] }): ReactNode {
   const { t } = useTranslation();
   const deadlineText = useDeadlineText(useAppSelector(selectActivePeriod));
   return (
@@ -35,8 +36,8 @@ function BoardProgress({ rows }: { rows: BoardRow[] }): ReactNode {
         </Text>
         <Text variant="title" tone="inverse">
           {t('board.progressValue', {
-            filed: rows.filter(isMonthFiled).length,
-            total: rows.length,
+            filed: overviews.filter(isMonthFiled).length,
+            total: overviews.length,
           })}
         </Text>
       </View>
@@ -49,13 +50,18 @@ function BoardProgress({ rows }: { rows: BoardRow[] }): ReactNode {
 
 export function BoardScreen({ navigation }: ScreenProps<'Board'>): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const isWide = useIsWideLayout();
   const refreshControl = useRefreshControl();
   const isLoaded = useAppSelector(selectAreAllBusinessesLoaded);
-  const rows = useAppSelector((state) => (isLoaded ? selectBoardRows(state) : []), shallowEqual);
-  const { exportAll, isExporting } = useExportReadyFilings(useAppSelector(selectActivePeriod));
-  const readyCount = countReadyForms(rows);
+  const overviews = useAppSelector(
+    (state) => (isLoaded ? selectAllOverviews(state) : []),
+    shallowEqual,
+  );
+  const businesses = useAppSelector(selectBusinesses);
+  const period = useAppSelector(selectActivePeriod);
+  const { exportAll, isExporting } = useExportReadyFilings(period);
+  const readyCount = countReadyForms(overviews);
+  useShortcut(SHORTCUTS.mainAction, readyCount > 0 ? exportAll : undefined);
 
   return (
     <Screen
@@ -84,10 +90,10 @@ export function BoardScreen({ navigation }: ScreenProps<'Board'>): ReactNode {
     >
       <PeriodPicker />
       <AllBusinessesLoader>
-        <BoardProgress rows={rows} />
+        <BoardProgress overviews={overviews} />
         <View className="gap-2">
-          {rows.map((row) => (
-            <BoardCard key={row.business.id} {...row} />
+          {businesses.map((business) => (
+            <BoardCard key={business.id} business={business} period={period} />
           ))}
         </View>
       </AllBusinessesLoader>

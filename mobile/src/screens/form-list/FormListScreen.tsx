@@ -1,28 +1,23 @@
-import { getMonthOverview, isReceiptInFiling } from '@cuadre/core';
+import { isReceiptInFiling } from '@cuadre/core';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Store from 'lucide-react-native/icons/store';
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Screen } from '../../components/Screen.tsx';
-import {
-  EmptyState,
-  FilterChips,
-  IconButton,
-  Row,
-  RowGroup,
-  SearchInput,
-} from '../../components/ui/index.ts';
+import { EmptyState, FilterChips, IconButton, SearchInput } from '../../components/ui/index.ts';
 import { useActiveMonth } from '../../hooks/use-active-month.ts';
+import { useMonthOverview } from '../../hooks/use-month-overview.ts';
 import {
   receiptFilterSchema,
   type ReceiptFilter,
   type ScreenProps,
 } from '../../navigation/routes.ts';
+import { ConsumerSalesRow } from './ConsumerSalesRow.tsx';
 import { ExportBar } from './ExportBar.tsx';
 import { filterByStatus, searchReceipts } from './filter-receipts.ts';
 import { ListTotals } from './ListTotals.tsx';
@@ -37,8 +32,11 @@ export function FormListScreen({ navigation, route }: ScreenProps<'FormList'>): 
   const { period } = month;
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  const deferredFilter = useDeferredValue(filter);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
-  const overview = useMemo(() => getMonthOverview(month).forms[form], [month, form]);
+  const { forms, consumerSummary } = useMonthOverview(period);
+  const overview = forms[form];
   const newestFirst = useMemo(
     () =>
       month.receipts.filter((receipt) => isReceiptInFiling(receipt, { form, period })).reverse(),
@@ -48,7 +46,10 @@ export function FormListScreen({ navigation, route }: ScreenProps<'FormList'>): 
     () => searchReceipts(newestFirst, deferredQuery),
     [newestFirst, deferredQuery],
   );
-  const visibleReceipts = useMemo(() => filterByStatus(matches, filter), [matches, filter]);
+  const visibleReceipts = useMemo(
+    () => filterByStatus(matches, deferredFilter),
+    [matches, deferredFilter],
+  );
   const visibleIds = visibleReceipts.map(({ id }) => id);
   const selection = useSelection(visibleIds);
   const hasReceipts = newestFirst.length > 0;
@@ -67,16 +68,7 @@ export function FormListScreen({ navigation, route }: ScreenProps<'FormList'>): 
   const listHeader = (
     <View className="gap-3 px-4 pb-3 pt-2">
       {overview.state !== 'empty' && <ListTotals form={form} overview={overview} />}
-      {form === '607' && (
-        <RowGroup>
-          <Row
-            icon={Store}
-            title={t('formList.consumerTotal')}
-            description={t('formList.consumerTotalHint')}
-            onPress={() => navigation.navigate('ConsumerTotal')}
-          />
-        </RowGroup>
-      )}
+      {form === '607' && <ConsumerSalesRow summary={consumerSummary} />}
       {hasReceipts && (
         <>
           <SearchInput
@@ -120,19 +112,20 @@ export function FormListScreen({ navigation, route }: ScreenProps<'FormList'>): 
     ? { icon: X, label: t('formList.endSelection'), onPress: selection.end }
     : { icon: ListChecks, label: t('formList.select'), onPress: () => selection.select([]) };
 
+  const actionBar = selection.isActive ? (
+    <SelectionBar form={form} period={period} selection={selection} visibleIds={visibleIds} />
+  ) : (
+    <ExportBar form={form} errorCount={overview.errorCount} />
+  );
+
   return (
     <Screen
       title={`${form} · ${t(`forms.${form}`)}`}
       subtitle={month.subtitle}
       isScrollable={false}
       actions={(hasReceipts || selection.isActive) && <IconButton {...selectionToggle} />}
-      footer={
-        selection.isActive ? (
-          <SelectionBar form={form} period={period} selection={selection} visibleIds={visibleIds} />
-        ) : (
-          <ExportBar form={form} errorCount={overview.errorCount} />
-        )
-      }
+      // Above the keyboard, the bar would cover the search box on a small phone.
+      footer={!isKeyboardVisible && actionBar}
     >
       <ReceiptList
         form={form}

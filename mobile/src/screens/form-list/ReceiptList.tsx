@@ -2,7 +2,7 @@ import type { FilingKey, ValidatedReceipt } from '@cuadre/core';
 import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { ReceiptRow } from '../../components/ReceiptRow.tsx';
 import { useDeleteReceipts } from '../../hooks/use-delete-receipts.ts';
@@ -101,6 +101,7 @@ export function ReceiptList({
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
     />
   );
 }

@@ -1,8 +1,9 @@
 import { formatDay, getTotalAmount, type ValidatedReceipt } from '@cuadre/core';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createSearchMatcher } from '../../components/ui/search.ts';
 import type { ReceiptFilter } from '../../navigation/routes.ts';
 
-function getSearchText(receipt: ValidatedReceipt): string {
+const getSearchText = weakMapMemoize((receipt: ValidatedReceipt): string => {
   const { counterpartyName, counterpartyTaxId, ncf, documentNumber, issueDate } = receipt;
   return [
     counterpartyName,
@@ -12,7 +13,7 @@ function getSearchText(receipt: ValidatedReceipt): string {
     issueDate && formatDay(issueDate),
     getTotalAmount(receipt),
   ].join(' ');
-}
+});
 
 export function searchReceipts(receipts: ValidatedReceipt[], query: string): ValidatedReceipt[] {
   if (query.trim() === '') return receipts;

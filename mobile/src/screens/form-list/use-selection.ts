@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 export interface Selection {
   isActive: boolean;
@@ -11,6 +12,17 @@ export interface Selection {
 
 export function useSelection(visibleIds: string[]): Selection {
   const [markedIds, setMarkedIds] = useState<ReadonlySet<string> | null>(null);
+  const isActive = markedIds !== null;
+
+  // Android's Back button ends a selection before it leaves the screen.
+  useEffect(() => {
+    if (!isActive || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setMarkedIds(null);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive]);
 
   const toggle = (id: string): void =>
     setMarkedIds((previousIds) => {
@@ -21,7 +33,7 @@ export function useSelection(visibleIds: string[]): Selection {
     });
 
   return {
-    isActive: markedIds !== null,
+    isActive,
     ids: new Set(visibleIds.filter((id) => markedIds?.has(id))),
     select: (ids) => setMarkedIds(new Set(ids)),
     toggle,

@@ -1,14 +1,15 @@
-import { getMonthOverview, receiptFormSchema, ZERO } from '@cuadre/core';
+import { receiptFormSchema } from '@cuadre/core';
 import { clsx } from 'clsx';
 import Camera from 'lucide-react-native/icons/camera';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PeriodPicker } from '../../components/PeriodPicker.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { Button, Card, EmptyState, SectionTitle } from '../../components/ui/index.ts';
 import { useActiveMonth } from '../../hooks/use-active-month.ts';
+import { useMonthOverview } from '../../hooks/use-month-overview.ts';
 import { useOpenCapture } from '../../hooks/use-open-capture.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import { useIsWideLayout } from '../../theme/hooks.ts';
@@ -27,9 +28,9 @@ export function HomeScreen(): ReactNode {
   const month = useActiveMonth();
   const openCapture = useOpenCapture();
   const refreshControl = useRefreshControl();
-  const { forms, estimate } = useMemo(() => getMonthOverview(month), [month]);
+  const { forms, estimate, consumerSummary } = useMonthOverview(month.period);
   const isEmpty =
-    estimate.charged === ZERO && receiptFormSchema.options.every((form) => forms[form].count === 0);
+    consumerSummary === null && receiptFormSchema.options.every((form) => forms[form].count === 0);
   const columnClasses = clsx('gap-4', isWide && 'flex-1');
 
   return (
