@@ -19,6 +19,7 @@ function createDependencies(settings: Settings): ServerDependencies {
   const logger = createLogger(settings.LOG_LEVEL);
   const senderEmail = parseAddresses(settings.MAIL_FROM)[0]?.address ?? settings.MAIL_FROM;
   const { BUGSNAG_API_KEY: apiKey } = settings;
+  if (!settings.RATES_URL) logger.warn('RATES_URL is not set, so no exchange rates are imported');
   return {
     config: {
       host: settings.HOST,

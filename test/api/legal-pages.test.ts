@@ -26,3 +26,13 @@ it.each([
 it("escapes the operator's name", async () => {
   expect((await client.get('/terminos')).body).toContain('Cifras &amp; &lt;Cuentas&gt; SRL');
 });
+
+it.each([
+  ['es', /de 30 a 60 días/],
+  ['en', /for 30 to 60 days/],
+])(
+  "states in %s how long a deleted receipt's file stays on the device",
+  async (language, expected) => {
+    expect((await client.get(`/privacidad?language=${language}`)).body).toMatch(expected);
+  },
+);

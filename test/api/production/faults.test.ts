@@ -21,7 +21,7 @@ import { waitUntil } from '../support/wait-until.ts';
 const invoicePdf = await createInvoicePdf(createInvoice());
 const deployment = await createDeployment();
 afterAll(() => deployment.close());
-const mainServer = await deployment.startServer();
+const mainServer = await deployment.startServer({ RATES_URL: '' });
 
 function terminateDatabaseConnections() {
   return queryDatabase(
@@ -128,4 +128,8 @@ it('signs users in again as soon as the mail server is back', async () => {
   const mailCatcher = await startMailCatcher({ smtpPort });
   onTestFinished(() => mailCatcher.close());
   expect((await signIn({ ...server, mailCatcher }, email)).user.email).toBe(email);
+});
+
+it('warns at start-up when RATES_URL is not set', () => {
+  expect(mainServer.getOutput()).toContain('no exchange rates are imported');
 });
