@@ -48,6 +48,15 @@ function readValues(text) {
 }
 
 describe('foreign invoices', () => {
+  it.each([
+    ['RD$1,180.00', '1180.00'],
+    ['27,80 €', '27.80'],
+    ['1.234,56', '1234.56'],
+  ])('reads the total %s as %s', (printedTotal, expected) => {
+    const text = IRISH_INVOICE.replace('in GBP        410.00', `       ${printedTotal}`);
+    expect(readValues(text).total).toBe(expected);
+  });
+
   it('reads an invoice from the United States', () => {
     expect(readValues(AMERICAN_INVOICE)).toEqual({
       issuerName: 'Quiet Harbor Hosting, Inc.',
