@@ -91,7 +91,7 @@ CREATE TABLE "receipts" (
 	"business_id" uuid GENERATED ALWAYS AS ((fields ->> 'businessId')::uuid) STORED NOT NULL,
 	"period" text GENERATED ALWAYS AS (fields ->> 'period') STORED NOT NULL,
 	"ncf" text GENERATED ALWAYS AS (fields ->> 'ncf') STORED,
-	"document_number" text GENERATED ALWAYS AS (fields ->> 'documentNumber') STORED
+	"document_key" text GENERATED ALWAYS AS (upper(regexp_replace(fields ->> 'documentNumber', '[^A-Za-z0-9]', '', 'g'))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -170,7 +170,7 @@ CREATE INDEX "quota_claims_expires_at_index" ON "quota_claims" USING btree ("exp
 CREATE INDEX "receipts_user_id_revision_index" ON "receipts" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "receipts_business_id_period_id_index" ON "receipts" USING btree ("business_id","period","id");--> statement-breakpoint
 CREATE INDEX "receipts_business_id_ncf_index" ON "receipts" USING btree ("business_id","ncf") WHERE "receipts"."ncf" is not null;--> statement-breakpoint
-CREATE INDEX "receipts_business_id_document_number_index" ON "receipts" USING btree ("business_id","document_number") WHERE "receipts"."document_number" is not null;--> statement-breakpoint
+CREATE INDEX "receipts_business_id_document_key_index" ON "receipts" USING btree ("business_id","document_key") WHERE "receipts"."document_key" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint

@@ -99,6 +99,17 @@ describe('receipt status', () => {
     expect((await client.get(secondUrl)).body.status).not.toBe('error');
   });
 
+  it('is an error on a foreign invoice whose number is repeated in another spelling', async () => {
+    const postPayment = (documentNumber) =>
+      client.post(
+        '/receipts',
+        buildReceiptInput(businessId, { form: '609', ncf: null, documentNumber }),
+      );
+    await postPayment('Inv-1042');
+    const { body } = await postPayment('#INV 1042');
+    expect(body.issues.map(({ code }) => code)).toContain('duplicateDocument');
+  });
+
   it('ignores a status that the caller sends', async () => {
     const input = buildReceiptInput(businessId, { ncf: 'B0100012', status: 'valid', issues: [] });
     const { body } = await client.post('/receipts', input);

@@ -1,5 +1,9 @@
-import { INVOICE_AMOUNT_FIELDS, ZERO_INVOICE_AMOUNTS } from '../receipts/amounts.ts';
-import { isIssuedByBuyer } from '../receipts/classification.ts';
+import {
+  INVOICE_AMOUNT_FIELDS,
+  ZERO_INVOICE_AMOUNTS,
+  type InvoiceAmounts,
+} from '../receipts/amounts.ts';
+import { getInvoiceKind, isIssuedByBuyer } from '../receipts/classification.ts';
 import type { InvoiceField, Receipt } from '../receipts/receipt.ts';
 import type { Filer } from '../records/business.ts';
 import { PAYMENT_METHOD } from '../regime/codes.ts';
@@ -68,6 +72,12 @@ function splitNetAmount(fields: ReadingFields): ReadReceiptFields {
   };
 }
 
+function collectAmounts(mapped: ReadReceiptFields): ReadField<InvoiceAmounts> {
+  const amounts = { ...ZERO_INVOICE_AMOUNTS };
+  for (const name of INVOICE_AMOUNT_FIELDS) amounts[name] = mapped[name]?.value ?? ZERO;
+  return createDerivedField(amounts);
+}
+
 function mapDomesticFields(fields: ReadingFields, receipt: Receipt): ReadReceiptFields {
   const { itbis, isc, otherTaxes, tip, total, incomeType, paymentSplit } = fields;
   const mapped: ReadReceiptFields = {
@@ -77,10 +87,17 @@ function mapDomesticFields(fields: ReadingFields, receipt: Receipt): ReadReceipt
     ...{ incomeType, paymentSplit },
   };
   if (receipt.currency === 'DOP') return mapped;
+  return { ...mapped, paymentSplit: undefined, foreignAmounts: collectAmounts(mapped) };
+}
 
-  const foreignAmounts = { ...ZERO_INVOICE_AMOUNTS };
-  for (const name of INVOICE_AMOUNT_FIELDS) foreignAmounts[name] = mapped[name]?.value ?? ZERO;
-  return { ...mapped, paymentSplit: undefined, foreignAmounts: createDerivedField(foreignAmounts) };
+function mapPaymentAbroadFields(fields: ReadingFields, receipt: Receipt): ReadReceiptFields {
+  const mapped = { amountForeign: fields.total ?? fields.subtotal, paymentDate: fields.issueDate };
+  const kind = getInvoiceKind(receipt);
+  if (kind === null || kind === 'paymentAbroad') return mapped;
+
+  // A Dominican invoice must move to another form, which needs its parts.
+  const domestic = mapDomesticFields(fields, receipt);
+  return { ...domestic, ...mapped, foreignAmounts: collectAmounts(domestic) };
 }
 
 /** No invoice states when it was paid, so the date assumed for its withholdings is flagged. */
@@ -110,7 +127,7 @@ export function mapReadFields(
     ...{ currency, paymentMethod, documentNumber, country },
     ...mapParties(fields, receipt, business),
     ...(receipt.form === '609'
-      ? { amountForeign: fields.total ?? fields.subtotal, paymentDate: issueDate }
+      ? mapPaymentAbroadFields(fields, receipt)
       : mapDomesticFields(fields, receipt)),
     ...mapWithholdings(fields, receipt),
   };

@@ -62,6 +62,20 @@ describe('createFormPatch', () => {
       '100.00',
     ]);
   });
+
+  it('restores a purchase on credit that was moved to the 609 and back', () => {
+    const purchase = createPurchase({ isc: '100.00', paymentMethod: '04' });
+    expect(moveReceipt(moveReceipt(purchase, '609'), '606')).toEqual(purchase);
+  });
+
+  it('keeps an amount that was changed on the 609', () => {
+    const payment = { ...moveReceipt(createPurchase(), '609'), amountForeign: '500.00' };
+    expect(moveReceipt(payment, '606')).toMatchObject({
+      amountGoods: '0.00',
+      amountServices: '500.00',
+      itbis: '0.00',
+    });
+  });
 });
 
 describe('suggestPeriod', () => {

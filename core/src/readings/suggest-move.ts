@@ -1,9 +1,16 @@
-import { getStatedAmounts, getTotalAmount, ZERO_INVOICE_AMOUNTS } from '../receipts/amounts.ts';
+import {
+  getStatedAmounts,
+  getTotalAmount,
+  invoiceAmountsSchema,
+  ZERO_INVOICE_AMOUNTS,
+  type InvoiceAmounts,
+} from '../receipts/amounts.ts';
 import { getInvoiceKind, isIssuedByBuyer } from '../receipts/classification.ts';
 import type { ValidatedReceipt } from '../receipts/issue.ts';
-import { getPaymentPeriod } from '../receipts/payment.ts';
+import { getPaymentPeriod, hasWithholding } from '../receipts/payment.ts';
 import type { Receipt, ReceiptPatch } from '../receipts/receipt.ts';
 import type { Business } from '../records/business.ts';
+import { PAYMENT_METHOD } from '../regime/codes.ts';
 import { findCountry } from '../regime/countries.ts';
 import type { ReceiptForm } from '../regime/forms.ts';
 import { getNcfKind } from '../regime/ncf-types.ts';
@@ -25,21 +32,39 @@ interface MoveInput {
 }
 
 function createPaymentAbroadPatch(receipt: Receipt): ReceiptPatch {
-  const total = getTotalAmount(getStatedAmounts(receipt));
+  const amounts = invoiceAmountsSchema.parse(getStatedAmounts(receipt));
+  const total = getTotalAmount(amounts);
   const isBlank = total === ZERO && receipt.currency === 'DOP';
   return {
     amountForeign: total === ZERO ? null : total,
-    foreignAmounts: null,
+    foreignAmounts: total === ZERO ? null : amounts,
     currency: isBlank ? 'USD' : receipt.currency,
     paymentDate: receipt.paymentDate ?? receipt.issueDate,
   };
 }
 
+/** The retained parts apply only while they add up to the 609's amount. */
+function splitForeignAmount({ amountForeign, foreignAmounts }: Receipt): InvoiceAmounts {
+  return foreignAmounts && getTotalAmount(foreignAmounts) === amountForeign
+    ? foreignAmounts
+    : { ...ZERO_INVOICE_AMOUNTS, amountServices: amountForeign ?? ZERO };
+}
+
+/** The 609 takes every invoice as paid on its issue date, even one on credit. */
+function isPaymentDateAssumed(receipt: Receipt): boolean {
+  return (
+    receipt.paymentMethod === PAYMENT_METHOD.credit &&
+    receipt.paymentDate === receipt.issueDate &&
+    !hasWithholding({ ...receipt, form: '606' })
+  );
+}
+
 function createDomesticPatch(receipt: Receipt): ReceiptPatch {
-  const amounts = { ...ZERO_INVOICE_AMOUNTS, amountServices: receipt.amountForeign ?? ZERO };
+  const amounts = splitForeignAmount(receipt);
   const currency = receipt.amountForeign === null ? 'DOP' : receipt.currency;
   return {
     ...(currency === 'DOP' ? { ...amounts, foreignAmounts: null } : { foreignAmounts: amounts }),
+    ...(isPaymentDateAssumed(receipt) && { paymentDate: null }),
     amountForeign: null,
     currency,
   };

@@ -47,9 +47,14 @@ export function getTotalAmount(amounts: InvoiceAmounts): Money {
   return sumMoney(INVOICE_AMOUNT_FIELDS.map((field) => amounts[field]));
 }
 
-/** The amounts as the invoice states them, before any conversion to pesos. */
+/** The amounts as the invoice states them, before any conversion. A 609's are in pesos. */
 export function getStatedAmounts(
-  receipt: InvoiceAmounts & { currency: string; foreignAmounts: InvoiceAmounts | null },
+  receipt: InvoiceAmounts & {
+    form: string;
+    currency: string;
+    foreignAmounts: InvoiceAmounts | null;
+  },
 ): InvoiceAmounts {
-  return receipt.currency === 'DOP' ? receipt : (receipt.foreignAmounts ?? receipt);
+  if (receipt.currency === 'DOP' || receipt.form === '609') return receipt;
+  return receipt.foreignAmounts ?? receipt;
 }

@@ -13,8 +13,8 @@ import {
 export const INVOICE_FIELDS = receiptFieldsSchema.shape.fieldEvidence.keyType.options;
 
 /** The currency of `getStatedAmounts(receipt)`. */
-export function getStatedCurrency({ currency, foreignAmounts }: Receipt): string {
-  return foreignAmounts === null ? 'DOP' : currency;
+export function getStatedCurrency({ currency, foreignAmounts, form }: Receipt): string {
+  return foreignAmounts === null || form === '609' ? 'DOP' : currency;
 }
 
 /** Returns the patch that sets `amounts`, which are in the currency that the invoice states. */

@@ -8,6 +8,6 @@ export * from './classification.ts';
 export { describeIssue } from './describe-issue.ts';
 export * from './payment.ts';
 export { validateReceipt, validateReceipts } from './validate-receipt.ts';
-export { createValidationContext } from './validation-context.ts';
+export { createValidationContext, getDocumentKey } from './validation-context.ts';
 export * from './labels.ts';
 export * from './edit-receipt.ts';

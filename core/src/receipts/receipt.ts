@@ -55,7 +55,10 @@ const invoiceFieldsSchema = z.object({
   currency: currencySchema,
   /** 609: the amount billed in `currency`, from which `amountServices` is derived. */
   amountForeign: moneySchema.nullable(),
-  /** 606 and 607: the parts in `currency`, from which the parts in pesos are derived. */
+  /**
+   * The parts in `currency`. The 606 and 607 derive the parts in pesos from them. The 609 only
+   * retains them, so that a move to another form loses no tax.
+   */
   foreignAmounts: invoiceAmountsSchema.nullable(),
   exchangeRate: rateSchema.nullable(),
   /** The day for which the Banco Central published `exchangeRate`. */

@@ -239,11 +239,11 @@ describe('duplicates', () => {
     expect(listIssues(first, second)).toEqual(expected);
   });
 
-  it('finds a repeated foreign invoice', () => {
-    const fields = { documentNumber: 'A-7' };
-    expect(listIssues(createPaymentAbroad(fields), createPaymentAbroad(fields))).toEqual([
-      'error documentNumber duplicateDocument',
-    ]);
+  it.each(['A-7', '#a 7'])('finds foreign invoice A-7 repeated as %s', (repeatedNumber) => {
+    const payments = ['A-7', repeatedNumber].map((documentNumber) =>
+      createPaymentAbroad({ documentNumber }),
+    );
+    expect(listIssues(...payments)).toEqual(['error documentNumber duplicateDocument']);
   });
 
   it('does not take the stored copy of an edited receipt for its duplicate', () => {

@@ -40,11 +40,16 @@ export const createNcfQuery: QueryFactory = (receipt, business) => {
   return { identifier: receipt.ncf, key: issuer && `${side}|${receipt.businessId}|${issuer}` };
 };
 
+/** The 609 writes "INV-1042" and "inv 1042" alike. The server's receipts table derives this key too. */
+export function getDocumentKey({ documentNumber }: Pick<Receipt, 'documentNumber'>): string | null {
+  return documentNumber?.replace(/[^A-Za-z0-9]/g, '').toUpperCase() || null;
+}
+
 /** Identifies a foreign invoice by its payee and number. */
 export const createDocumentQuery: QueryFactory = (receipt) => {
   const payee = receipt.counterpartyTaxId ?? receipt.counterpartyName;
   return {
-    identifier: receipt.form === '609' ? receipt.documentNumber : null,
+    identifier: receipt.form === '609' ? getDocumentKey(receipt) : null,
     key: payee && `document|${receipt.businessId}|${keepAlphanumeric(payee).toUpperCase()}`,
   };
 };
@@ -87,7 +92,8 @@ export function createValidationContext(input: ValidationInput): ValidationConte
   };
   for (const receipt of receipts) {
     addToGroup(receipt.ncf, receipt);
-    if (receipt.documentNumber !== receipt.ncf) addToGroup(receipt.documentNumber, receipt);
+    const documentKey = getDocumentKey(receipt);
+    if (documentKey !== receipt.ncf) addToGroup(documentKey, receipt);
   }
   return { business, today, groupByIdentifier };
 }

@@ -8,11 +8,14 @@ export const receipts = pgTable(
   {
     ...periodRecordColumns,
     ncf: text('ncf').generatedAlwaysAs(sql`fields ->> 'ncf'`),
-    documentNumber: text('document_number').generatedAlwaysAs(sql`fields ->> 'documentNumber'`),
+    /** Equals `getDocumentKey(fields)`. */
+    documentKey: text('document_key').generatedAlwaysAs(
+      sql`upper(regexp_replace(fields ->> 'documentNumber', '[^A-Za-z0-9]', '', 'g'))`,
+    ),
   },
   (table) => [
     ...createPeriodRecordConstraints(table),
     index().on(table.businessId, table.ncf).where(isNotNull(table.ncf)),
-    index().on(table.businessId, table.documentNumber).where(isNotNull(table.documentNumber)),
+    index().on(table.businessId, table.documentKey).where(isNotNull(table.documentKey)),
   ],
 );

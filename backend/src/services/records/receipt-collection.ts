@@ -2,6 +2,7 @@ import {
   applyReceiptPatch,
   buildReceipt,
   createValidationContext,
+  getDocumentKey,
   getToday,
   receiptSchema,
   validateReceipt,
@@ -25,7 +26,7 @@ const selectRelatedReceipts = defineRecordQuery(
     sql`${receipts.id} <> all(${sql.placeholder('subjectIds')})`,
     or(
       sql`${receipts.ncf} = any(${sql.placeholder('ncfs')})`,
-      sql`${receipts.documentNumber} = any(${sql.placeholder('documentNumbers')})`,
+      sql`${receipts.documentKey} = any(${sql.placeholder('documentKeys')})`,
     ),
   ),
 );
@@ -44,13 +45,13 @@ async function findRelatedReceipts(
   const ncfs = subjects
     .flatMap(({ ncf, modifiedNcf }) => [ncf, modifiedNcf])
     .filter((ncf) => ncf !== null);
-  const documentNumbers = subjects.flatMap((receipt) => receipt.documentNumber ?? []);
+  const documentKeys = subjects.flatMap((receipt) => getDocumentKey(receipt) ?? []);
   const subjectIds = subjects.map((receipt) => receipt.id);
   const rows = await selectRelatedReceipts(scope, {
     businessId,
     subjectIds,
     ncfs,
-    documentNumbers,
+    documentKeys,
   });
   return rows.map((row) => row.fields);
 }

@@ -2,12 +2,19 @@ import {
   applyReceiptPatch,
   buildReceipt,
   clearStaleRate,
+  invoiceAmountsSchema,
+  type Receipt,
   type ReceiptInput,
   type ReceiptPatch,
 } from '@cuadre/core';
 import type { AccountContext } from '../account-context.ts';
 import { chooseFilePath } from '../archive/archive-names.ts';
-import { appendUpdate, getLocalReceipt, type OutboxEntry } from '../data/outbox-entry.ts';
+import {
+  appendUpdate,
+  getLocalReceipt,
+  type OutboxEntry,
+  type Patch,
+} from '../data/outbox-entry.ts';
 import { findRatePatch } from '../rates/cached-rates.ts';
 import {
   createEntryForNewRecord,
@@ -30,6 +37,23 @@ export function createReceiptEntry(
   return createEntryForNewRecord(context, 'receipts', buildReceipt({ ...receipt, ...ratePatch }));
 }
 
+/**
+ * A change of form or currency turns derived amounts into stored ones. They stay in the patch even
+ * when equal, because the outbox may merge it with the update that derived them.
+ */
+function createOutboxPatch(before: Receipt, requested: ReceiptPatch): Patch {
+  const after = parseRecord('receipts', applyReceiptPatch(before, requested));
+  const patch = getChangedFields(before, after, Object.keys(requested));
+  if (!('form' in patch || 'currency' in patch)) return patch;
+  return { ...patch, ...invoiceAmountsSchema.partial().parse(requested) };
+}
+
+/** The currency that comes with a change of form is a default, which a reading may replace. */
+function listTypedFields(patch: Patch): string[] {
+  const fields = Object.keys(patch);
+  return 'form' in patch ? fields.filter((field) => field !== 'currency') : fields;
+}
+
 function editEntry(
   context: AccountContext,
   entry: OutboxEntry,
@@ -43,8 +67,7 @@ function editEntry(
   usedPaths.add(filePath);
   const ratePatch = edited.exchangeRate === null ? findRatePatch(context.getState(), edited) : null;
   const { fieldEvidence, ...requested } = { ...fullEdit, ...ratePatch, filePath };
-  const after = parseRecord('receipts', applyReceiptPatch(before, requested));
-  const patch = getChangedFields(before, after, Object.keys(requested));
+  const patch = createOutboxPatch(before, requested);
   if (Object.keys(patch).length === 0) return null;
 
   const updated = appendUpdate(entry, patch, context.services.createId());
@@ -58,7 +81,7 @@ function editEntry(
       refusalCode: isStillOverQuota ? 'quota_exceeded' : null,
     };
   }
-  const typedFields = [...new Set([...localDraft.typedFields, ...Object.keys(patch)])];
+  const typedFields = [...new Set([...localDraft.typedFields, ...listTypedFields(patch)])];
   return { ...updated, localDraft: { ...localDraft, typedFields } };
 }
 
