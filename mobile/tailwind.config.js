@@ -37,6 +37,8 @@ module.exports = {
     fontSize: mapValues(FONT_SIZES, (lengths) => lengths.map(formatPixels)),
     extend: {
       fontFamily: FONT_FAMILIES,
+      // NativeWind's preset would make the color class `border-hairline` a width on phones too.
+      borderWidth: { hairline: undefined },
       borderRadius: mapValues(RADII, formatPixels),
       maxWidth: mapValues(CONTENT_WIDTHS, formatPixels),
     },
