@@ -1,7 +1,11 @@
 import { LIMITS } from '@cuadre/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { MIME_TYPES, trackSystemDialog, type PickedFile } from '../../services/index.ts';
+
+/** The `selectionLimit` that stands for the system's own maximum. */
+const SYSTEM_SELECTION_LIMIT = 0;
 
 /** The files of each receipt: one document, or its photos in order. */
 export type PickedReceipts = PickedFile[][];
@@ -23,7 +27,9 @@ async function pickImages(selectionLimit: number): Promise<PickedFile[]> {
 }
 
 export async function pickPhotos(): Promise<PickedReceipts> {
-  return splitIntoReceipts(await pickImages(LIMITS.filesPerBatch));
+  // Android's photo picker does not open with a limit above its maximum, which is usually 100.
+  const selectionLimit = Platform.OS === 'android' ? SYSTEM_SELECTION_LIMIT : LIMITS.filesPerBatch;
+  return splitIntoReceipts(await pickImages(selectionLimit));
 }
 
 export async function pickLongReceipt(): Promise<PickedReceipts> {
