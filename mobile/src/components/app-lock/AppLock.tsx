@@ -8,6 +8,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useServices } from '../../services/index.ts';
 import { selectAppPhase, selectPreferences, useAppSelector } from '../../store/index.ts';
+import { IsAppCoveredContext } from './covered-context.ts';
 import { LockOverlay } from './LockOverlay.tsx';
 import { useAppLock } from './use-app-lock.ts';
 
@@ -30,7 +31,7 @@ function LockGate({ isEnabled, children }: { isEnabled: boolean; children: React
   const { isLocked, isCovered, requestUnlock } = useAppLock(isEnabled);
   useAppSwitcherProtection(isEnabled);
   return (
-    <>
+    <IsAppCoveredContext value={isCovered}>
       {/* The content stays mounted, so that typed text survives a lock. */}
       <View
         aria-hidden={isCovered}
@@ -40,7 +41,7 @@ function LockGate({ isEnabled, children }: { isEnabled: boolean; children: React
         {children}
       </View>
       {isCovered && <LockOverlay isLocked={isLocked} onUnlock={requestUnlock} />}
-    </>
+    </IsAppCoveredContext>
   );
 }
 

@@ -1,7 +1,7 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button.tsx';
-import { Sheet } from './Sheet.tsx';
+import { AlertSheet } from './Sheet.tsx';
 import { Text } from './Text.tsx';
 
 interface ConfirmOptions {
@@ -34,7 +34,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
     <ConfirmContext value={confirm}>
       {children}
       {request && (
-        <Sheet
+        <AlertSheet
           title={request.title}
           onClose={() => settleRequest(false)}
           footer={
@@ -53,7 +53,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
           }
         >
           <Text tone="secondary">{request.message}</Text>
-        </Sheet>
+        </AlertSheet>
       )}
     </ConfirmContext>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, RowGroup, Sheet, Text } from '../../components/ui/index.ts';
+import { AlertSheet, Button, Row, RowGroup, Text } from '../../components/ui/index.ts';
 import { useErrorMessage } from '../../hooks/use-error-message.ts';
 import { listCapturedIds, type Capture } from './use-capture.ts';
 import { useOpenCaptured } from './use-open-captured.ts';
@@ -20,7 +20,7 @@ export function CaptureReportSheet({ capture }: { capture: Capture }): ReactNode
   };
 
   return (
-    <Sheet
+    <AlertSheet
       title={t('capture.report.title', { count: report.length - capturedIds.length })}
       onClose={closeReport}
       footer={
@@ -53,6 +53,6 @@ export function CaptureReportSheet({ capture }: { capture: Capture }): ReactNode
           );
         })}
       </RowGroup>
-    </Sheet>
+    </AlertSheet>
   );
 }
