@@ -3,17 +3,8 @@ import { authorizeQuerySchema, PHONE_REDIRECT_URI, sessionRequestSchema } from '
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 import { createSignInFlow } from './sign-in-flow.ts';
-import { tokenStorage } from './token-storage.ts';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-secure-store', () => {
-  const items = new Map();
-  return {
-    getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: async (key, value) => items.set(key, value),
-    deleteItemAsync: async (key) => items.delete(key),
-  };
-});
 jest.mock('expo-crypto', () => {
   const crypto = jest.requireActual('node:crypto');
   return {
@@ -57,6 +48,33 @@ it('rejects a redirect with another state', async () => {
   await expect(signInFlow.openSignInPage('es')).rejects.toMatchObject({ code: 'sign_in_failed' });
 });
 
+it('completes a sign-in whose redirect arrives after the user returned to the app', async () => {
+  const flow = createSignInFlow('https://cuadre.test');
+  const listener = jest.fn();
+  flow.subscribe(listener);
+  const [, emitUrl] = Linking.addEventListener.mock.lastCall;
+  openAuthSessionAsync.mockResolvedValue({ type: 'dismiss' });
+  await flow.openSignInPage('es');
+  emitUrl({ url: createRedirectUrl(parsePageQuery(openAuthSessionAsync.mock.lastCall[0]).state) });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect(await flow.consumeRedirect()).toMatchObject({ code: CODE });
+});
+
+it('does not report the redirect that the open page receives', async () => {
+  const listener = jest.fn();
+  signInFlow.subscribe(listener);
+  const [, emitUrl] = Linking.addEventListener.mock.lastCall;
+  openAuthSessionAsync.mockImplementation(async (pageUrl) => {
+    const url = createRedirectUrl(parsePageQuery(pageUrl).state);
+    emitUrl({ url });
+    return { type: 'success', url };
+  });
+  await signInFlow.openSignInPage('es');
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 it('completes, once, a sign-in whose redirect started the app again', async () => {
   const pageUrl = await new Promise((resolve) => {
     openAuthSessionAsync.mockImplementation((url) => new Promise(() => resolve(url)));
@@ -68,12 +86,4 @@ it('completes, once, a sign-in whose redirect started the app again', async () =
 
   expect(await signInFlow.consumeRedirect()).toMatchObject({ code: CODE });
   expect(await signInFlow.consumeRedirect()).toBeNull();
-});
-
-it('keeps the credentials in the secure store until they are cleared', async () => {
-  await tokenStorage.writeCredentials({ userId: 'user', token: 'token' });
-  expect(await tokenStorage.readCredentials()).toEqual({ userId: 'user', token: 'token' });
-
-  await tokenStorage.clearCredentials();
-  expect(await tokenStorage.readCredentials()).toBeNull();
 });

@@ -76,7 +76,7 @@ export function signIn(): AppThunk {
   };
 }
 
-/** Completes a sign-in whose redirect started the app, and then opens the stored session. */
+/** Completes a sign-in whose redirect is pending, and then opens the stored session. */
 export function openInitialSession(): AppThunk {
   return async (dispatch, _getState, { services }) => {
     let signInErrorCode: AppErrorCode | undefined;

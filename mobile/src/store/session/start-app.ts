@@ -55,13 +55,14 @@ export function startApp(): AppThunk<() => void> {
       services.connectivity.subscribe(handleConnectivity),
       services.appVisibility.subscribe(handleVisibility),
       services.coordinator.subscribe(handleMessage),
+      services.signInFlow.subscribe?.(() => void dispatch(openInitialSession())),
     ];
     void dispatch(openInitialSession()).then(syncSoon);
 
     return () => {
       runtime.isStarted = false;
       cancelScheduledSync(runtime);
-      for (const unsubscribe of subscriptions) unsubscribe();
+      for (const unsubscribe of subscriptions) unsubscribe?.();
     };
   };
 }
