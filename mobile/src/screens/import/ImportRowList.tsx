@@ -34,6 +34,8 @@ export function ImportRowList({
       tabIndex={0}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={CONTENT_STYLE}
+      // The header's sheets are descendants, whose taps the list captures while a keyboard is open.
+      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View className="gap-4 pb-3">
           {header}
