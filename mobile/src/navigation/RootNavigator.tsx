@@ -27,6 +27,8 @@ const Stack = createNativeStackNavigator<RouteParams>();
 const APP_SCREEN_ENTRIES = Object.entries(APP_SCREENS) as [RouteName, ComponentType][];
 /** A new user can sign out or delete the account before setting up a business. */
 const ACCOUNT_ROUTES: RouteName[] = ['Settings', 'Paywall', 'SyncStatus'];
+// From iOS 26 a swipe anywhere goes back by default, which competes with panning an invoice.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function formatDocumentTitle(options?: { title?: string }): string {
   return options?.title ? `${options.title} · Cuadre` : 'Cuadre';
@@ -63,7 +65,7 @@ function AppStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
       onReady={() => setIsReady(true)}
     >
       {isSignedIn && hasBusiness && <FileDropZone />}
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {isSignedIn && !hasBusiness && (
           <Stack.Screen name="BusinessSetup" component={BusinessSetupScreen} />
