@@ -10,7 +10,8 @@ export function Spinner({ label }: { label?: string }): ReactNode {
   return (
     <View className="grow items-center justify-center gap-3 p-8">
       <ActivityIndicator
-        aria-label={label ?? t('common.loading')}
+        accessible
+        accessibilityLabel={label ?? t('common.loading')}
         size="large"
         color={palette.link}
       />

@@ -31,6 +31,8 @@ export function Input({
       <TextInput
         aria-label={label}
         aria-invalid={messages?.some(({ severity }) => severity === 'error')}
+        // Phones support neither `aria-invalid` nor the messages' `alert` role.
+        accessibilityHint={messages?.map(({ text }) => text).join(' ')}
         autoCorrect={false}
         maxFontSizeMultiplier={2}
         placeholderTextColor={palette.muted}

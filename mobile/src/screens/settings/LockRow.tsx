@@ -37,7 +37,7 @@ export function LockRow({ biometricLock }: { biometricLock: BiometricLock }): Re
       description={t('lock.settingHint')}
       trailing={
         <Switch
-          aria-label={t('lock.setting')}
+          accessibilityLabel={t('lock.setting')}
           value={preferences.isLockEnabled}
           onValueChange={changeLock.run}
           trackColor={{ false: palette.muted, true: palette.brand }}
