@@ -3,10 +3,12 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
+  '@exodus/bytes',
   '@react-navigation',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
   '@date-fns',
+  'ensure-string',
   'immer',
   'react-redux',
   'lucide-react-native',
@@ -21,11 +23,15 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/../test/jest/setup.cjs'],
   transform: {
-    '\\.(mjs|[jt]sx?)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
+    '\\.css$': '<rootDir>/../test/jest/css-transformer.cjs',
+    '\\.(mjs|[jt]sx?)$': '<rootDir>/../test/jest/babel-transformer.cjs',
   },
-  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+    // Already compiled, and large.
+    '/react-native/Libraries/Renderer/implementations/',
+  ],
   moduleNameMapper: {
-    '\\.css$': '<rootDir>/../test/jest/empty-module.cjs',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },

@@ -7,8 +7,8 @@ import { TestEnvironment } from '../app/support/test-environment.ts';
 // Only `findBy…` queries advance these timers, so no debounce elapses on a slow machine.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
-/** Renders the whole app on an in-memory phone, and signs in to Home. */
-export async function renderApp(environment = new TestEnvironment()) {
+/** Renders the whole app on an in-memory phone, and signs in. `services` replace the phone's. */
+export async function renderApp(environment = new TestEnvironment(), services = {}) {
   // jest-expo's image loader takes callbacks, where React Native expects a promise.
   jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(1200, 1600));
 
@@ -30,7 +30,7 @@ export async function renderApp(environment = new TestEnvironment()) {
   const sendToBackground = () =>
     act(async () => visibilityListeners.forEach((listener) => listener(false)));
 
-  render(<App services={device.services} />);
+  render(<App services={{ ...device.services, ...services }} />);
   await pressButton('Entrar con tu correo');
   return { environment, device, advanceTime, pressButton, sendToBackground };
 }
