@@ -19,6 +19,8 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   testMatch: ['**/*.test.tsx'],
+  // With an empty cache, parallel workers would each transform the same modules.
+  maxWorkers: 1,
   testTimeout: 120_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/../test/jest/setup.cjs'],
