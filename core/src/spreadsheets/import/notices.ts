@@ -54,6 +54,7 @@ export type RowRemark = Notice<
   | 'recordedWithOtherTotal'
   | 'inConsumerTotal'
   | 'withholdingAdded'
+  | 'reportedAgain'
 >;
 
 export type ImportNotice = FileProblem | ImportBlocker | ImportWarning | RowProblem | RowRemark;
@@ -67,6 +68,8 @@ export interface ImportAnswers {
   amountBasis?: 'beforeTaxes' | 'withTaxes';
   /** In Dominican usage an invoice that is "cancelada" may be either. */
   canceledStatus?: 'paid' | 'voided';
+  /** Whether an earlier month's invoice, now paid with a withholding, was reported in that month. */
+  earlierInvoice?: 'reported' | 'notReported';
 }
 
 /** An ambiguity, with a cell that shows it. */

@@ -19,6 +19,7 @@ import {
 } from './import-row.ts';
 import type { ImportBlocker, ImportQuestion, ImportWarning } from './notices.ts';
 import { readRows } from './read-rows.ts';
+import { listSecondReportQuestions, moveSecondReport } from './second-reports.ts';
 
 /** What confirming an import stores. */
 export interface ImportChanges {
@@ -70,15 +71,15 @@ function dropConsumerTaxId(row: ImportRow): ImportRow {
   return { ...row, receipt: { ...row.receipt, counterpartyTaxId: null }, remarks: [] };
 }
 
-function classifyRows(rows: readonly ImportRow[], input: ImportInput): ImportRow[] {
+function markDuplicateRows(rows: readonly ImportRow[], input: ImportInput): ImportRow[] {
+  return markRecordedRows(markRepeatedRows(rows.map(dropConsumerTaxId), input.business), input);
+}
+
+function validateRows(rows: readonly ImportRow[], input: ImportInput): ImportRow[] {
   const { business, today } = input;
-  const markedRows = markRecordedRows(
-    markRepeatedRows(rows.map(dropConsumerTaxId), business),
-    input,
-  );
-  const receipts = [...input.receipts, ...listReceipts(markedRows, 'new')];
+  const receipts = [...input.receipts, ...listReceipts(rows, 'new')];
   const context = createValidationContext({ business, receipts, today });
-  return markedRows.map((row) => validateRow(row, context));
+  return rows.map((row) => validateRow(row, context));
 }
 
 function countRowsByPeriod(rows: readonly ImportRow[]): ImportPreview['periods'] {
@@ -106,9 +107,12 @@ function collectChanges(rows: readonly ImportRow[], businessId: string): ImportC
 /** Works out what importing a table would do. Its time is linear in the row count. */
 export function previewImport(input: ImportInput): ImportPreview {
   const blockers = listBlockers(input);
-  const { rows: unclassifiedRows, questions } =
+  const { rows: unclassifiedRows, questions: cellQuestions } =
     blockers.length > 0 ? { rows: [], questions: [] } : readRows(input);
-  const rows = classifyRows(unclassifiedRows, input);
+  const markedRows = markDuplicateRows(unclassifiedRows, input);
+  const questions = [...cellQuestions, ...listSecondReportQuestions(markedRows, input)];
+  const movedRows = markedRows.map((row) => moveSecondReport(row, input));
+  const rows = validateRows(movedRows, input);
   const changes = collectChanges(rows, input.business.id);
   const consumerPeriods = changes.consumerTotals.map(({ period }) => period);
   const warnings = blockers.length > 0 ? [] : listWarnings(input, consumerPeriods);

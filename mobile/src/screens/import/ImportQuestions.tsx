@@ -11,6 +11,7 @@ const ANSWER_OPTIONS: { [Id in keyof Required<ImportAnswers>]: Required<ImportAn
   separator: ['thousands', 'decimals'],
   amountBasis: ['beforeTaxes', 'withTaxes'],
   canceledStatus: ['paid', 'voided'],
+  earlierInvoice: ['reported', 'notReported'],
 };
 
 /** Asks about what the file leaves ambiguous. No answer is preselected. */

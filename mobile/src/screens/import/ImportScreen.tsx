@@ -24,18 +24,20 @@ function useFileResult(file: PickedFile | undefined): FileResult | null {
   const dispatch = useAppDispatch();
   const [loaded, setLoaded] = useState<{ uri: string; result: FileResult } | null>(null);
 
+  // Adding to the queue replaces its objects, which must not read the open file again.
+  const { uri, name } = file ?? {};
   useEffect(() => {
-    if (!file) return;
+    if (uri === undefined) return;
     let isCurrent = true;
-    void dispatch(readImportFile(file))
+    void dispatch(readImportFile({ uri, name }))
       .catch((error: unknown): FileResult => ({ status: 'failed', errorCode: getErrorCode(error) }))
-      .then((result) => isCurrent && setLoaded({ uri: file.uri, result }));
+      .then((result) => isCurrent && setLoaded({ uri, result }));
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, file]);
+  }, [dispatch, uri, name]);
 
-  return loaded && loaded.uri === file?.uri ? loaded.result : null;
+  return loaded && loaded.uri === uri ? loaded.result : null;
 }
 
 export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): ReactNode {
