@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
+  createConsumerTotal,
   createPurchase,
   createSale,
   createVoidedNcf,
@@ -32,6 +33,17 @@ describe('validateVoidedNcfs', () => {
     expect(listCodes([createVoidedNcf({ ncf })], [createSale({ ncf })])).toEqual([
       ['voidedNcfInUse'],
     ]);
+  });
+
+  it('refuses an NCF that an imported consumer total counts as sold', () => {
+    const ncfRanges = [{ first: 'B0200000001', last: 'B0200000010' }];
+    const [{ issues }] = validateVoidedNcfs({
+      voidedNcfs: [createVoidedNcf({ ncf: 'B0200000005' })],
+      receipts: [],
+      consumerTotals: [createConsumerTotal({ source: 'import', ncfRanges })],
+      today: TODAY,
+    });
+    expect(issues).toMatchObject([{ code: 'voidedNcfInUse' }]);
   });
 
   it("accepts an NCF equal to a supplier's", () => {

@@ -1,4 +1,5 @@
 import {
+  getTotalAmount,
   INVOICE_AMOUNT_FIELDS,
   ZERO_INVOICE_AMOUNTS,
   type InvoiceAmounts,
@@ -97,7 +98,9 @@ function mapPaymentAbroadFields(fields: ReadingFields, receipt: Receipt): ReadRe
 
   // A Dominican invoice must move to another form, which needs its parts.
   const domestic = mapDomesticFields(fields, receipt);
-  return { ...domestic, ...mapped, foreignAmounts: collectAmounts(domestic) };
+  const foreignAmounts = collectAmounts(domestic);
+  const amountForeign = createDerivedField(getTotalAmount(foreignAmounts.value));
+  return { ...domestic, ...mapped, foreignAmounts, amountForeign };
 }
 
 /** No invoice states when it was paid, so the date assumed for its withholdings is flagged. */

@@ -3,13 +3,16 @@ import {
   BUSINESS,
   CEDULA,
   COMPANY_RNC,
+  createBlankReceipt,
   createPaymentAbroad,
   createPurchase,
   MONTH,
   OTHER_COMPANY_RNC,
 } from '../../../test/filings/records.ts';
+import { applyReceiptPatch } from '../receipts/apply-patch.ts';
 import { buildReceipt } from '../receipts/build-receipt.ts';
 import { validateReceipts } from '../receipts/validate-receipt.ts';
+import { applyReading } from './apply-reading.ts';
 import { createFormPatch, suggestMove, suggestPeriod } from './suggest-move.ts';
 
 const CLIENT = { id: 'client', taxId: OTHER_COMPANY_RNC };
@@ -75,6 +78,32 @@ describe('createFormPatch', () => {
       amountServices: '500.00',
       itbis: '0.00',
     });
+  });
+});
+
+describe('a Dominican invoice that is read on the 609 and moved to the 606', () => {
+  const createField = (value, needsReview = false) => ({ value, confidence: 1, needsReview });
+  const fields = {
+    ncf: createField('B0100000001'),
+    currency: createField('DOP'),
+    subtotal: createField('1000.00'),
+    itbis: createField('180.00', true),
+    total: createField('1180.01'),
+  };
+  const receipt = createBlankReceipt({ form: '609', awaiting: 'extraction' });
+  const reading = { fields, confidence: 1, notices: [] };
+  const draft = applyReceiptPatch(
+    receipt,
+    applyReading({ receipt, reading, business: BUSINESS, previousReceipts: [], typedFields: [] }),
+  );
+  const purchase = applyReceiptPatch(draft, createFormPatch(draft, '606'));
+
+  it('has the parts that were read', () => {
+    expect(purchase).toMatchObject({ amountGoods: '1000.00', itbis: '180.00' });
+  });
+
+  it('still flags a doubtful part', () => {
+    expect(purchase.fieldEvidence.itbis.needsReview).toBe(true);
   });
 });
 

@@ -9,7 +9,11 @@ function listPatchedFields(receipt: ReceiptFields, patch: ReceiptPatch): string[
   const changedAmounts = INVOICE_AMOUNT_FIELDS.filter(
     (name) => nextAmounts[name] !== previousAmounts[name],
   );
-  return [...Object.keys(patch), ...changedAmounts];
+  // An amount that only moves out of `foreignAmounts` is still the one that was read.
+  const movedAmounts: string[] = INVOICE_AMOUNT_FIELDS.filter(
+    (name) => patch.foreignAmounts === null && patch[name] === receipt.foreignAmounts?.[name],
+  );
+  return [...Object.keys(patch), ...changedAmounts].filter((name) => !movedAmounts.includes(name));
 }
 
 /**

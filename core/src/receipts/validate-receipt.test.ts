@@ -58,7 +58,7 @@ describe('a purchase', () => {
     ['warning counterpartyTaxId taxIdCheckDigit', { counterpartyTaxId: '101850042' }],
     ['warning counterpartyTaxId taxIdCheckDigit', { counterpartyTaxId: '101581601' }],
     ['warning counterpartyTaxId taxIdIsFiler', { counterpartyTaxId: BUSINESS.taxId }],
-    ['error counterpartyTaxId cedulaRequired', { ncf: 'E410000000001' }],
+    ['error counterpartyTaxId cedulaRequired', { ncf: 'E410000000001', paymentMethod: '04' }],
     ['warning printedFilerTaxId otherBuyer', { printedFilerTaxId: OTHER_COMPANY_RNC }],
     ['error ncf ncfMissing', { ncf: ' ' }],
     ['error ncf ncfMalformed', { ncf: 'B0100012' }],
@@ -103,6 +103,10 @@ describe('a purchase', () => {
       { ...PAID, ...SERVICES, counterpartyTaxId: CEDULA },
     ],
     ['error itbisWithheld itbisWithholdingForInformalPurchase', { ...PAID, ...INFORMAL }],
+    [
+      'warning itbisWithheld itbisWithholdingForInformalPurchase',
+      { ...INFORMAL, paymentMethod: '01' },
+    ],
     [
       'warning itbisWithheld itbisWithholdingForInformalPurchase',
       { ...INFORMAL, paymentDate: '2027-01-05' },

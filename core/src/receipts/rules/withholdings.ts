@@ -1,3 +1,4 @@
+import { PAYMENT_METHOD } from '../../regime/codes.ts';
 import { getNcfKind } from '../../regime/ncf-types.ts';
 import { compareMoney, formatMoney, ZERO } from '../../values/money.ts';
 import { getTaxIdType } from '../../values/tax-id.ts';
@@ -33,7 +34,7 @@ export const checkIsrWithholdingType: Rule = ({ isrWithheld, isrWithholdingType 
 
 function findWithholdingRequirement(receipt: Receipt): IssueCode | null {
   if (getNcfKind(receipt.ncf) === 'informalPurchase') return 'itbisWithholdingForInformalPurchase';
-  if (receipt.amountServices === ZERO) return null;
+  if (receipt.amountServices === ZERO || receipt.paymentDate === null) return null;
   if (getTaxIdType(receipt.counterpartyTaxId ?? '') === 'cedula')
     return 'itbisWithholdingForPerson';
   return isPaymentDateReported(receipt) && !isPaidInMonthOfIssue(receipt)
@@ -43,8 +44,9 @@ function findWithholdingRequirement(receipt: Receipt): IssueCode | null {
 
 /** The portal raises these alerts only on a row with a payment date; otherwise they only warn. */
 export const checkRequiredItbisWithholding: Rule = (receipt) => {
-  const { paymentDate, itbis, itbisWithheld } = receipt;
-  if (paymentDate === null || itbis === ZERO || itbisWithheld !== ZERO) return null;
+  const { paymentDate, paymentMethod, itbis, itbisWithheld } = receipt;
+  const isPaid = paymentDate !== null || paymentMethod !== PAYMENT_METHOD.credit;
+  if (!isPaid || itbis === ZERO || itbisWithheld !== ZERO) return null;
   const code = isConsumerPurchase(receipt) ? null : findWithholdingRequirement(receipt);
   if (code === null) return null;
   return isPaymentDateReported(receipt)
