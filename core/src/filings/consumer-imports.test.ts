@@ -5,6 +5,7 @@ import {
   createSale,
   MONTH,
 } from '../../../test/filings/records.ts';
+import { getMonthOverview } from './month-overview.ts';
 import { prepareFiling } from './prepare-filing.ts';
 
 function createImport(sequenceRanges, overrides = {}) {
@@ -41,6 +42,12 @@ it('blocks only the month of the later import', () => {
   const totals = [earlier, createImport([[1, 10]], { period: '202611' })];
   const isBlocked = (period) => prepareSales(totals, { period }).isBlocked;
   expect(['202611', '202612'].map(isBlocked)).toEqual([true, false]);
+});
+
+it('shows a 607 with overlapping imports as in progress', () => {
+  const consumerTotals = [earlier, createImport([[5, 15]])];
+  const { forms } = getMonthOverview({ ...MONTH, receipts: [], consumerTotals });
+  expect(forms[607].state).toBe('inProgress');
 });
 
 it('does not block the 606', () => {

@@ -1,7 +1,7 @@
 export { annexA, type AnnexA, type BoxAmounts } from './annex-a.ts';
 export { listOverlappingImports } from './consumer-imports.ts';
 export { findTypedConsumerTotal } from './consumer-summary.ts';
-export { applySign, isReceiptInFiling, type FilingKey } from './entries.ts';
+export { applySign, type FilingKey } from './entries.ts';
 export * from './export-jobs.ts';
 export { listFilingReceipts } from './filing-receipts.ts';
 export { estimateItbis, type ItbisEstimate } from './itbis-estimate.ts';

@@ -3,7 +3,8 @@ import { subtractMoney, sumMoney, ZERO, type Money } from '../values/money.ts';
 import type { Period } from '../values/period.ts';
 import { buildAnnexA } from './annex-a.ts';
 import { getConsumerSummary } from './consumer-summary.ts';
-import { getReportedReceipt, isReceiptInFiling, sumReportedReceipts } from './entries.ts';
+import { getReportedReceipt, sumReportedReceipts } from './entries.ts';
+import { listFilingReceipts } from './filing-receipts.ts';
 import { createLedger, isReportable, type Ledger, type LedgerInput } from './ledger.ts';
 
 /** It omits what only the IT-1 knows: earlier credit, imports and the proportionality coefficient. */
@@ -19,8 +20,8 @@ export interface ItbisEstimate {
 
 export function buildItbisEstimate(ledger: Ledger, period: Period): ItbisEstimate {
   const key = { form: '607', period } as const;
-  const sales = ledger.receipts
-    .filter((receipt) => isReceiptInFiling(receipt, key) && isReportable(receipt))
+  const sales = listFilingReceipts(ledger.receipts, key)
+    .filter(isReportable)
     .map((sale) => getReportedReceipt(sale, key, ledger.context));
   const otherSales = sales.filter(({ isConsumer }) => !isConsumer);
   const consumerItbis = getConsumerSummary(ledger, period)?.itbis ?? ZERO;

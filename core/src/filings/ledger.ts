@@ -40,10 +40,11 @@ function indexRecords(
 ): Omit<Ledger, 'receipts'> {
   const { business, today } = input;
   const voidedNcfs = filterByBusiness(input.voidedNcfs, business);
+  const consumerTotals = filterByBusiness(input.consumerTotals, business);
   return {
     context: createValidationContext({ business, receipts, today }),
-    voidedNcfs: validateVoidedNcfs({ voidedNcfs, receipts, today }),
-    consumerTotals: filterByBusiness(input.consumerTotals, business),
+    voidedNcfs: validateVoidedNcfs({ voidedNcfs, receipts, consumerTotals, today }),
+    consumerTotals,
   };
 }
 

@@ -17,7 +17,7 @@ import {
 import { getExportState, listFilingExports, type ExportState } from './export-jobs.ts';
 import { buildItbisEstimate, type ItbisEstimate } from './itbis-estimate.ts';
 import { createLedger, filterByBusiness, type Ledger, type LedgerInput } from './ledger.ts';
-import { buildFiling, listFilingRecords } from './prepare-filing.ts';
+import { buildFiling, listFilingRecords, listImportBlockers } from './prepare-filing.ts';
 
 export type FilingState = 'empty' | 'inProgress' | 'ready' | ExportState;
 
@@ -77,6 +77,7 @@ function getFormOverview(
   const jobs = listFilingExports(exportJobs, key);
   const exportState = jobs.length > 0 ? getExportState(buildFiling(ledger, key), jobs) : null;
   const hasActivity = records.length > 0 || summary !== null;
+  const blockerCount = errorCount + draftCount + listImportBlockers(ledger, key).length;
   return {
     count: records.length,
     errorCount,
@@ -84,7 +85,7 @@ function getFormOverview(
     draftCount,
     amount: sumMoney([totals.amount, summary?.amount ?? ZERO]),
     itbis: sumMoney([totals.itbis, summary?.itbis ?? ZERO]),
-    state: exportState ?? getUnexportedState(hasActivity, errorCount + draftCount),
+    state: exportState ?? getUnexportedState(hasActivity, blockerCount),
   };
 }
 

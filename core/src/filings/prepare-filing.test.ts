@@ -9,7 +9,9 @@ import {
   createVoidedNcf,
   MONTH,
 } from '../../../test/filings/records.ts';
+import { validateReceipts } from '../receipts/validate-receipt.ts';
 import { annexA } from './annex-a.ts';
+import { estimateItbis } from './itbis-estimate.ts';
 import { prepareFiling } from './prepare-filing.ts';
 
 const prepareForm = (form, receipts, overrides = {}) =>
@@ -165,6 +167,13 @@ describe('an invoice paid in a later month', () => {
       expect(annexA({ ...MONTH, ...NOVEMBER, receipts: [excessive] }).boxes[51].total).toBe(
         '1800.00',
       );
+    });
+
+    it("stays in its own month's ITBIS charged", () => {
+      const receipts = validateReceipts({ ...MONTH, receipts: [{ ...excessive, form: '607' }] });
+      expect(estimateItbis({ ...MONTH, receipts, periods: ['202611'] })).toMatchObject([
+        { charged: '1800.00' },
+      ]);
     });
 
     it('blocks the month of payment', () => {

@@ -1,4 +1,4 @@
-import { isReceiptInFiling } from '@cuadre/core';
+import { listFilingReceipts } from '@cuadre/core';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -38,8 +38,7 @@ export function FormListScreen({ navigation, route }: ScreenProps<'FormList'>): 
   const { forms, consumerSummary } = useMonthOverview(period);
   const overview = forms[form];
   const newestFirst = useMemo(
-    () =>
-      month.receipts.filter((receipt) => isReceiptInFiling(receipt, { form, period })).reverse(),
+    () => listFilingReceipts(month.receipts, { form, period }).reverse(),
     [month.receipts, form, period],
   );
   const matches = useMemo(
