@@ -7,6 +7,9 @@ export default defineConfig({
     exclude: ['**/node_modules/**', '**/.cache/**', '**/dist/**'],
     setupFiles: ['./test/setup/property-tests.ts'],
     env: { ORT_DISABLE_TELEMETRY: '1' },
+    // No test mocks a module, so the files of a worker share their imports.
+    isolate: false,
+    unstubEnvs: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

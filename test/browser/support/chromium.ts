@@ -2,6 +2,21 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
+// The omnibox popups cost a CPU second for each window. A second `--disable-features` replaces
+// Playwright's own, so this list repeats its entries that prevent background requests.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -16,6 +31,11 @@ function findChromium() {
 export function getChromiumLaunchOptions(extraArguments: string[] = []) {
   return {
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', ...extraArguments],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+      ...extraArguments,
+    ],
   };
 }
