@@ -10,12 +10,15 @@ export interface Checks extends ArithmeticFit {
   /** The total is the cash that was handed over for a smaller, printed amount. */
   isTendered: boolean;
   isTotalBelowItem: boolean;
+  /** The total is a previous balance plus another labeled total. */
+  includesPreviousBalance: boolean;
   /** The printed subtotal is the net amount with its ITBIS, as on a fiscal printer. */
   hasGrossSubtotal: boolean;
   /** It is so after a discount or a surcharge, which chance would not explain. */
   hasAdjustedGrossSubtotal: boolean;
   isItbisRowSum: boolean;
   isItbisOfOneRate: boolean;
+  omitsNamedRate: boolean;
   isItbisColumnSum: boolean;
   isItbisExcessive: boolean;
   isLegalTip: boolean;
@@ -55,10 +58,14 @@ export function checkBreakdown(figures: Figures, breakdown: Breakdown): Checks {
     isTotalConfirmed: isTotalConfirmed(figures, breakdown),
     isTendered: fit.rateFit === 0 && isTendered(figures, total),
     isTotalBelowItem: items.lineTotals.some(({ cents }) => cents > totalBeforeDiscounts),
+    includesPreviousBalance: figures.previousBalances.some(
+      (balance) => balance < total && figures.total.getEvidence(total - balance).score > 1,
+    ),
     hasGrossSubtotal: grossAdjustment !== undefined,
     hasAdjustedGrossSubtotal: grossAdjustment !== undefined && grossAdjustment !== 0,
     isItbisRowSum: itbis > 0 && itbis === sumCents(itbisByRate),
     isItbisOfOneRate: itbisByRate.includes(itbis),
+    omitsNamedRate: figures.namesBothRates && itbisByRate.includes(itbis),
     isItbisColumnSum: breakdown.itbis !== undefined && itbis === items.itbisSum,
     isItbisExcessive: itbis > (net + isc) * GENERAL_RATE + CENTS_PER_PESO,
     isLegalTip: isAtRate(tip, net, TIP_RATE),

@@ -3,14 +3,24 @@ import { createAmountIndex, type AmountIndex } from './amount-index.ts';
 
 import { sumCents } from './cents.ts';
 import { readItemTable, type ItemTable } from './item-table.ts';
-import { labelAmounts, listDistinctValues, type LabeledAmount } from './label-amounts.ts';
+import {
+  labelAmounts,
+  listDistinctValues,
+  type Alignment,
+  type LabeledAmount,
+} from './label-amounts.ts';
+import { restoreDecimalPoints } from './printed-amounts.ts';
 import { listTenders, type Tender } from './tenders.ts';
 
 /** Everything that an invoice prints about its amounts. Values are in centavos. */
 export interface Figures {
   amounts: LabeledAmount[];
+  alignment: Alignment;
   items: ItemTable;
   mentionsItbis: boolean;
+  /** The values that are clearly labeled as a count, a balance or the like. */
+  unrelatedValues: number[];
+  previousBalances: number[];
   /** The total in the QR code. */
   knownTotal?: number;
   total: AmountIndex;
@@ -29,6 +39,8 @@ export interface Figures {
   printedNets: number[];
   /** The ITBIS at 16% and at 18%, where each has its own row. Otherwise empty. */
   itbisByRate: number[];
+  /** Whether those rows say "16%" and "18%", so that neither can be the whole ITBIS. */
+  namesBothRates: boolean;
   tenders: Tender[];
 }
 
@@ -57,7 +69,8 @@ const SUBTOTAL_SCORES = {
 const MAX_SUBTOTAL_COUNT = 5;
 const MAX_NET_BASE_COUNT = 3;
 /** "18.00%" and "16.00%" with the percent sign misread. */
-const RATES_AS_CENTS = [1800, 1600];
+export const RATES_AS_CENTS = [1800, 1600];
+const PRINTED_RATE = /(1[68])([.,]0+)? ?%/;
 const MAX_ITBIS_COUNT = 8;
 const MAX_ADJUSTMENT_COUNT = 4;
 
@@ -83,16 +96,27 @@ function findItbisByRate(amounts: LabeledAmount[], itbis: AmountIndex): number[]
   return summedPair ?? (firstRows.length === 2 ? firstRows : []);
 }
 
-export function collectFigures(rows: Row[]): Figures {
-  const amounts = labelAmounts(rows);
+function namesBothRates(itbis: AmountIndex, itbisByRate: number[]): boolean {
+  const rates = itbisByRate.map(
+    (cents) => PRINTED_RATE.exec(itbis.getEvidence(cents).amount?.span.row.text ?? '')?.[1],
+  );
+  return rates.includes('16') && rates.includes('18');
+}
+
+export function collectFigures(rows: Row[], alignment: Alignment): Figures {
+  const amounts = restoreDecimalPoints(labelAmounts(rows, alignment));
   const itbis = createAmountIndex(amounts, ITBIS_SCORES);
   const subtotal = createAmountIndex(amounts, SUBTOTAL_SCORES);
   const subtotalValues = subtotal.listValues(MAX_SUBTOTAL_COUNT).filter((cents) => cents > 0);
   const adjustments = listAdjustments(amounts);
+  const itbisByRate = findItbisByRate(amounts, itbis);
   return {
     amounts,
+    alignment,
     items: readItemTable(rows, amounts),
     mentionsItbis: rows.some(({ text }) => text.includes('ITBIS')),
+    unrelatedValues: listDistinctValues(amounts, 'unrelated', 'previousBalance', 'count'),
+    previousBalances: listDistinctValues(amounts, 'previousBalance'),
     total: createAmountIndex(amounts, TOTAL_SCORES),
     itbis,
     subtotal,
@@ -107,7 +131,8 @@ export function collectFigures(rows: Row[]): Figures {
         subtotalValues.slice(0, MAX_NET_BASE_COUNT).map((cents) => cents + adjustment),
       )
       .filter((cents) => cents > 0),
-    itbisByRate: findItbisByRate(amounts, itbis),
+    itbisByRate,
+    namesBothRates: namesBothRates(itbis, itbisByRate),
     tenders: listTenders(amounts),
   };
 }

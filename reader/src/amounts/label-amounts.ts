@@ -1,4 +1,4 @@
-import { countLetters, hasDecimalAmount } from '../layout/fold-text.ts';
+import { hasDecimalAmount } from '../layout/fold-text.ts';
 import type { Row } from '../layout/rows.ts';
 import {
   findHeading,
@@ -6,28 +6,20 @@ import {
   getText,
   isLeftOf,
   isRecognized,
-  listCells,
+  listCellsInColumn,
   type Span,
 } from '../layout/spans.ts';
-import {
-  classifyAmountLabel,
-  isItemHeading,
-  type AmountRole,
-  type RoleWeights,
-} from './amount-roles.ts';
-import { findPrintedAmounts, hasCurrencySign, type PrintedAmount } from './printed-amounts.ts';
+import { classifyAmountLabel, type AmountRole, type RoleWeights } from './amount-roles.ts';
+import { isLabel, listEntriesByRow, type Entry } from './entries.ts';
+import { hasCurrencySign, type PrintedAmount } from './printed-amounts.ts';
 
 export interface LabeledAmount extends PrintedAmount {
   /** From 0 to 1: how firmly the layout ties the amount to a label of each role. */
   roles: RoleWeights;
 }
 
-/** Words, and the amounts that follow them on their row. Either part may be missing. */
-interface Entry {
-  label?: Span;
-  role?: AmountRole;
-  amounts: PrintedAmount[];
-}
+/** Where the amounts lie against their labels. */
+export type Alignment = 'level' | 'raised' | 'lowered';
 
 const LINK_WEIGHTS = {
   lastInRow: 1,
@@ -41,64 +33,7 @@ const LINK_WEIGHTS = {
 const UNUSUAL_SHAPE_FACTOR = 0.6;
 const MAX_NEARBY_DISTANCE = 1.4;
 const NEARBY_ROW_COUNT = 2;
-const MIN_DECIMAL_ROW_COUNT = 3;
-/** More letters than this make a sentence or a product's name. */
-const MAX_LABEL_LETTER_COUNT = 45;
-const CURRENCY_MARK = /(R[D0O] ?\$|(?<!CA)RD[S58]?|\bR[0O]?S|US ?[$D]|DOP|\bEUR)(?![A-Z])/g;
-
-const ROLES_BY_RATE: Partial<Record<string, AmountRole>> = {
-  '18%': 'itbis',
-  '16%': 'itbis',
-  '10%': 'tip',
-};
-
-function findRateRole(text: string): AmountRole | undefined {
-  return ROLES_BY_RATE[text.replace(/[\s:]/g, '')];
-}
-
-function isLabel(span: Span): boolean {
-  const text = getText(span).replace(CURRENCY_MARK, '');
-  return countLetters(text) >= 2 || findRateRole(text) !== undefined;
-}
-
-/** A whole number is usually a quantity or a code, unless it is marked as money or ends its row. */
-function isLikelyMoney({ decimalCount, span }: PrintedAmount): boolean {
-  const { row, start, end } = span;
-  if (decimalCount > 0 || hasCurrencySign(span)) return true;
-  if (/[A-Z]/.test(row.text.charAt(start - 1) + row.text.charAt(start))) return false;
-  return (
-    getText(span).includes(',') || (/^\W*$/.test(row.text.slice(end)) && !/\d[.,]\d/.test(row.text))
-  );
-}
-
-function createEntry(label: Span): Entry {
-  const text = getText(label).replace(CURRENCY_MARK, ' ');
-  const role = countLetters(text) > MAX_LABEL_LETTER_COUNT ? undefined : classifyAmountLabel(text);
-  return { label, role: role ?? findRateRole(text), amounts: [] };
-}
-
-function listLabels(row: Row, start: number, end: number): Span[] {
-  return listCells(row)
-    .map((cell) => ({ row, start: Math.max(cell.start, start), end: Math.min(cell.end, end) }))
-    .filter(isLabel);
-}
-
-/** On a narrow or curved page, the headings of the items take more than one row. */
-function isInItemHeading(rows: Row[], { index, text }: Row): boolean {
-  if (/\d\d/.test(text)) return isItemHeading(text);
-  return rows.slice(Math.max(0, index - 1), index + 2).some((row) => isItemHeading(row.text));
-}
-
-function splitIntoEntries(row: Row, isDecimalUsual: boolean): Entry[] {
-  const entries: Entry[] = [{ amounts: [] }];
-  let position = 0;
-  for (const amount of findPrintedAmounts(row, isDecimalUsual).filter(isLikelyMoney)) {
-    entries.push(...listLabels(row, position, amount.span.start).map(createEntry));
-    entries.at(-1)?.amounts.push(amount);
-    position = amount.span.end;
-  }
-  return [...entries, ...listLabels(row, position, row.text.length).map(createEntry)];
-}
+const MIN_MISALIGNED_DISTANCE = 0.4;
 
 type Link = [AmountRole, number];
 
@@ -112,18 +47,52 @@ function listRowLinks({ role, amounts }: Entry, amount: PrintedAmount): Link[] {
   ];
 }
 
-function listNearbyLinks(entriesByRow: Entry[][], { span }: PrintedAmount): Link[] {
+function isAboveAmount(rows: Row[], label: Span): boolean {
+  const [cell] = listCellsInColumn(rows, label, 'below', MAX_NEARBY_DISTANCE);
+  return (
+    cell !== undefined &&
+    hasDecimalAmount(getText(cell)) &&
+    !isLabel(cell) &&
+    !isLeftOf(label, cell)
+  );
+}
+
+interface Neighbor extends Entry {
+  label: Span;
+  /** How far the amount lies below `label`, in line heights. */
+  distance: number;
+}
+
+/** The entries of adjacent rows whose labels are to the left of `span`. */
+function listNeighbors(entriesByRow: Entry[][], span: Span): Neighbor[] {
   const { index, pageIndex } = span.row;
   return entriesByRow
     .slice(Math.max(0, index - NEARBY_ROW_COUNT), index + NEARBY_ROW_COUNT + 1)
     .flat()
-    .flatMap(({ label, role, amounts }): Link[] => {
-      if (!label || !role || label.row === span.row || label.row.pageIndex !== pageIndex) return [];
-      const distance = Math.abs(getDistanceBelow(label, span));
-      if (distance > MAX_NEARBY_DISTANCE || !isLeftOf(label, span)) return [];
-      if (amounts.length === 0) return [[role, LINK_WEIGHTS.nearbyUnusedLabel - distance / 10]];
-      return isRecognized(span) ? [[role, LINK_WEIGHTS.nearbyUsedLabel]] : [];
-    });
+    .flatMap(({ label, ...entry }) =>
+      label && label.row !== span.row && label.row.pageIndex === pageIndex && isLeftOf(label, span)
+        ? [{ ...entry, label, distance: getDistanceBelow(label, span) }]
+        : [],
+    )
+    .filter(({ distance }) => Math.abs(distance) <= MAX_NEARBY_DISTANCE);
+}
+
+function listNearbyLinks(rows: Row[], neighbors: Neighbor[], { span }: PrintedAmount): Link[] {
+  return neighbors.flatMap(({ label, role, amounts, distance }): Link[] => {
+    if (!role) return [];
+    if (amounts.length === 0 && !isAboveAmount(rows, label)) {
+      return [[role, LINK_WEIGHTS.nearbyUnusedLabel - Math.abs(distance) / 10]];
+    }
+    return isRecognized(span) ? [[role, LINK_WEIGHTS.nearbyUsedLabel]] : [];
+  });
+}
+
+function findRole(entry: Entry, neighbors: Neighbor[], alignment: Alignment): Entry['role'] {
+  if (alignment === 'level') return entry.role;
+  const direction = alignment === 'lowered' ? 1 : -1;
+  return neighbors
+    .filter(({ role, distance }) => role && distance * direction >= MIN_MISALIGNED_DISTANCE)
+    .sort((a, b) => Math.abs(a.distance) - Math.abs(b.distance))[0]?.role;
 }
 
 function listHeadingLinks(rows: Row[], entriesByRow: Entry[][], { span }: PrintedAmount): Link[] {
@@ -146,17 +115,14 @@ function combineLinks(links: Link[], { decimalCount, span }: PrintedAmount): Rol
 }
 
 /** Finds every amount, and the labels that it may belong to. */
-export function labelAmounts(rows: Row[]): LabeledAmount[] {
-  const isDecimalUsual =
-    rows.filter(({ text }) => hasDecimalAmount(text)).length >= MIN_DECIMAL_ROW_COUNT;
-  const entriesByRow = rows.map((row) =>
-    isInItemHeading(rows, row) ? [] : splitIntoEntries(row, isDecimalUsual),
-  );
+export function labelAmounts(rows: Row[], alignment: Alignment): LabeledAmount[] {
+  const entriesByRow = listEntriesByRow(rows);
   return entriesByRow.flat().flatMap((entry) =>
     entry.amounts.map((amount) => {
+      const neighbors = listNeighbors(entriesByRow, amount.span);
       const links = [
-        ...listRowLinks(entry, amount),
-        ...listNearbyLinks(entriesByRow, amount),
+        ...listRowLinks({ ...entry, role: findRole(entry, neighbors, alignment) }, amount),
+        ...listNearbyLinks(rows, neighbors, amount),
         ...listHeadingLinks(rows, entriesByRow, amount),
       ];
 

@@ -1,5 +1,5 @@
 import type { Row } from '../layout/rows.ts';
-import { isRecognized, matchSpans, type Span } from '../layout/spans.ts';
+import { getText, isRecognized, matchSpans, type Span } from '../layout/spans.ts';
 
 export interface PrintedAmount {
   cents: number;
@@ -17,8 +17,8 @@ const NUMBER = new RegExp(
     /(?:(?<=\$ ?)\d{1,2}|(?<![\d/.:-])(?:\d{1,3}[,:]?)?\d{3}|(?<![\d:])0):\d\d(?![\d:])/,
     // A space or a dash for the decimal point, in a cell that holds nothing else: "359 95".
     /(?<=^|[\t$] ?)\d{1,3}(?:[.,]?\d{3})?[ -]\d\d(?=\t|$)/,
-    // A space or a colon for the comma, at the start of a cell: "1 180.00".
-    /(?<=^|[\t$:] ?)[1-9]\d{0,2}(?:[ :]\d{3})+[.,]\d\d(?!\d)/,
+    // Other punctuation or a space for the comma, at the start of a cell: "1 180.00".
+    /(?<=^|[\t$:] ?)[1-9]\d{0,2}(?:[ :;']\d{3})+[.,]\d\d(?!\d)/,
     // Digits with separators, beside which OCR may put a space.
     /(?:(?<![\dA-Z.])\.(?=\d\d(?![\d.,])))?\d+(?:[.,]\d+|(?<![.,]\d\d)(?:[.,] | [.,]|[.,]{2})\d{2,3}(?!\d))*/,
   ]
@@ -77,6 +77,23 @@ function skipMisreadDollarSign(span: Span): Span {
   const isMisread =
     isRecognized(span) && /^R[D0O][58]\d/.test(row.text.slice(Math.max(0, start - 2)));
   return isMisread ? { ...span, start: start + 1 } : span;
+}
+
+/** Whether OCR text such as "2500" was taken for whole pesos. */
+export function mayLackDecimalPoint({ span, cents, digits }: PrintedAmount): boolean {
+  return isRecognized(span) && /^\d{4,}$/.test(getText(span)) && cents !== Number(digits);
+}
+
+/** OCR has lost the point of "2500" if the page also shows "25.00". */
+export function restoreDecimalPoints<Amount extends PrintedAmount>(amounts: Amount[]): Amount[] {
+  const decimalDigits = new Set(
+    amounts.filter(({ decimalCount }) => decimalCount === 2).map(({ digits }) => digits),
+  );
+  return amounts.map((amount) =>
+    isRecognized(amount.span) && decimalDigits.has(getText(amount.span))
+      ? { ...amount, cents: Number(amount.digits) }
+      : amount,
+  );
 }
 
 /** `isDecimalUsual` says that the document prints its amounts with decimals. */

@@ -1,7 +1,8 @@
 import { rankByScore, sumWeights } from '../fields/finding.ts';
+import { getCell } from '../layout/spans.ts';
 import { CHARGE_NAMES, listBreakdowns, type Breakdown } from './breakdowns.ts';
 import { checkBreakdown, type Checks } from './check-breakdown.ts';
-import type { Figures } from './figures.ts';
+import { RATES_AS_CENTS, type Figures } from './figures.ts';
 
 export interface ScoredBreakdown {
   breakdown: Breakdown;
@@ -19,10 +20,12 @@ const CHECK_WEIGHTS: Record<keyof Checks, number> = {
   isTendered: -2,
   isItbisRowSum: 0.2,
   isItbisOfOneRate: -0.5,
+  omitsNamedRate: -2,
   isItbisColumnSum: 1.5,
   isItbisExcessive: -4,
   isLegalTip: 0.5,
   isTotalBelowItem: -1.5,
+  includesPreviousBalance: -2.5,
 };
 /** What a tax or a charge must earn to be reported instead of left absent. */
 const ITBIS_COST = 1;
@@ -54,12 +57,22 @@ function scoreCharges(figures: Figures, breakdown: Breakdown): number {
     .reduce((sum, labelScore) => sum + CHARGE_LABEL_WEIGHT * labelScore - CHARGE_COST, 0);
 }
 
+function isLabeledAsItbis(figures: Figures, itbis: number): boolean {
+  const { score, amount } = figures.itbis.getEvidence(itbis);
+  if (!amount || score === 0) return false;
+  // "ITBIS 18" is a rate whose percent sign was lost.
+  if (RATES_AS_CENTS.includes(itbis)) return getCell(amount.span).start === amount.span.start;
+  // A zero in a row of totals may as well be a discount.
+  const isZeroInColumn = itbis === 0 && amount.roles.itbisColumn === 1;
+  return !isZeroInColumn || figures.mentionsItbis;
+}
+
 /** ITBIS is printed, or follows from two printed figures. It is never assumed from the total. */
 function isItbisFounded(
   figures: Figures,
   { breakdown: { itbis }, checks }: ScoredBreakdown,
 ): boolean {
-  if (itbis === undefined || figures.itbis.getEvidence(itbis).score > 0) return true;
+  if (itbis === undefined || isLabeledAsItbis(figures, itbis)) return true;
   return checks.sumFit > 0 || checks.rateFit > 0 || checks.isItbisRowSum || checks.isItbisColumnSum;
 }
 
@@ -67,6 +80,15 @@ function isItbisFounded(
 function isTipFounded(figures: Figures, { breakdown: { tip }, checks }: ScoredBreakdown): boolean {
   if (tip === 0 || figures.tip.getEvidence(tip).score > 0) return true;
   return checks.isLegalTip && checks.rateFit > 0;
+}
+
+/** The quantities of a delivery note add up as amounts do. */
+function isTotalFounded(
+  figures: Figures,
+  { breakdown: { total }, checks }: ScoredBreakdown,
+): boolean {
+  if (total === figures.knownTotal || !figures.unrelatedValues.includes(total)) return true;
+  return figures.total.getEvidence(total).score > 0 || checks.rateFit > 0;
 }
 
 export function rankBreakdowns(figures: Figures): ScoredBreakdown[] {
@@ -81,7 +103,10 @@ export function rankBreakdowns(figures: Figures): ScoredBreakdown[] {
   });
   return rankByScore(
     scoredBreakdowns.filter(
-      (scored) => isItbisFounded(figures, scored) && isTipFounded(figures, scored),
+      (scored) =>
+        isTotalFounded(figures, scored) &&
+        isItbisFounded(figures, scored) &&
+        isTipFounded(figures, scored),
     ),
   );
 }

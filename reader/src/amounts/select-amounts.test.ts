@@ -4,8 +4,8 @@ import { describe, expect, it } from 'vitest';
 import { createPageText, getValues } from '../../../test/fixtures/page-text.ts';
 import { CONFIDENCE } from '../fields/finding.ts';
 import { buildRows } from '../layout/rows.ts';
+import { collectAlignedFigures } from './align-figures.ts';
 import { convertToMoney } from './cents.ts';
-import { collectFigures } from './figures.ts';
 import { selectAmounts } from './select-amounts.ts';
 
 /** In `table`, a semicolon ends a row and a bar ends a cell. Amounts are aligned to the right. */
@@ -20,7 +20,9 @@ function readAmounts(table, options) {
         .padStart(48)
     );
   });
-  return selectAmounts(collectFigures(buildRows([createPageText(lines.join('\n'), options)])));
+  return selectAmounts(
+    collectAlignedFigures(buildRows([createPageText(lines.join('\n'), options)])),
+  );
 }
 
 describe('total and ITBIS', () => {
@@ -64,6 +66,14 @@ describe('total and ITBIS', () => {
     ['rates for labels', 'Neto|2,500.00; 18%|450.00; 10%|250.00; Total|3,200.00; Propina adicional|300.00; Total pagado|3,500.00', '3200.00', '450.00'],
     ['a quantity among the labels above', 'Cant.|Total bruto|ITBIS|Total neto; 15.00|8,500.00|930.00|9,430.00', '9430.00', '930.00'],
     ['unlabeled cash and change', 'Monto|274.60; xq|500.00; vv|225.40', '274.60', undefined],
+    ['two rates with their bases', 'Pan|200.00; Total|1,016.00; ITBIS 16% de 500.00|80.00; ITBIS 18% de 200.00|36.00', '1016.00', '116.00'],
+    ['a rate and no ITBIS', 'Subtotal|8,000.00; ITBIS 18; Total|8,000.00', '8000.00', undefined],
+    ['a zero in a column of another kind', 'Prueba|Precio|Cobertura|Diferencia; Totales|900.00|0.00|900.00', '900.00', undefined],
+    ['an opening balance and no subtotal', 'Saldo inicial|700.00; Total|900.00; Total a pagar|1,600.00', '900.00', undefined],
+    ['an unlabeled sum', 'Viaje|950.00; Carga|625.00; |1,575.00', '1575.00', undefined],
+    ['quantities only', 'Bloques|500.00; Arena|12.00; Total unidades|512.00; Recibido conforme', undefined, undefined],
+    ['an apostrophe between thousands', "Total|1'180.00", '1180.00', undefined],
+    ['a point that the total lost', 'Subtotal|25.00; Total|$2500', '25.00', undefined],
     ['no totals', 'DESCRIPCION|PRECIO|TOTAL; Cemento|450.00|900.00; Arena|80.00|80.00; Balance pendiente|0.00', undefined, undefined],
   ])('reads an invoice with %s', (_, table, total, itbis) => {
     const findings = readAmounts(table);
@@ -81,6 +91,15 @@ describe('total and ITBIS', () => {
       });
     },
   );
+
+  it.each([-0.7, 0.7])('shifts the whole column by %d lines where no rate fits', (valueOffset) => {
+    const table =
+      'Bruto|1,324.23; Descuento|132.42; ITBIS|41.19; Neto a pagar|1,233.00; Recibido|1,300.00; Devolver|67.00';
+    expect(getValues(readAmounts(table, { valueOffset }))).toMatchObject({
+      itbis: '41.19',
+      total: '1233.00',
+    });
+  });
 });
 
 describe('other charges', () => {
@@ -117,7 +136,7 @@ describe('confidence', () => {
   it.each([
     ['has an unsure digit that nothing confirms', 'Total|8{2}6.00', '826.00'],
     ['was corrected by the sum', 'Subtotal|700.00; ITBIS|126.00; Total|{6}26.00', '826.00'],
-    
+    ['may have lost its point twice', 'Subtotal|$2500; Total|$2500', '2500.00'],
     ['is cut off but follows from its parts', 'Subtotal|700.00; ITBIS|126.00', '826.00'],
     ['contradicts the subtotal', 'Subtotal|700.00; ITBIS|50.00; Total|1,934.25', '1934.25'],
   ])('flags a total that %s', (_, table, expected) => {

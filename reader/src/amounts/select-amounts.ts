@@ -12,7 +12,8 @@ import { findRoundedNet } from './arithmetic-fit.ts';
 import { CHARGE_NAMES, getNetCents } from './breakdowns.ts';
 import { CENTS_PER_PESO, convertToMoney } from './cents.ts';
 import type { Figures } from './figures.ts';
-import { listAmountsWithRole } from './label-amounts.ts';
+import { listAmountsWithRole, type LabeledAmount } from './label-amounts.ts';
+import { mayLackDecimalPoint } from './printed-amounts.ts';
 import { rankBreakdowns, type ScoredBreakdown } from './rank-breakdowns.ts';
 
 /** Below this, no label and no arithmetic shows that any amount is the total. */
@@ -20,6 +21,7 @@ const MIN_SCORE = 1.4;
 const MIN_SCORE_MARGIN = 1;
 const MIN_CLEAR_LABEL_SCORE = 2;
 const WEAK_LABEL_SCORE = 1;
+const MIN_SUMMED_ITEM_COUNT = 2;
 /** A sum that holds only within rounding fits less, since it cannot confirm the last digit. */
 const MIN_CONFIRMING_FIT = 0.88;
 
@@ -48,6 +50,10 @@ function contradictsSubtotal(figures: Figures, { checks }: ScoredBreakdown): boo
   return figures.labeledSubtotals.length > 0 && checks.sumFit === 0 && !checks.hasGrossSubtotal;
 }
 
+function isAlignmentUnproven({ alignment }: Figures, { checks }: ScoredBreakdown): boolean {
+  return alignment !== 'level' && checks.sumFit * checks.rateFit < MIN_CONFIRMING_FIT;
+}
+
 function describeTotal(
   figures: Figures,
   best: ScoredBreakdown,
@@ -71,6 +77,8 @@ function describeTotal(
     isCorroborated,
     isContested:
       hasCloseRival(best, others, 'total') ||
+      isAlignmentUnproven(figures, best) ||
+      (evidence.amount !== undefined && mayLackDecimalPoint(evidence.amount)) ||
       (evidence.score <= WEAK_LABEL_SCORE && !isProven) ||
       (isUnclear && !isCorroborated),
   });
@@ -100,6 +108,7 @@ function describeItbis(
     isCorroborated,
     isContested:
       hasCloseRival(best, others, 'itbis') ||
+      isAlignmentUnproven(figures, best) ||
       checks.isItbisExcessive ||
       (breakdown.itbis === 0 && contradictsSubtotal(figures, best)) ||
       (mayBeCount && checks.sumFit + checks.rateFit === 0) ||
@@ -139,21 +148,34 @@ function describeSubtotal(figures: Figures, best: ScoredBreakdown, parts: Findin
   };
 }
 
+function createUnconfirmedFinding({ cents, span }: LabeledAmount): Finding {
+  const confidence = Math.min(getLowestConfidence(span), CONFIDENCE.ambiguous);
+  return { value: convertToMoney(cents), confidence, span };
+}
+
 /** No arithmetic confirms these, so they always need review. */
 function findLabeledAmount(figures: Figures, ...roles: AmountRole[]): Finding | undefined {
   const amount = listAmountsWithRole(figures.amounts, ...roles).findLast(
     ({ cents, decimalCount }) => cents > 0 && decimalCount === 2,
   );
-  if (!amount) return undefined;
-  const confidence = Math.min(getLowestConfidence(amount.span), CONFIDENCE.ambiguous);
-  return { value: convertToMoney(amount.cents), confidence, span: amount.span };
+  return amount && createUnconfirmedFinding(amount);
+}
+
+/** The last amount in the column of items, if it is the sum of several above it. */
+function findUnlabeledSum({ items, unrelatedValues }: Figures): Finding | undefined {
+  const sum = items.lineTotals.slice(MIN_SUMMED_ITEM_COUNT).at(-1);
+  if (!sum?.cents || sum.cents !== items.lineSum - sum.cents) return undefined;
+  return unrelatedValues.includes(sum.cents) ? undefined : createUnconfirmedFinding(sum);
 }
 
 /** Picks the amounts that fit together best. */
 export function selectAmounts(figures: Figures): Findings {
   const [best, ...others] = rankBreakdowns(figures);
   if (!best || (best.score < MIN_SCORE && figures.knownTotal === undefined)) {
-    return { itbis: findLabeledAmount(figures, 'itbis', 'totalItbis') };
+    return {
+      total: findUnlabeledSum(figures),
+      itbis: findLabeledAmount(figures, 'itbis', 'totalItbis'),
+    };
   }
   const parts = {
     total: describeTotal(figures, best, others),

@@ -15,7 +15,7 @@ export interface DateCandidate {
 const classifyMonth = createClassifier({
   1: 'ENERO, ENE, JANUARY, JAN',
   2: 'FEBRERO, FEB, FEH, FEBRUARY',
-  3: 'MARZO, MAR, NAR, MARCH',
+  3: 'MARZO, MAR, MZO, NAR, MARCH',
   4: 'ABRIL, ABR, APRIL, APR',
   5: 'MAYO, MAY, NAY',
   6: 'JUNIO, JUN, JUNE',
@@ -29,11 +29,11 @@ const classifyMonth = createClassifier({
 
 const DAY = '(?<day>[0-3]?\\d)';
 const MONTH = '(?<month>[0-3]?\\d)';
-const MONTH_NAME = '(?<monthName>[A-Z058][A-Z018][A-Z08][A-Z]{0,7}?)';
+const MONTH_NAME = '(?<monthName>[A-Z058][A-Z018][A-Z08][A-Z0]{0,7}?)';
 const FULL_YEAR = '(?<year>20[0-4]\\d)';
 /** OCR often drops the space between the year and the time. */
 const YEAR = '(?<year>20[0-4]\\d|[0-4]\\d(?=\\D|$|\\d\\d?[:.-]\\d\\d|\\d{4}:))';
-const GAP = '[\\s.,/-]{0,3}';
+const GAP = "[\\s.,/'-]{0,3}";
 
 function compilePatterns(sources: string[]): RegExp[] {
   return sources.map((source) => new RegExp(source, 'g'));
@@ -47,17 +47,23 @@ const NUMERIC_PATTERNS = compilePatterns([
   `(?<day>[0-3]\\d)[/.-]${MONTH}[/.-]${FULL_YEAR}`,
   `(?<day>[0-3]\\d)/${MONTH}/${YEAR}`,
 ]);
+const DAY_AND_MONTH_NAME = `(?<!\\d)${DAY}(?:E?RO|°)?${GAP}(?:DIAS DEL MES )?(?:DE ?)?${MONTH_NAME}${GAP}(?:DEL? ?)?(?:ANO )?`;
 const NAMED_MONTH_PATTERNS = compilePatterns([
-  `(?<!\\d)${DAY}${GAP}(?:DIAS DEL MES )?(?:DE ?)?${MONTH_NAME}${GAP}(?:DEL? ?)?(?:ANO )?${YEAR}`,
+  `${DAY_AND_MONTH_NAME}${YEAR}`,
+  `${DAY_AND_MONTH_NAME}2[.,]0(?<year>[0-4]\\d)(?![.,]?\\d)`,
   `(?<![A-Z])${MONTH_NAME}${GAP}${DAY}(?:ST|ND|RD|TH)?${GAP}(?:DEL? ?)?${FULL_YEAR}`,
   `(?<![A-Z])${MONTH_NAME}${GAP}${DAY}[,/-] ?${YEAR}`,
+  `(?<!\\d)${FULL_YEAR}[/-]${MONTH_NAME}[/-]${DAY}`,
 ]);
 const DAMAGED_PATTERNS = compilePatterns([
   `(?<!\\d)(?<day>[0-3]\\d)[\\s/.,:17-]{0,2}?(?<month>[01]\\d)[\\s/.,:17-]{0,2}${FULL_YEAR}`,
   `(?<!\\d)${DAY}[\\s/-]${MONTH}[\\s17]?${FULL_YEAR}`,
   `(?<!\\d)${FULL_YEAR}(?<isoMonth>[01]\\d)(?<day>[0-3]\\d)(?!\\d)`,
   `(?<!\\d)${DAY}[\\s/17]${MONTH}[\\s/]${YEAR}`,
-  `(?<!\\d)${DAY}/(?<month>[01]\\d)[17]?${YEAR}`,
+  `(?<!\\d)${DAY}/(?<month>[01]\\d)[17.,:]?${YEAR}`,
+  `(?<![\\d/])(?<day>[0-3]\\d)(?<month>[01]\\d)/${YEAR}`,
+  `(?<![\\d.,])${DAY}[.,:](?<month>[01]\\d)/${YEAR}`,
+  `(?<!\\d)${DAY}[/-]${MONTH}[/-](?:2[.,])?0(?<year>[1-4]\\d)(?!\\d)`,
 ]);
 
 function readDate({ span, groups }: SpanMatch, isDamaged: boolean): DateCandidate {

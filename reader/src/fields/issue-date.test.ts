@@ -19,6 +19,10 @@ describe('issue date', () => {
     'Fecha: sept. 7, 2026',
     'Fecha: lunes, 7 de septiembre del 2026',
     'Fecha:7deseptiembrede2026',
+    "Fecha: 7Sep'26",
+    'Fecha: 2026-Sep-07',
+    'Fecha: 7 de septiembre de 2,026',
+    'Res. Los Pinos Fecha: 07/09/2026',
     'FEGHA:O7/O9/2026',
     '07/09/202610:58',
     '07/09/2610:58:02',
@@ -38,6 +42,9 @@ describe('issue date', () => {
     'DIA   MES   AÑO\n07    09    2026',
     'Fecha: 07/09/2026\nFecha         Valor\n01/09/2026    900.00\n01/09/2026    450.00',
     'Santo Domingo, 7 de septiembre de 2026',
+    'Contrato 2026-00412 de fecha 01/09/2026\nFecha: 07/09/2026',
+    'Entrada: 06/09/2026 22:05\nSalida: 07/09/2026 02:31',
+    'Fecha:\nVence:    07/09/2026\n          07/10/2026',
   ])('picks it out of %j', (text) => {
     expect(parseText(text).values.issueDate).toBe(value);
   });
@@ -48,9 +55,33 @@ describe('issue date', () => {
     ['a lost slash', 'Fecha: 7/92026'],
     ['a slash read as 1', 'Fecha: 07/0912026'],
     ['the month first, as in another date', 'Fecha: 09/07/2026\nVence: 10/22/2026'],
+    ['a lost slash before a short year', 'Fecha: 0709/26'],
+    ['a copy that differs by a similar digit', 'Fecha: 07/09/2026\nFirma: 07/09/2025'],
+    ['a copy with the month first', 'Fecha de emisión: 07/09/2026\n09/07/26'],
+    ['only a delivery date', 'Fecha de entrega: 07/09/2026'],
     ['only a signature date', 'Fecha de firma: 07/09/2026'],
   ])('flags a date with %s', (_, text) => {
     expect(parseText(text).fields.issueDate).toMatchObject({ value, needsReview: true });
+  });
+
+  it.each(['Fecha: 1ro de agosto de 2026', 'Fecha: 1 de ag0st0 de 2026'])('reads %j', (text) => {
+    expect(parseText(text).values.issueDate).toBe('2026-08-01');
+  });
+
+  it('takes the earlier of two year ends', () => {
+    expect(parseText('31/12/2027\n31/12/2026').values.issueDate).toBe('2026-12-31');
+  });
+
+  it("tells a credit note's date from its invoice's", () => {
+    const text = 'NCF B0400000231\nFecha factura: 02/09/2026\nFecha: 07/09/2026';
+    expect(parseText(text).values).toMatchObject({
+      issueDate: value,
+      modifiedIssueDate: '2026-09-02',
+    });
+  });
+
+  it('flags a date before series B existed', () => {
+    expect(parseText('NCF B0100007315\nFecha: 26/09/07').fields.issueDate.needsReview).toBe(true);
   });
 
   it('swaps the day and the month of a date that would be in the future', () => {

@@ -5,6 +5,7 @@ import type { Row } from '../layout/rows.ts';
 import {
   getCell,
   getColumnOverlap,
+  getDistanceBelow,
   getLineHeight,
   getLowestConfidence,
   getPrintedText,
@@ -14,7 +15,7 @@ import {
   type Span,
 } from '../layout/spans.ts';
 import { CONFIDENCE, rankByScore, sumWeights, type Finding, type Findings } from './finding.ts';
-import { classifyParty, extendOverLabel, isInBuyerBlock } from './party-labels.ts';
+import { classifyHeading, classifyParty, extendOverLabel, isInBuyerBlock } from './party-labels.ts';
 
 const classifyLine = createClassifier({
   other: `RNC, NCF, NIF, TEL, TELEFONO, FAX, EMAIL, WWW, COM, AV, AVE, AVENIDA, CALLE, CARRETERA, AUTOPISTA,
@@ -25,12 +26,17 @@ const classifyLine = createClassifier({
   trade: `SUPERMERCADO, HIPERMERCADO, MARKET, COLMADO, FERRETERIA, FARMACIA, RESTAURANT, CAFETERIA, ESTACION,
     ALMACEN, COMERCIAL, DISTRIBUIDORA, IMPORTADORA, INVERSIONES, GRUPO, TIENDA, PAPELERIA, REPUESTOS,
     SEGUROS, BANCO, HOTEL, CLINICA, LABORATORIO, COMPANIA`,
+  // This only keeps a similar word from being taken for "CALLE".
+  none: 'VALLE',
 });
 
 const LEGAL_FORM =
   /(S\.? ?R\.? ?[LI1]|[ ,]S[A-Z]L|,? SR|E\.?I\.?R\.?L|[ ,](S\.? ?A\.?(S| DE C\.?V)?|C\.? ?(POR|X) ?A|S\.?L\.?U?|INC|LLC|LTDA?|LIMITED|CORP(ORATION)?|GMBH|B\.?V))\.?$/;
 /** A label, and the customer number that may follow it. */
 const NAME_LABEL = /^([^:]{0,32}:|(NOMBRE|RAZON SOCIAL|CLIENTE|SENORES)\b\.?) *(\d+ ?- ?)?/;
+const CONTACT_DETAILS = /[\s|·,(-]+(R\.?N\.?C|TELS?)\W*\d.*$/;
+/** A line that ends like this continues on the next one. */
+const TRAILING_CONNECTIVE = / (DE|DEL|LA|LAS|LOS|Y|&)$/;
 
 const WEIGHTS = {
   hasLegalForm: 3,
@@ -53,11 +59,15 @@ function isPossibleName(span: Span): boolean {
   const text = getText(span);
   if (countLetters(text) < MIN_NAME_LETTER_COUNT || /[:@!]/.test(text)) return false;
   if (LEGAL_FORM.test(text)) return true;
-  return !/\d{2}|#/.test(text) && classifyLine(text) !== 'other' && !classifyParty(text);
+  return !/\d{2}|#/.test(text) && classifyLine(text) !== 'other' && !classifyHeading(text);
 }
 
 function removeLabel(cell: Span): Span {
   return { ...cell, start: cell.start + (NAME_LABEL.exec(getText(cell))?.[0].length ?? 0) };
+}
+
+function removeContactDetails(cell: Span): Span {
+  return { ...cell, end: cell.end - (CONTACT_DETAILS.exec(getText(cell))?.[0].length ?? 0) };
 }
 
 function createNameFinding(span: Span, isCertain: boolean): Finding {
@@ -77,12 +87,15 @@ function listLabeledNames(rows: Row[], label: Span): Span[] {
 }
 
 function isBuyerLabel(cell: Span, taxId: Span | undefined): boolean {
-  const party = classifyParty(getText(cell).split(':')[0] ?? '');
+  const party = classifyHeading(getText(cell).replace(/(?<=:).*/, ''));
   const rowDistance = Math.abs(cell.row.index - (taxId?.row.index ?? Infinity));
   return party === 'buyer' || (party === 'name' && rowDistance <= MAX_NAME_ROW_DISTANCE);
 }
 
-export function findBuyerName(rows: Row[], { buyerTaxId, total }: Findings): Finding | undefined {
+export function findBuyerName(
+  rows: Row[],
+  { issuerTaxId, buyerTaxId, total }: Findings,
+): Finding | undefined {
   const labeledName = rows
     .slice(0, total?.span?.row.index)
     .flatMap(listCells)
@@ -93,9 +106,15 @@ export function findBuyerName(rows: Row[], { buyerTaxId, total }: Findings): Fin
   if (!buyerTaxId?.span) return undefined;
 
   const taxIdCell = extendOverLabel(buyerTaxId.span);
+  const issuerRowIndex = issuerTaxId?.span?.row.index ?? Infinity;
+  const cellsAbove = listCellsInColumn(rows, taxIdCell, 'above').filter(
+    ({ row }) => row.index > issuerRowIndex || issuerRowIndex >= taxIdCell.row.index,
+  );
   const adjacentName = [
     ...listCellsInColumn(rows, taxIdCell, 'below').slice(0, 1),
-    ...listCellsInColumn(rows, taxIdCell, 'above').slice(0, 1),
+    ...cellsAbove.slice(0, 1),
+    // An address may lie between the name and the tax id.
+    ...cellsAbove.filter((cell) => cell.row.index > 0 && LEGAL_FORM.test(getText(cell))),
   ].find(isPossibleName);
   return adjacentName && createNameFinding(adjacentName, LEGAL_FORM.test(getText(adjacentName)));
 }
@@ -110,6 +129,7 @@ function listLetterheadNames(
     .slice(0, Math.min(lastRowIndex, buyerRowIndex, 2 * LETTERHEAD_ROW_COUNT) + 1)
     .filter(({ text }) => !hasDecimalAmount(text))
     .flatMap(listCells)
+    .map(removeContactDetails)
     .map((cell) =>
       ['issuer', 'name'].includes(classifyParty(getText(cell)) ?? '') ? removeLabel(cell) : cell,
     )
@@ -122,6 +142,23 @@ function getTaxIdProximity(name: Span, taxId: Span | undefined): number {
   if (!taxId || getColumnOverlap(name, getCell(taxId)) < -1) return 0;
   const rowCount = taxId.row.index - name.row.index;
   return rowCount < 0 ? 0 : 1 / Math.sqrt(Math.max(1, rowCount));
+}
+
+function continuesName(first: Span, second: Span): boolean {
+  return (
+    TRAILING_CONNECTIVE.test(getText(first)) &&
+    getColumnOverlap(first, second) > 0 &&
+    Math.round(getDistanceBelow(first, second)) === 1
+  );
+}
+
+function joinWrappedName(names: Span[], span: Span): Finding | undefined {
+  const lines = names.filter(
+    (line) => line === span || continuesName(line, span) || continuesName(span, line),
+  );
+  if (lines.length === 1) return undefined;
+  const value = sanitizeText(lines.map(getPrintedText).join(' '), LIMITS.nameLength);
+  return { ...createNameFinding(span, false), value };
 }
 
 export function findIssuerName(rows: Row[], findings: Findings): Finding | undefined {
@@ -145,7 +182,14 @@ export function findIssuerName(rows: Row[], findings: Findings): Finding | undef
     }),
   );
   if (!best || best.score < MIN_SCORE) return undefined;
-  return createNameFinding(best.span, best.score >= MIN_CERTAIN_SCORE);
+  // Another line between the name and the tax id may be the rest of the name, or the legal name.
+  const hasRival = names.some(
+    ({ row }) =>
+      row.index > best.span.row.index && row.index < (findings.issuerTaxId?.span?.row.index ?? 0),
+  );
+  const isCertain =
+    best.score >= MIN_CERTAIN_SCORE && (LEGAL_FORM.test(getText(best.span)) || !hasRival);
+  return joinWrappedName(names, best.span) ?? createNameFinding(best.span, isCertain);
 }
 
 /** The first name with a legal form, wherever it is. Foreign suppliers often sign at the foot. */

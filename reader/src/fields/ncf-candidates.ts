@@ -44,7 +44,10 @@ const SERIES = [
 type Series = (typeof SERIES)[number];
 
 /** The lookahead finds overlapping matches, since padding may hide where the NCF starts. */
-const NCF_START = new RegExp(`(?=(?<body>.(?:[\\s.-]{0,2}:?[\\d${DIGIT_LOOKALIKES}]){8,20}))`, 'g');
+const NCF_START = new RegExp(
+  `(?=(?<body>.(?:(?:[\\s.-]{0,2}| - ):?[\\d${DIGIT_LOOKALIKES}]){8,20}))`,
+  'g',
+);
 /** Issued until April 2018. */
 const LEGACY_NCF = /[AP]\d{18}(?!\d)/g;
 /** Without a letter or a label, only these types and leading zeros tell an NCF from a barcode. */
@@ -105,7 +108,8 @@ function readCandidate(rows: Row[], body: Span, series: Series): NcfCandidate | 
   const isRepaired = number.isRepaired || digits !== number.digits;
   // The series and the first digit of the type follow from the shape.
   const confidences = listConfidences(span).slice(2, value.length);
-  const confidence = Math.min(isRepaired ? CONFIDENCE.doubtful : 1, ...confidences);
+  const isDoubtful = isRepaired || (isRecognized(span) && SLASHED_ZERO.test(digits));
+  const confidence = Math.min(isDoubtful ? CONFIDENCE.doubtful : 1, ...confidences);
   return { value, confidence, span, label, hasSeriesLetter, isRepaired };
 }
 

@@ -10,6 +10,7 @@ describe('NCF', () => {
     ['NCF:B010000731000000000', 'B0100007310'],
     ['NCF: B01-00007315', 'B0100007315'],
     ['NCF: B01000      07315', 'B0100007315'],
+    ['NCF: B01 - 00007315', 'B0100007315'],
     ['NCF: BO1OOOO7315', 'B0100007315'],
     ['NCF: 80100007315', 'B0100007315'],
     ['NCF: 0100007315', 'B0100007315'],
@@ -34,9 +35,14 @@ describe('NCF', () => {
     ['a letter that resembles several digits', 'NCF: B010000731S'],
     ['padding of the wrong length', 'NCF: B01000073150000000'],
     ['the title of another type', 'FACTURA DE CONSUMO\nNCF: B0100007315'],
+    ['an unlabeled second NCF', 'NCF: B0100007315\n\nB0100009999'],
     ['a second NCF', 'NCF: B0100007315\nNCF: B0100009999'],
   ])('flags an NCF with %s', (_, text) => {
     expect(parseText(text).fields.ncf).toMatchObject({ value: 'B0100007315', needsReview: true });
+  });
+
+  it('flags a sure 6 among the leading zeros', () => {
+    expect(parseText('NCF: B0160007315').fields.ncf.needsReview).toBe(true);
   });
 
   it.each(['Codigo B004417', 'NCF: B9900007315', '7460100007315', 'Tel. 809-555-0142'])(

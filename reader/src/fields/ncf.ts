@@ -41,6 +41,11 @@ function contradictsTitle(candidate: NcfCandidate, titles: DocumentTitle[]): boo
   return isRecognized(candidate.span) && hasInvoiceTitle && !matchesTitle(candidate, titles);
 }
 
+/** A document has one NCF of its own, so a second, well-formed one casts doubt on the first. */
+function isUnexplainedNcf({ label, hasSeriesLetter, isRepaired }: NcfCandidate): boolean {
+  return label === undefined && hasSeriesLetter && !isRepaired;
+}
+
 export function selectNcfs(
   candidates: NcfCandidate[],
   titles: DocumentTitle[],
@@ -63,9 +68,9 @@ export function selectNcfs(
     ? (rivals.find(({ label }) => label === 'modified') ??
       rivals.find(({ value }) => !isNoteNcf(value)))
     : undefined;
-  const hasCloseRival = rivals.some(
-    ({ value, score }) => value !== modifiedNcf?.value && best.score - score < MIN_SCORE_MARGIN,
-  );
+  const hasCloseRival = rivals
+    .filter(({ value }) => value !== modifiedNcf?.value)
+    .some((rival) => best.score - rival.score < MIN_SCORE_MARGIN || isUnexplainedNcf(rival));
   const isRepeated = !best.isRepaired && elsewhere.some(({ value }) => value === best.value);
 
   const rating = applyVerdict(best.confidence, {

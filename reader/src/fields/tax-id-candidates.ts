@@ -10,6 +10,7 @@ import {
   matchSpans,
   type Span,
 } from '../layout/spans.ts';
+import { listDigitSubstitutions } from './digit-confusions.ts';
 import { applyVerdict, CONFIDENCE } from './finding.ts';
 
 export interface TaxIdCandidate {
@@ -25,39 +26,29 @@ const classifyLabel = createClassifier({
   other: `TEL, TELS, TELEFONO, FAX, CEL, WHATSAPP, NCF, FACTURA, FACT, PEDIDO, ORDEN, CUENTA, CTA,
     CODIGO, COD, AUTORIZACION, APROBACION, REFERENCIA, REF, TICKET, TRANSACCION, CONTRATO, POLIZA,
     LOTE, SERIE, TERMINAL, COMERCIO, AFILIADO, TARJETA, BANCO, RECIBO`,
+  // This only keeps a company's name from being taken for "COMERCIO".
+  none: 'COMERCIAL',
 });
 /** "RNC" with one letter misread or cut off, or joined to the word before it. */
 const DAMAGED_RNC_LABEL =
   /(R\.?[NMHW]\.?[CGOE0(]|\b[A-Z]?NC|\bR[A-Z]?C|\bRN[A-Z]?)\W*(NO\W*)?$|RNC/;
 
-const DIGIT_GROUPS = /\d+(?:(?: ?[.-] ?| )\d+)*/g;
+const DIGIT_GROUPS = /\d+(?:(?: ?[.-] ?|[ ,:_·])\d+)*/g;
 const PRINTED_SHAPE =
   /^(\d{9}|\d{11}|\d-\d\d-\d{5}-\d|\d{3}-\d{5}-\d|\d{3}-\d{3}-?\d{3}|\d{3}-\d{7}-\d)$/;
+/** No other number is grouped like this, whatever words precede it. */
+const FORMATTED_RNC = /^\d-?\d\d-\d{5}-\d(?![\d-])/;
 const UNFORMATTED_CEDULA = /^\d{11}$/;
 const PHONE_NUMBER = /(?<![\d-])(1[ -]?)?\(?8[024]9\)?[ .-]?\d{3}[ .-]?\d{4}(?!\d)/g;
 /** Companies start with 1, public and non-profit bodies with 4, and foreign persons with 5. */
 const RNC_PREFIX = /^(1[0-3]|4[0-3]|5[0-3])/;
-const CONFUSED_DIGITS = ['0689', '568', '38', '17', '27', '14', '35', '39', '59'];
 /** A wrong digit passes the check one time in ten, so very unsure text still needs review. */
 const MIN_CHECKED_CONFIDENCE = 0.4;
-/** Some registered numbers fail the check, so a clearly printed digit is never replaced. */
+/** Some registered numbers fail the check, so a clearly printed number is never changed. */
 const MAX_REPLACEABLE_CONFIDENCE = 0.98;
 
 function isPlausibleTaxId(digits: string): boolean {
   return hasValidCheckDigit(digits) && (digits.length === 11 || RNC_PREFIX.test(digits));
-}
-
-/** Replaces one unsure digit with a similar one, the least sure digit first. */
-function listSubstitutions(digits: string, confidences: number[]): string[] {
-  return [...digits]
-    .map((digit, index) => ({ digit, index, confidence: confidences[index] ?? 1 }))
-    .filter(({ confidence }) => confidence < MAX_REPLACEABLE_CONFIDENCE)
-    .sort((a, b) => a.confidence - b.confidence)
-    .flatMap(({ digit, index }) =>
-      [...CONFUSED_DIGITS.filter((group) => group.includes(digit)).join('')].map(
-        (replacement) => digits.slice(0, index) + replacement + digits.slice(index + 1),
-      ),
-    );
 }
 
 function listRepairs(digits: string, span: Span): string[] {
@@ -66,7 +57,8 @@ function listRepairs(digits: string, span: Span): string[] {
   if (digits.length === 10) return [digits.slice(1), digits.slice(0, -1)];
   // The number is joined to a date or a phone number.
   if (digits.length > 11) return [digits.slice(0, 9)];
-  return listSubstitutions(digits, listConfidences(span));
+  const isClear = getLowestConfidence(span) >= MAX_REPLACEABLE_CONFIDENCE;
+  return isClear ? [] : listDigitSubstitutions(digits, listConfidences(span));
 }
 
 function getNumberText({ row, start, end }: Span): string {
@@ -77,9 +69,9 @@ function getDigits(span: Span): string {
   return getNumberText(span).replace(/\D/g, '');
 }
 
-/** A space may be inside the number or may end it. */
+/** A space, a comma or a colon may be inside the number or may end it. */
 function listPrefixes(span: Span): Span[] {
-  const ends = [...getNumberText(span).matchAll(/(?<=\d)( |$)/g)];
+  const ends = [...getNumberText(span).matchAll(/(?<=\d)([ ,:]|$)/g)];
   return ends.map(({ index }) => ({ ...span, end: span.start + index }));
 }
 
@@ -126,7 +118,7 @@ function readCandidate(rows: Row[], span: Span): TaxIdCandidate | undefined {
   const prefixes = listPrefixes(span);
   const labelText = getLabelText(rows, span);
   const label = DAMAGED_RNC_LABEL.test(labelText) ? 'taxId' : classifyLabel(labelText);
-  if (label === 'other') return undefined;
+  if (label === 'other' && !FORMATTED_RNC.test(getNumberText(span))) return undefined;
   return label === 'taxId' ? readLabeledNumber(prefixes) : readUnlabeledNumber(prefixes);
 }
 

@@ -10,6 +10,9 @@ describe('tax id text', () => {
     'R.N.C. 1-30-99901-5',
     'RNC 130-99901-5',
     'RNC: 1 30 99901 5',
+    'RNC 130,999,015',
+    'Comercial Uno\n130999015',
+    'Banco Uno 1-30-99901-5',
     'RHC:13O999O15',
     'RNC       130999015',
     'RNC\n130999015',
@@ -23,6 +26,7 @@ describe('tax id text', () => {
 
   it.each([
     ['an unsure digit that fails the check', 'RNC: 13099901{6}'],
+    ['a sure 6 for a 5, beside an unsure digit', 'RNC: 1309990{1}6'],
     ['a colon read as 1', 'RNC1130999015'],
     ['a 1 read as a colon', 'RNC :30999015'],
     ['an illegible label joined to it', 'PWQ130999015'],
@@ -57,6 +61,7 @@ describe('issuer and buyer', () => {
     ['an unlabeled issuer', `${ISSUER}\nCliente: Taller Uno\nRNC: ${BUYER}`],
     ['the issuer in the footer', `Taller Uno\nRNC: ${BUYER}\nNCF B0100007315\nTotal   118.00\nRNC: ${ISSUER}`],
     ['the NCF and the buyer in the footer', `RNC ${ISSUER}\nTotal   118.00\nNCF B0100007315\nRNC ${BUYER}`],
+    ["the print shop's number in the footer", `RNC ${ISSUER}\nCliente RNC ${BUYER}\nTotal   118.00\nGráfica Lux RNC 101999012`],
     ['a customer service line', `Servicio al cliente\nRNC ${ISSUER}\nFecha 15/12/2026\nRNC ${BUYER}`],
     ['a legal name label on both', `Razón social: Uno SRL\nRNC: ${ISSUER}\n\nRazón social: Dos SRL\nRNC: ${BUYER}`],
   ])('tells them apart with %s', (_, text) => {
@@ -73,9 +78,24 @@ describe('issuer and buyer', () => {
 
   it.each([
     ['on a consumer invoice', `NCF: B0200007315\nFecha 15/12/2026\nRNC: ${ISSUER}`],
+    ['that a stamp repeats', `RNC ${ISSUER}\nNCF: B0100007315\nFecha 15/12/2026\nRNC ${ISSUER}`],
+    [
+      "above the buyer's blank one",
+      `Fecha 15/12/2026\nNCF: B0100007315\nRNC: ${ISSUER}\nCliente: Taller Uno\nRNC:`,
+    ],
     ['under its legal name', `Razón social: Uno SRL\nRNC: ${ISSUER}\nNCF: B0200007315`],
   ])('takes a lone tax id %s for the issuer', (_, text) => {
     expect(parseText(text).values.issuerTaxId).toBe(ISSUER);
+  });
+
+  it.each([
+    'El Señor es mi pastor',
+    'Av. Monseñor Nouel',
+    'Al por mayor y menor',
+    'Bienvenido a',
+    'Asesores Unidos',
+  ])("does not take %j in the letterhead for the buyer's heading", (line) => {
+    expect(parseText(`${line}\nRNC ${ISSUER}`).values.issuerTaxId).toBe(ISSUER);
   });
 
   it('flags a lone tax id on a tax-credit invoice', () => {

@@ -34,10 +34,13 @@ const ISSUER_WEIGHTS = {
   isKnownIssuer: 10,
   hasIssuerLabel: 4,
   hasBuyerLabel: -3,
+  isInIssuerBlock: 1.5,
   isInBuyerBlock: -3,
   isUnderNameLabel: -1.5,
   isFirst: 1.5,
   isInLetterhead: 0.5,
+  followsEmptyLabel: -1.5,
+  precedesEmptyLabel: 1,
   isBelowNcf: -1.2,
   isBelowDate: -0.8,
   isInFooter: 2.2,
@@ -49,6 +52,8 @@ const PRESENCE_WEIGHTS = { isAssigned: 1, isLabeled: 2, isTrusted: 1 };
 const MIN_SCORE_MARGIN = 1.5;
 const MIN_LONE_SCORE_MARGIN = 3.2;
 const SELF_ISSUED_KINDS: (NcfKind | null)[] = ['informalPurchase', 'minorExpense', 'paymentAbroad'];
+const TOP_ROW_COUNT = 3;
+const RNC_LABEL = /R\.?N\.?C/;
 /** In line heights. Centered and left-aligned lines of one ticket count as one column. */
 const MAX_COLUMN_GAP = 3;
 
@@ -66,7 +71,24 @@ function isOnlyInFooter(
 ): boolean {
   const totalRowIndex = findings.total?.span?.row.index ?? Infinity;
   if ((findings.ncf?.span?.row.index ?? 0) > totalRowIndex) return false;
-  return candidates.every((other) => other.value !== value || other.span.row.index > totalRowIndex);
+  const valuesAbove = new Set(
+    candidates.filter(({ span }) => span.row.index <= totalRowIndex).map((other) => other.value),
+  );
+  // After both parties, a third tax id is the print shop's or the software vendor's.
+  return !valuesAbove.has(value) && valuesAbove.size < 2;
+}
+
+/** The rows above the total where an RNC is blank or illegible. They show where the other party is. */
+function listEmptyLabelRows(candidates: TaxIdCandidate[], { rows, findings }: TaxIdContext): Row[] {
+  if (new Set(candidates.map(({ value }) => value)).size > 1) return [];
+  return rows
+    .slice(0, findings.total?.span?.row.index)
+    .filter(({ text }) => RNC_LABEL.test(text))
+    .filter(({ index }) => candidates.every(({ span }) => Math.abs(span.row.index - index) > 1));
+}
+
+function getLabeledSpan({ span, isLabeled }: TaxIdCandidate): Span {
+  return isLabeled ? extendOverLabel(span) : getCell(span);
 }
 
 function scoreAsIssuer(
@@ -75,18 +97,22 @@ function scoreAsIssuer(
   context: TaxIdContext,
 ): number {
   const { rows, findings, form, filerTaxId } = context;
-  const isFirst = candidate === candidates[0];
+  // A stamp or a payment stub repeats a number, and only its first position tells whose it is.
+  const firstOccurrence = candidates.find(({ value }) => value === candidate.value) ?? candidate;
+  const span = getLabeledSpan(firstOccurrence);
+  const isFirst = firstOccurrence === candidates[0];
   const isInFooter = isOnlyInFooter(candidate.value, candidates, context);
-  const span = candidate.isLabeled ? extendOverLabel(candidate.span) : getCell(candidate.span);
   const party = classifyParty(getLabelText(rows, candidate.span));
   const blockHeading = findBlockHeading(rows, span);
   const ncfKind = getNcfKind(findings.ncf?.value ?? null);
   const isFiler = candidate.value === filerTaxId;
   const isIssuedByFiler = form === '607' || SELF_ISSUED_KINDS.includes(ncfKind);
+  const emptyLabelRows = listEmptyLabelRows(candidates, context);
   return sumWeights(ISSUER_WEIGHTS, {
     isKnownIssuer: candidate.value === findings.issuerTaxId?.value,
     hasIssuerLabel: party === 'issuer',
     hasBuyerLabel: party === 'buyer',
+    isInIssuerBlock: blockHeading === 'issuer',
     isInBuyerBlock: blockHeading === 'buyer',
     isUnderNameLabel: blockHeading === 'name',
     isFirst,
@@ -94,7 +120,10 @@ function scoreAsIssuer(
     isInLetterhead:
       isFirst &&
       ncfKind !== 'taxCredit' &&
+      (ncfKind !== null || candidate.isLabeled || span.row.index < TOP_ROW_COUNT) &&
       span.row.index <= (findings.issueDate?.span?.row.index ?? Infinity),
+    followsEmptyLabel: !isInFooter && emptyLabelRows.some(({ index }) => index < span.row.index),
+    precedesEmptyLabel: emptyLabelRows.some(({ index }) => index > span.row.index),
     isBelowNcf: !isInFooter && isBelow(span, findings.ncf?.span),
     isBelowDate: !isInFooter && isBelow(span, findings.issueDate?.span),
     isInFooter: isInFooter && ncfKind !== 'consumer',

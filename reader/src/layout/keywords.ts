@@ -101,10 +101,12 @@ function isOutscored<Kind>(match: KeywordMatch<Kind>, matches: KeywordMatch<Kind
 /**
  * Returns a function that names the kind of a label despite OCR errors. Each value of `vocabulary`
  * is a comma-separated list of keywords. Where matches overlap, the longer and more exact one
- * counts. Among the rest, the kind that is listed first wins.
+ * counts. Among the rest, the kind that is listed first wins. With `isAnchored`, a keyword must
+ * start the text.
  */
 export function createClassifier<Kind extends string>(
   vocabulary: Record<Kind, string>,
+  { isAnchored = false } = {},
 ): (foldedText: string) => Kind | undefined {
   const keywords = (Object.keys(vocabulary) as Kind[]).flatMap((kind) =>
     vocabulary[kind].split(',').map((phrase) => compileKeyword(kind, phrase)),
@@ -114,7 +116,8 @@ export function createClassifier<Kind extends string>(
     const text = compactText(foldedText);
     const matches = keywords
       .filter(({ fragments }) => fragments.test(text.letters))
-      .flatMap((keyword) => matchKeyword(text, keyword));
+      .flatMap((keyword) => matchKeyword(text, keyword))
+      .filter(({ start }) => !isAnchored || start === 0);
     return matches.find((match) => !isOutscored(match, matches))?.keyword.kind;
   };
 }

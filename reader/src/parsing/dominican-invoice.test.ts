@@ -15,6 +15,8 @@ describe('names', () => {
       'Panadería La Espiga\nAv. Los Robles esq. Pinos\nRNC 130999015',
       'Panadería La Espiga',
     ],
+    ['its RNC', 'Marea Alta SRL - RNC 130999015', 'Marea Alta SRL'],
+    ['its second line', 'Montajes del\nNordeste SRL\nRNC 130999015', 'Montajes del Nordeste SRL'],
     ['a title', 'FACTURA\nMarea Alta\nRNC 130999015', 'Marea Alta'],
     ['a label', 'Razón social: Marea Alta SRL\nRNC 130999015\nNCF B0200007315', 'Marea Alta SRL'],
   ])("finds the issuer's name beside %s", (_, text, expected) => {
@@ -32,9 +34,29 @@ describe('names', () => {
     expect(parseText(text).values.buyerName).toBe('Taller Uno');
   });
 
+  it('flags a trade name that another name follows', () => {
+    const text = 'Supermercado La Ceiba\nCentro Ceiba\nRNC 130999015';
+    expect(parseText(text).fields.issuerName.needsReview).toBe(true);
+  });
+
+  it("finds both names when the issuer's RNC is in the footer", () => {
+    const text = `Marea Alta SRL\n\nTaller Uno SRL\nCalle 12\nRNC 130999996\n${TOTALS}\nRNC 130999015`;
+    expect(parseText(text).values).toMatchObject({
+      issuerName: 'Marea Alta SRL',
+      buyerName: 'Taller Uno SRL',
+    });
+  });
+
   it("does not take the buyer's name for a hidden issuer's", () => {
     const text = 'RNC 130999015\nCliente: Taller Uno SRL\nRNC: 130999996';
     expect(parseText(text).values.issuerName).toBeUndefined();
+  });
+});
+
+describe('currency', () => {
+  it("is that of the total's column where two are printed", () => {
+    const text = 'Moneda: USD\n         US$       RD$\nTotal    100.00    6,050.00';
+    expect(parseText(text).values).toMatchObject({ total: '6050.00', currency: 'DOP' });
   });
 });
 

@@ -1,6 +1,7 @@
 import type { ReadingNotice } from '@cuadre/core';
+import { collectAlignedFigures } from '../amounts/align-figures.ts';
 import { convertToCents } from '../amounts/cents.ts';
-import { collectFigures, type Figures } from '../amounts/figures.ts';
+import type { Figures } from '../amounts/figures.ts';
 import { selectAmounts } from '../amounts/select-amounts.ts';
 import type { QrLink } from '../ecf/qr-link.ts';
 import { findStatedCurrency } from '../fields/currency.ts';
@@ -63,10 +64,11 @@ export function parseDominicanInvoice(
 ): ParsedInvoice {
   const { total: qrTotal, ...qrFindings } = qrLink?.findings ?? {};
   const titles = findTitles(rows);
-  const figures = collectFigures(rows);
+  const figures = collectAlignedFigures(rows);
+  const ncfs = selectNcfs(findNcfCandidates(rows), titles);
   const values = {
-    ...selectNcfs(findNcfCandidates(rows), titles),
-    ...findDates(rows, options),
+    ...ncfs,
+    ...findDates(rows, { ...options, ncf: ncfs.ncf?.value }),
     ...reclassifyInsuranceTax(rows, readAmounts(rows, figures, qrTotal)),
   };
   const taxIds = assignTaxIds(findTaxIdCandidates(rows), {

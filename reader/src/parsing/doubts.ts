@@ -1,4 +1,4 @@
-import { classifyAmountLabel, type AmountRole } from '../amounts/amount-roles.ts';
+import { classifyAmountLabel, TOTALS_ROLES } from '../amounts/amount-roles.ts';
 import { CONFIDENCE, omitAbsent, type FieldName, type Findings } from '../fields/finding.ts';
 import type { ReadOptions } from '../invoice-reader.ts';
 import { hasDecimalAmount } from '../layout/fold-text.ts';
@@ -14,15 +14,6 @@ const REMNANT_PATTERNS: Partial<Record<FieldName, RegExp>> = {
   ncf: /N\.?C\.?F\W*\w+|[BE8][0O3]\w{7,}|\w{2,}[0O]{3}\w{2,}/g,
   issueDate: /FECHA[^\d]*\w+|\w\/\w{1,4}\/\w|\d\/\d{3,}|\d\W?20[23]\d/g,
 };
-const TOTALS_ROLES: (AmountRole | undefined)[] = [
-  'subtotal',
-  'taxed',
-  'itbis',
-  'totalItbis',
-  'total',
-  'grandTotal',
-  'net',
-];
 const MAX_REMNANT_COUNT = 3;
 const MAX_AMOUNT_COUNT = 6;
 

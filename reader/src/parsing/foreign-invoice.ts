@@ -1,4 +1,4 @@
-import { collectFigures } from '../amounts/figures.ts';
+import { collectAlignedFigures } from '../amounts/align-figures.ts';
 import { selectAmounts } from '../amounts/select-amounts.ts';
 import { UNITED_STATES_CODE } from '../fields/country-names.ts';
 import { findImpliedCurrency, findStatedCurrency } from '../fields/currency.ts';
@@ -15,7 +15,7 @@ export function parseForeignInvoice(rows: Row[], { filerTaxId, today }: ReadOpti
   const isFromUnitedStates = supplier.country?.value === UNITED_STATES_CODE;
   const defaultOrder = isFromUnitedStates ? 'monthFirst' : 'dayFirst';
   const { issueDate } = findDates(rows, { today, defaultOrder });
-  const { total } = selectAmounts(collectFigures(rows));
+  const { total } = selectAmounts(collectAlignedFigures(rows));
   if (!total && !issueDate) return {};
 
   const assumedDollars = {
