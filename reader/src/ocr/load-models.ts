@@ -1,15 +1,19 @@
 import { readFile } from 'node:fs/promises';
 import { MODEL_PATHS } from '../package-files.ts';
 import { type CharacterClass, selectLatinClasses } from './alphabet.ts';
-import { allowAnyHeight, pruneClasses } from './graph/adapt-recognizer.ts';
+import { adaptToDraftHeight, pruneClasses } from './graph/adapt-recognizer.ts';
 import { foldGraph } from './graph/fold-graph.ts';
 import { ModelGraph } from './graph/model-graph.ts';
+import { quantizeGraph } from './graph/quantize-graph.ts';
 import { loadNetwork, type Network } from './network.ts';
 
 export interface OcrModels {
   detector: Network;
+  /** For strips 48 pixels high. */
   recognizer: Network;
-  /** The columns of the recognizer's output. */
+  /** An 8-bit copy of the recognizer, for strips 28 pixels high. */
+  draftRecognizer: Network;
+  /** The columns of both recognizers' output. */
   classes: CharacterClass[];
 }
 
@@ -19,14 +23,14 @@ export async function loadOcrModels(): Promise<OcrModels> {
   const recognizerGraph = new ModelGraph(await readFile(MODEL_PATHS.recognizer));
   foldGraph(detectorGraph);
   foldGraph(recognizerGraph);
-  allowAnyHeight(recognizerGraph);
   pruneClasses(
     recognizerGraph,
     classes.map(({ classIndex }) => classIndex),
   );
-  return {
-    detector: await loadNetwork(detectorGraph.encode()),
-    recognizer: await loadNetwork(recognizerGraph.encode()),
-    classes,
-  };
+  const detector = await loadNetwork(detectorGraph.encode());
+  const recognizer = await loadNetwork(recognizerGraph.encode());
+  adaptToDraftHeight(recognizerGraph);
+  await quantizeGraph(recognizerGraph);
+  const draftRecognizer = await loadNetwork(recognizerGraph.encode());
+  return { detector, recognizer, draftRecognizer, classes };
 }

@@ -17,12 +17,22 @@ const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   logSeverityLevel: 3,
 };
 
+async function runSession(
+  session: InferenceSession,
+  { values, width, height }: PlanarImage,
+): Promise<Float32Array> {
+  const input = new Tensor('float32', values, [1, CHANNEL_COUNT, height, width]);
+  const [output] = Object.values(await session.run({ x: input }));
+  if (output?.type !== 'float32') throw new TypeError('Expected a float32 output tensor.');
+  return output.data as Float32Array;
+}
+
 export async function loadNetwork(model: Uint8Array): Promise<Network> {
   const session = await InferenceSession.create(model, SESSION_OPTIONS);
-  return async ({ values, width, height }) => {
-    const input = new Tensor('float32', values, [1, CHANNEL_COUNT, height, width]);
-    const [output] = Object.values(await session.run({ x: input }));
-    if (output?.type !== 'float32') throw new TypeError('Expected a float32 output tensor.');
-    return output.data as Float32Array;
-  };
+  return (image) => runSession(session, image);
+}
+
+export async function runNetworkOnce(model: Uint8Array, image: PlanarImage): Promise<Float32Array> {
+  const session = await InferenceSession.create(model, SESSION_OPTIONS);
+  return runSession(session, image).finally(() => session.release());
 }

@@ -6,8 +6,7 @@ import type { TextBox } from './text-box.ts';
 
 /** How a line is cut out for the recognizer, whose cost is proportional to the strip's area. */
 export interface Crop {
-  /** The recognizer was trained on strips 32, 48 and 64 pixels high. */
-  stripHeight: number;
+  stripHeight: 28 | 48;
   /** Strip columns per line height. Too few, and the decoder merges repeated digits. */
   columnsPerHeight: number;
   /** Added on each side, in line heights. */
@@ -22,12 +21,12 @@ export const CROPS = {
   padded: { stripHeight: 48, columnsPerHeight: 60, marginX: 0.5, marginY: 0.12 },
 } satisfies Record<string, Crop>;
 
-/** Half the cost of a standard crop, and a little less accurate. */
+/** A third of the cost of a standard crop, and a little less accurate. */
 export const DRAFT_CROP: Crop = {
-  stripHeight: 32,
+  stripHeight: 28,
   columnsPerHeight: 56,
   marginX: 0,
-  marginY: -0.07,
+  marginY: -0.14,
 };
 
 export type CropName = keyof typeof CROPS;
@@ -37,7 +36,7 @@ const MIN_TIME_STEP_COUNT = 2;
 const MAX_TIME_STEP_COUNT = 400;
 
 export async function recognizeLine(
-  { recognizer, classes }: OcrModels,
+  { recognizer, draftRecognizer, classes }: OcrModels,
   raster: Raster,
   box: TextBox,
   { stripHeight, columnsPerHeight, marginX, marginY }: Crop,
@@ -49,5 +48,6 @@ export async function recognizeLine(
     TIME_STEP_WIDTH * Math.min(Math.max(timeStepCount, MIN_TIME_STEP_COUNT), MAX_TIME_STEP_COUNT);
   const stripSize = { width: stripWidth, height: stripHeight };
   const strip = sampleStrip(raster, { ...box, width, height }, stripSize);
-  return decodeText(await recognizer(strip), classes);
+  const network = stripHeight === DRAFT_CROP.stripHeight ? draftRecognizer : recognizer;
+  return decodeText(await network(strip), classes);
 }

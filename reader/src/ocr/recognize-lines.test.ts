@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { selectLatinClasses } from './alphabet.ts';
 import { recognizeLines } from './recognize-lines.ts';
 
-const classes = selectLatinClasses('1\n2\n3\nA\nB\nC');
+const classes = selectLatinClasses('1\n2\n3\nA\nB\nC\n,\n.');
 const RASTER = { width: 1, height: 1, pixels: new Uint8Array(3) };
 const BOX = { center: { x: 0, y: 0 }, width: 60, height: 20, angle: 0 };
 
@@ -15,18 +15,22 @@ async function getStripHeights(text, confidence) {
       classes.map(({ character }) => (character === expected ? confidence : 0));
     return new Float32Array([...text].flatMap(getStep));
   }
-  await recognizeLines({ recognizer, classes }, RASTER, [BOX]);
+  await recognizeLines({ recognizer, draftRecognizer: recognizer, classes }, RASTER, [BOX]);
   return stripHeights;
 }
 
 test('keeps the draft of a confident figure', async () => {
-  expect(await getStripHeights('123', 0.99)).toEqual([32]);
+  expect(await getStripHeights('123', 0.99)).toEqual([28]);
 });
 
 test('keeps the draft of uncertain words', async () => {
-  expect(await getStripHeights('ABC', 0.6)).toEqual([32]);
+  expect(await getStripHeights('ABC', 0.6)).toEqual([28]);
 });
 
 test('reads an uncertain figure again at the full height', async () => {
-  expect(await getStripHeights('123', 0.6)).toEqual([32, 48]);
+  expect(await getStripHeights('123', 0.6)).toEqual([28, 48]);
+});
+
+test('reads a figure with a doubled separator again', async () => {
+  expect(await getStripHeights('1,.23', 0.99)).toEqual([28, 48]);
 });

@@ -5,7 +5,7 @@ import type { OcrModels } from './load-models.ts';
 import { type Crop, CROPS, DRAFT_CROP, recognizeLine } from './recognize-line.ts';
 import { getCorners, type TextBox } from './text-box.ts';
 
-const DRAFT_COLUMNS_PER_CHARACTER = 18;
+const DRAFT_COLUMNS_PER_CHARACTER = 16;
 /** A pitch is the width of a character in line heights. */
 const PITCH = { narrow: 0.28, typical: 0.36, wide: 0.5 };
 /** The blank space at the two ends of a box, in line heights. */
@@ -13,6 +13,8 @@ const BOX_PADDING = 0.3;
 const MIN_PITCH_SAMPLE_LENGTH = 8;
 const MIN_FIGURE_DIGIT_COUNT = 3;
 const MIN_DRAFT_CONFIDENCE = 0.9;
+/** A separator that falls between two time steps can be decoded as both a comma and a point. */
+const DOUBLED_SEPARATOR = /\d[.,]{2}\d/;
 
 /** The smallest legible strip for the median pitch so far. */
 function getDraftCrop(pitches: number[]): Crop {
@@ -22,6 +24,7 @@ function getDraftCrop(pitches: number[]): Crop {
 }
 
 function hasUncertainFigure({ text, characterConfidences }: RecognizedText): boolean {
+  if (DOUBLED_SEPARATOR.test(text)) return true;
   const confidences = characterConfidences.filter((_, index) => /\d/.test(text.charAt(index)));
   return (
     confidences.length >= MIN_FIGURE_DIGIT_COUNT && Math.min(...confidences) < MIN_DRAFT_CONFIDENCE

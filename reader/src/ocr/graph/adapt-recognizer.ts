@@ -1,6 +1,14 @@
-import { createIntegersAttribute, getOutputName, type ModelGraph } from './model-graph.ts';
+import { createIntegersAttribute, type GraphNode, type ModelGraph } from './model-graph.ts';
 
-const HEIGHT_AXIS = 2;
+/** Top, left, bottom and right. A 5 x 5 kernel then fits two rows once, centered on the second. */
+const SECOND_ROW_PADDING = [1, 2, 2, 2];
+/** Without it, the output layer takes faint characters of a 28-pixel strip for blanks. */
+const DRAFT_FEATURE_GAIN = 1.2;
+
+function setIntegersAttribute(node: GraphNode, name: string, values: number[]): void {
+  const others = node.attribute.filter((attribute) => attribute.name !== name);
+  node.attribute = [...others, createIntegersAttribute(name, values)];
+}
 
 function selectColumns(graph: ModelGraph, name: string | undefined, columns: number[]): string {
   const { values, dimensions } = graph.getWeights(name);
@@ -21,19 +29,27 @@ export function pruneClasses(graph: ModelGraph, classIndexes: number[]): void {
   graph.clearDeclaredShapes();
 }
 
-/** The export fixes the input at 48 rows by pooling exactly three. This averages any number. */
-export function allowAnyHeight(graph: ModelGraph): void {
-  for (const [pool] of graph.findSequences(['AveragePool'])) {
-    const rowMean = [`${getOutputName(pool)}_row_mean`];
-    const window = ['kernel_shape', 'strides'].map((name) => createIntegersAttribute(name, [1, 2]));
-    const axes = createIntegersAttribute('axes', [HEIGHT_AXIS]);
-    graph.replaceNodes(
-      [pool],
-      [
-        { opType: 'ReduceMean', input: pool.input, output: rowMean, attribute: [axes] },
-        { opType: 'AveragePool', input: rowMean, output: pool.output, attribute: window },
-      ],
-    );
+/**
+ * The export averages the three feature rows of a 48-pixel strip. A 28-pixel strip has two, centered
+ * on its top edge and on its middle. The second alone reads better than their mean, so the last
+ * block computes only that one.
+ */
+export function adaptToDraftHeight(graph: ModelGraph): void {
+  const hardSwish = ['HardSigmoid', 'Mul'] as const;
+  const [lastBlock] = graph.findSequences([
+    'Conv',
+    ...hardSwish,
+    'Conv',
+    ...hardSwish,
+    'BatchNormalization',
+    'AveragePool',
+  ]);
+  if (!lastBlock) throw new Error('`graph` is not the folded recognizer.');
+  const [depthwise, , , , , , normalization, pool] = lastBlock;
+  setIntegersAttribute(depthwise, 'pads', SECOND_ROW_PADDING);
+  for (const name of ['kernel_shape', 'strides']) setIntegersAttribute(pool, name, [1, 2]);
+  for (const inputIndex of [1, 2]) {
+    graph.mapWeights(normalization, inputIndex, (value) => value * DRAFT_FEATURE_GAIN);
   }
   graph.clearDeclaredShapes();
 }

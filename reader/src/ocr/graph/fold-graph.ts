@@ -71,7 +71,7 @@ function toBatchNormalization(
   };
 }
 
-function isPointwiseConvolution(graph: ModelGraph, node: GraphNode): boolean {
+export function isPointwiseConvolution(graph: ModelGraph, node: GraphNode): boolean {
   if (node.opType !== 'Conv') return false;
   const [, , kernelHeight, kernelWidth] = graph.getWeights(node.input[1]).dimensions;
   return kernelHeight === 1 && kernelWidth === 1;

@@ -4,6 +4,8 @@ const { AttributeProto, ModelProto, TensorProto } = onnxProto.onnx;
 
 export interface GraphNode {
   opType: string;
+  /** Absent for the standard operators. */
+  domain?: string;
   input: string[];
   output: string[];
   attribute: onnx.IAttributeProto[];
@@ -52,10 +54,10 @@ export class ModelGraph {
   }
 
   /** Returns the name of the new constant. */
-  addWeights(values: Float32Array, dimensions = [values.length]): string {
+  addWeights(values: Float32Array | Int8Array, dimensions = [values.length]): string {
     const name = `weights_${this.constants.size}`;
     this.constants.set(name, {
-      dataType: TensorProto.DataType.FLOAT,
+      dataType: TensorProto.DataType[values instanceof Int8Array ? 'INT8' : 'FLOAT'],
       dims: dimensions,
       rawData: new Uint8Array(values.buffer, values.byteOffset, values.byteLength),
     });
@@ -99,12 +101,15 @@ export class ModelGraph {
     });
   }
 
-  encode(): Uint8Array {
-    const usedNames = new Set(this.nodes.flatMap(({ input }) => input));
+  /** With `probeNodes`, the model outputs the result of the last of them instead of its own. */
+  encode(probeNodes: GraphNode[] = []): Uint8Array {
+    const nodes = [...this.nodes, ...probeNodes];
+    const usedNames = new Set(nodes.flatMap(({ input }) => input));
     const initializer = [...this.constants]
       .filter(([name]) => usedNames.has(name))
       .map(([name, tensor]) => ({ ...tensor, name }));
-    const graph = { ...this.model.graph, node: this.nodes, initializer };
+    const output = probeNodes.at(-1)?.output.map((name) => ({ name })) ?? this.model.graph?.output;
+    const graph = { ...this.model.graph, node: nodes, initializer, output };
     return ModelProto.encode({ ...this.model, graph }).finish();
   }
 }
@@ -115,6 +120,10 @@ export function getOutputName(node: GraphNode): string {
 
 export function createFloatAttribute(name: string, value: number): onnx.IAttributeProto {
   return { name, type: AttributeProto.AttributeType.FLOAT, f: value };
+}
+
+export function createIntegerAttribute(name: string, value: number): onnx.IAttributeProto {
+  return { name, type: AttributeProto.AttributeType.INT, i: value };
 }
 
 export function createIntegersAttribute(name: string, values: number[]): onnx.IAttributeProto {
