@@ -23,14 +23,18 @@ test('keeps the draft of a confident figure', async () => {
   expect(await getStripHeights('123', 0.99)).toEqual([28]);
 });
 
-test('keeps the draft of uncertain words', async () => {
-  expect(await getStripHeights('ABC', 0.6)).toEqual([28]);
+test('keeps the draft of slightly uncertain words', async () => {
+  expect(await getStripHeights('ABC', 0.85)).toEqual([28]);
 });
 
 test('reads an uncertain figure again at the full height', async () => {
-  expect(await getStripHeights('123', 0.6)).toEqual([28, 48]);
+  expect(await getStripHeights('123', 0.85)).toEqual([28, 48]);
 });
 
 test('reads a figure with a doubled separator again', async () => {
   expect(await getStripHeights('1,.23', 0.99)).toEqual([28, 48]);
+});
+
+test('reads garbled words again', async () => {
+  expect(await getStripHeights('ABC', 0.6)).toEqual([28, 48]);
 });

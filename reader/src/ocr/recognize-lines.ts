@@ -13,6 +13,8 @@ const BOX_PADDING = 0.3;
 const MIN_PITCH_SAMPLE_LENGTH = 8;
 const MIN_FIGURE_DIGIT_COUNT = 3;
 const MIN_DRAFT_CONFIDENCE = 0.9;
+const MIN_WORD_LENGTH = 3;
+const MIN_MEAN_CONFIDENCE = 0.8;
 /** A separator that falls between two time steps can be decoded as both a comma and a point. */
 const DOUBLED_SEPARATOR = /\d[.,]{2}\d/;
 
@@ -31,7 +33,13 @@ function hasUncertainFigure({ text, characterConfidences }: RecognizedText): boo
   );
 }
 
-/** Drafts every line at a low resolution, and reads those with an uncertain figure again. */
+/** Such a draft may hide a label, or a figure whose digits were read as letters. */
+function isGarbled({ text, characterConfidences }: RecognizedText): boolean {
+  const confidenceSum = characterConfidences.reduce((sum, confidence) => sum + confidence, 0);
+  return text.length >= MIN_WORD_LENGTH && confidenceSum / text.length < MIN_MEAN_CONFIDENCE;
+}
+
+/** Drafts every line at a low resolution, and reads the doubtful ones again. */
 export async function recognizeLines(
   models: OcrModels,
   raster: Raster,
@@ -41,9 +49,10 @@ export async function recognizeLines(
   const segments: TextSegment[] = [];
   for (const box of boxes) {
     const draft = await recognizeLine(models, raster, box, getDraftCrop(pitches));
-    const line = hasUncertainFigure(draft)
-      ? await recognizeLine(models, raster, box, CROPS.standard)
-      : draft;
+    const line =
+      hasUncertainFigure(draft) || isGarbled(draft)
+        ? await recognizeLine(models, raster, box, CROPS.standard)
+        : draft;
     if (line.text.length >= MIN_PITCH_SAMPLE_LENGTH) {
       pitches.push((box.width / box.height - BOX_PADDING) / line.text.length);
     }
