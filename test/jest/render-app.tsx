@@ -24,6 +24,8 @@ export async function renderApp(environment = new TestEnvironment(), services = 
   const user = userEvent.setup();
   const advanceTime = (durationMs?: number) => act(() => environment.advanceTime(durationMs));
   const pressButton = async (name: string | RegExp) => {
+    // Simulated presses share one position, so two without a pause would be a double tap.
+    jest.setSystemTime(Date.now() + 1000);
     await user.press(await screen.findByRole('button', { name }));
     await advanceTime(0);
   };

@@ -39,7 +39,7 @@ beforeEach(() => {
 it('offers a way back after a crash', () => {
   renderCrash();
   shouldCrash = false;
-  fireEvent.press(screen.getByRole('button', { name: 'Volver al inicio' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Volver al inicio' }), { nativeEvent: {} });
   expect(screen.getByText('Inicio')).toBeOnTheScreen();
 });
 

@@ -80,7 +80,9 @@ describe('at start', () => {
       expect(isContentShown()).toBe(false);
 
       biometricLock.authenticate.mockResolvedValueOnce(true);
-      await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Desbloquear' })));
+      await act(async () =>
+        fireEvent.press(screen.getByRole('button', { name: 'Desbloquear' }), { nativeEvent: {} }),
+      );
       expect(isContentShown()).toBe(true);
     },
   );

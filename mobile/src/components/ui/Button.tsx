@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { usePalette } from '../../theme/hooks.ts';
 import { Icon } from './Icon.tsx';
+import { detectRepeatedPress } from './repeated-press.ts';
 import { Text, type Tone } from './Text.tsx';
 
 const VARIANTS = {
@@ -51,7 +52,9 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (!detectRepeatedPress(event)) onPress();
+      }}
       className={clsx(
         'max-w-full flex-row items-center justify-center gap-2 rounded-control py-2',
         isCompact ? 'min-h-11 px-3' : 'min-h-[52px] px-4',
