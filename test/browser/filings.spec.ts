@@ -126,7 +126,7 @@ test('a typed consumer total gives a summary to copy and a 607 "en cero"', async
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openHome(page, server);
   await openFormList(page, '607');
-  await getButton(page, /^Total de ventas de consumo/).click();
+  await getButton(page, /^Ventas de consumo/).click();
   await getTextbox(page, 'Cantidad de facturas').fill('412');
   await getTextbox(page, 'Monto facturado').fill('RD$ 100,000');
   await getTextbox(page, 'ITBIS facturado').fill('18000');

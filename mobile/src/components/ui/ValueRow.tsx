@@ -26,3 +26,17 @@ export function ValueRow({ label, value, isTotal = false, trailing }: ValueRowPr
     </View>
   );
 }
+
+/** A label and its value inside a `NavyCard`. */
+export function NavyValueRow({ label, value }: Pick<ValueRowProps, 'label' | 'value'>): ReactNode {
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-3">
+      <Text variant="small" tone="inverse-muted">
+        {label}
+      </Text>
+      <Text variant="label" tone="inverse" isNumeric>
+        {value}
+      </Text>
+    </View>
+  );
+}

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, NavyCard, Text } from '../../components/ui/index.ts';
+import { Icon, NavyCard, NavyValueRow, Text } from '../../components/ui/index.ts';
 
 const TOTAL_NAMES = ['amount', 'itbis', 'itbisWithheld', 'isrWithheld'] as const;
 
@@ -24,14 +24,11 @@ export function FilingCard({ filing }: { filing: Filing }): ReactNode {
           </Text>
         )}
         {totalNames.map((name) => (
-          <View key={name} className="flex-row flex-wrap justify-between gap-x-3">
-            <Text variant="small" tone="inverse-muted">
-              {t(`export.totals.${name}`)}
-            </Text>
-            <Text variant="label" tone="inverse" isNumeric>
-              {formatMoney(totals[name])}
-            </Text>
-          </View>
+          <NavyValueRow
+            key={name}
+            label={t(`export.totals.${name}`)}
+            value={formatMoney(totals[name])}
+          />
         ))}
       </View>
       {!isZero && (

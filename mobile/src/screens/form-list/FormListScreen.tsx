@@ -1,4 +1,5 @@
 import { listFilingReceipts } from '@cuadre/core';
+import Camera from 'lucide-react-native/icons/camera';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -8,17 +9,18 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { ExportBar } from '../../components/ExportBar.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { EmptyState, FilterChips, IconButton, SearchInput } from '../../components/ui/index.ts';
 import { useActiveMonth } from '../../hooks/use-active-month.ts';
 import { useMonthOverview } from '../../hooks/use-month-overview.ts';
+import { useOpenCapture } from '../../hooks/use-open-capture.ts';
 import {
   receiptFilterSchema,
   type ReceiptFilter,
   type ScreenProps,
 } from '../../navigation/routes.ts';
 import { ConsumerSalesRow } from './ConsumerSalesRow.tsx';
-import { ExportBar } from './ExportBar.tsx';
 import { filterByStatus, searchReceipts } from './filter-receipts.ts';
 import { ListTotals } from './ListTotals.tsx';
 import { ReceiptList } from './ReceiptList.tsx';
@@ -30,6 +32,7 @@ export function FormListScreen({ navigation, route }: ScreenProps<'FormList'>): 
   const { form, filter = 'all' } = route.params;
   const month = useActiveMonth();
   const { period } = month;
+  const openCapture = useOpenCapture();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const deferredFilter = useDeferredValue(filter);
@@ -114,7 +117,11 @@ export function FormListScreen({ navigation, route }: ScreenProps<'FormList'>): 
   const actionBar = selection.isActive ? (
     <SelectionBar form={form} period={period} selection={selection} visibleIds={visibleIds} />
   ) : (
-    <ExportBar form={form} errorCount={overview.errorCount} />
+    <ExportBar
+      form={form}
+      errorCount={overview.errorCount}
+      addAction={{ icon: Camera, label: t('home.capture'), onPress: () => openCapture(form) }}
+    />
   );
 
   return (

@@ -1,51 +1,15 @@
 import type { FilingKey, ValidatedReceipt } from '@cuadre/core';
 import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { ReceiptRow } from '../../components/ReceiptRow.tsx';
 import { useDeleteReceipts } from '../../hooks/use-delete-receipts.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import { usePeriodFormatters } from '../../i18n/hooks.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
-import { SwipeToDelete } from './SwipeToDelete.tsx';
+import { SwipeableReceiptRow } from './SwipeableReceiptRow.tsx';
 import type { Selection } from './use-selection.ts';
-
-interface ListItemProps {
-  receipt: ValidatedReceipt;
-  note: string | undefined;
-  isSelected: boolean | undefined;
-  onPress: (receiptId: string) => void;
-  onLongPress: (receiptId: string) => void;
-  onDelete: (receiptId: string) => void;
-}
-
-const ListItem = memo(function ListItem({
-  receipt,
-  note,
-  isSelected,
-  onPress,
-  onLongPress,
-  onDelete,
-}: ListItemProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View className="px-4 pb-2">
-      <SwipeToDelete isEnabled={isSelected === undefined} onDelete={() => onDelete(receipt.id)}>
-        <ReceiptRow
-          receipt={receipt}
-          note={note}
-          isSelected={isSelected}
-          onPress={() => onPress(receipt.id)}
-          onLongPress={() => onLongPress(receipt.id)}
-          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-          onAccessibilityAction={() => onDelete(receipt.id)}
-        />
-      </SwipeToDelete>
-    </View>
-  );
-});
 
 interface ReceiptListProps extends FilingKey {
   receipts: ValidatedReceipt[];
@@ -87,7 +51,7 @@ export function ReceiptList({
       data={receipts}
       keyExtractor={(receipt) => receipt.id}
       renderItem={({ item }) => (
-        <ListItem
+        <SwipeableReceiptRow
           receipt={item}
           note={getOriginNote(item)}
           isSelected={selection.isActive ? selection.ids.has(item.id) : undefined}

@@ -4,31 +4,17 @@ import {
   negateMoney,
   ZERO,
   type ItbisEstimate,
-  type Money,
   type Period,
 } from '@cuadre/core';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, NavyCard, Text } from '../../components/ui/index.ts';
+import { Icon, NavyCard, NavyValueRow, Text } from '../../components/ui/index.ts';
 import { useDeadlineText } from '../../hooks/use-deadline-text.ts';
 
 /** A longer figure would wrap on a small phone. */
 const MAX_DISPLAY_LENGTH = 14;
-
-function EstimateTerm({ label, amount }: { label: string; amount: Money }): ReactNode {
-  return (
-    <View className="flex-row gap-3">
-      <Text variant="small" tone="inverse-muted" className="flex-1">
-        {label}
-      </Text>
-      <Text variant="label" tone="inverse" isNumeric>
-        {formatMoney(amount)}
-      </Text>
-    </View>
-  );
-}
 
 export function EstimateCard({
   estimate,
@@ -54,12 +40,15 @@ export function EstimateCard({
         </Text>
       </View>
       <View className="gap-1">
-        <EstimateTerm label={t('home.estimate.charged')} amount={charged} />
-        <EstimateTerm label={t('home.estimate.deductible')} amount={negateMoney(deductible)} />
+        <NavyValueRow label={t('home.estimate.charged')} value={formatMoney(charged)} />
+        <NavyValueRow
+          label={t('home.estimate.deductible')}
+          value={formatMoney(negateMoney(deductible))}
+        />
         {withheldByCustomers !== ZERO && (
-          <EstimateTerm
+          <NavyValueRow
             label={t('home.estimate.withheld')}
-            amount={negateMoney(withheldByCustomers)}
+            value={formatMoney(negateMoney(withheldByCustomers))}
           />
         )}
       </View>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import {
+  Banner,
   FieldMessageLine,
   ProgressBar,
   Text,
@@ -28,6 +29,18 @@ export function QuotaMeter({ businessId }: { businessId: string }): ReactNode {
     return { severity: 'warning', text: t('home.quota.low', { count: remaining }) };
   };
   const warning = getWarning();
+
+  // A client's limit is 0 after a downgrade.
+  if (limit === 0) {
+    const openPaywall = (): void => navigation.navigate('Paywall', { reason: 'clients' });
+    return (
+      <Banner
+        tone="warning"
+        message={t('clients.planRequired')}
+        action={{ label: t('queue.viewPlans'), onPress: openPaywall }}
+      />
+    );
+  }
 
   return (
     <Pressable

@@ -2,22 +2,9 @@ import { applySign, formatMoney, getNetAmount, sumMoney } from '@cuadre/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { NavyCard, Text } from '../../components/ui/index.ts';
+import { NavyCard, NavyValueRow, Text } from '../../components/ui/index.ts';
 import { usePeriodFormatters } from '../../i18n/hooks.ts';
 import type { ImportPlan } from './use-table-import.ts';
-
-function Figure({ label, value }: { label: string; value: string }): ReactNode {
-  return (
-    <View className="flex-row gap-3">
-      <Text variant="small" tone="inverse-muted" className="flex-1">
-        {label}
-      </Text>
-      <Text variant="label" tone="inverse" isNumeric>
-        {value}
-      </Text>
-    </View>
-  );
-}
 
 /** The totals let the user check the import against the spreadsheet's own. */
 export function ImportSummary({ plan }: { plan: ImportPlan }): ReactNode {
@@ -49,9 +36,9 @@ export function ImportSummary({ plan }: { plan: ImportPlan }): ReactNode {
         </Text>
       </View>
       <View className="gap-2">
-        <Figure label={t('import.summary.amount')} value={formatMoney(amount)} />
-        <Figure label={t('import.summary.itbis')} value={formatMoney(itbis)} />
-        <Figure
+        <NavyValueRow label={t('import.summary.amount')} value={formatMoney(amount)} />
+        <NavyValueRow label={t('import.summary.itbis')} value={formatMoney(itbis)} />
+        <NavyValueRow
           label={t('import.summary.quota')}
           value={t('import.summary.quotaValue', { used: receipts.length, count: usage.remaining })}
         />

@@ -7,13 +7,13 @@ import {
 } from '@cuadre/core';
 import FileX from 'lucide-react-native/icons/file-x';
 import Plus from 'lucide-react-native/icons/plus';
-import Share from 'lucide-react-native/icons/share';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PagedRows } from '../../components/PagedRows.tsx';
+import { ExportBar } from '../../components/ExportBar.tsx';
 import { Screen } from '../../components/Screen.tsx';
-import { Button, EmptyState, FieldMessageLine, Row } from '../../components/ui/index.ts';
+import { EmptyState, FieldMessageLine, Row } from '../../components/ui/index.ts';
 import { useActiveMonth } from '../../hooks/use-active-month.ts';
 import { useLanguage } from '../../i18n/hooks.ts';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
@@ -53,30 +53,15 @@ export function VoidedNcfsScreen({ navigation }: ScreenProps<'VoidedNcfs'>): Rea
   const errorCount = records.filter(({ status }) => status === 'error').length;
 
   const footer = (
-    <>
-      {errorCount > 0 && (
-        <FieldMessageLine
-          severity="error"
-          text={t('export.blockedByErrors', { count: errorCount })}
-        />
-      )}
-      <View className="flex-row gap-2">
-        <Button
-          variant="secondary"
-          icon={Plus}
-          label={t('voidedNcfs.add')}
-          className="flex-1"
-          onPress={() => navigation.navigate('VoidedNcf')}
-        />
-        <Button
-          icon={Share}
-          label={t('formList.export')}
-          className="flex-1"
-          isDisabled={errorCount > 0}
-          onPress={() => navigation.navigate('Export', { form: '608', start: 'now' })}
-        />
-      </View>
-    </>
+    <ExportBar
+      form="608"
+      errorCount={errorCount}
+      addAction={{
+        icon: Plus,
+        label: t('voidedNcfs.add'),
+        onPress: () => navigation.navigate('VoidedNcf'),
+      }}
+    />
   );
 
   return (

@@ -1,39 +1,31 @@
-import type { ReceiptForm } from '@cuadre/core';
-import Camera from 'lucide-react-native/icons/camera';
+import type { FilingForm } from '@cuadre/core';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, FieldMessageLine } from '../../components/ui/index.ts';
-import { useOpenCapture } from '../../hooks/use-open-capture.ts';
-import { useAppNavigation } from '../../navigation/routes.ts';
+import { useAppNavigation } from '../navigation/routes.ts';
+import { Button, FieldMessageLine, type Action } from './ui/index.ts';
 
-export function ExportBar({
-  form,
-  errorCount,
-}: {
-  form: ReceiptForm;
+interface ExportBarProps {
+  form: FilingForm;
   errorCount: number;
-}): ReactNode {
+  /** Adds a record to the form. */
+  addAction: Action;
+}
+
+export function ExportBar({ form, errorCount, addAction }: ExportBarProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const openCapture = useOpenCapture();
   return (
     <>
       {errorCount > 0 && (
         <FieldMessageLine
           severity="error"
-          text={t('formList.blockedByErrors', { count: errorCount })}
+          text={t('export.blockedByErrors', { count: errorCount })}
         />
       )}
       <View className="flex-row gap-2">
-        <Button
-          variant="secondary"
-          icon={Camera}
-          label={t('home.capture')}
-          className="flex-1"
-          onPress={() => openCapture(form)}
-        />
+        <Button {...addAction} variant="secondary" className="flex-1" />
         <Button
           icon={Share}
           label={t('formList.export')}
