@@ -5,43 +5,43 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type * as z from 'zod';
 import type { Context } from './context.ts';
-import { accountRoutes } from './routes/account.ts';
-import { changeRoutes } from './routes/changes.ts';
-import { collectionRoutes } from './routes/collections.ts';
-import { healthRoutes } from './routes/health.ts';
-import { pageAssetRoutes } from './routes/pages/assets.ts';
-import { legalPageRoutes } from './routes/pages/legal.ts';
-import { signInPageRoutes } from './routes/pages/sign-in.ts';
+import { registerAccountRoutes } from './routes/account.ts';
+import { registerChangeRoutes } from './routes/changes.ts';
+import { registerCollectionRoutes } from './routes/collections.ts';
+import { registerHealthRoutes } from './routes/health.ts';
+import { registerPageAssetRoutes } from './routes/pages/assets.ts';
+import { registerLegalPageRoutes } from './routes/pages/legal.ts';
+import { registerSignInPageRoutes } from './routes/pages/sign-in.ts';
 import { requireAuthentication } from './routes/plugins/authentication.ts';
 import { enableConnectionDraining } from './routes/plugins/connection-draining.ts';
 import { handleError } from './routes/plugins/error-handler.ts';
 import { registerOpenApi } from './routes/plugins/openapi.ts';
 import { registerSecurityHeaders } from './routes/plugins/security-headers.ts';
-import { purchaseRoutes } from './routes/purchases.ts';
-import { rateRoutes } from './routes/rates.ts';
-import { sessionRoutes } from './routes/session.ts';
-import { signInRoutes } from './routes/sign-in.ts';
-import { uploadRoutes } from './routes/uploads/index.ts';
-import { usageRoutes } from './routes/usage.ts';
+import { registerPurchaseRoutes } from './routes/purchases.ts';
+import { registerRateRoutes } from './routes/rates.ts';
+import { registerSessionRoutes } from './routes/session.ts';
+import { registerSignInRoutes } from './routes/sign-in.ts';
+import { registerUploadRoutes } from './routes/uploads/index.ts';
+import { registerUsageRoutes } from './routes/usage.ts';
 import { registerWebApp } from './routes/web-app.ts';
 
 const PUBLIC_ROUTES = [
-  healthRoutes,
-  signInRoutes,
-  signInPageRoutes,
-  legalPageRoutes,
-  pageAssetRoutes,
+  registerHealthRoutes,
+  registerSignInRoutes,
+  registerSignInPageRoutes,
+  registerLegalPageRoutes,
+  registerPageAssetRoutes,
 ];
 
 const AUTHENTICATED_ROUTES = [
-  sessionRoutes,
-  accountRoutes,
-  collectionRoutes,
-  changeRoutes,
-  usageRoutes,
-  rateRoutes,
-  purchaseRoutes,
-  uploadRoutes,
+  registerSessionRoutes,
+  registerAccountRoutes,
+  registerCollectionRoutes,
+  registerChangeRoutes,
+  registerUsageRoutes,
+  registerRateRoutes,
+  registerPurchaseRoutes,
+  registerUploadRoutes,
 ];
 
 // Allows the largest file to upload at about 1 Mbit/s.

@@ -6,7 +6,7 @@ import { listBusinesses } from '../services/records/reads.ts';
 import { deleteUser } from '../services/users.ts';
 import type { RoutePlugin } from './route-plugin.ts';
 
-export const accountRoutes: RoutePlugin = async (app, { context }) => {
+export const registerAccountRoutes: RoutePlugin = async (app, { context }) => {
   app.get(
     '/me',
     { schema: { summary: 'Get the user and their businesses', response: { 200: accountSchema } } },

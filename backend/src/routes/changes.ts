@@ -2,7 +2,7 @@ import { changesQuerySchema, changesSchema } from '@cuadre/core';
 import { getChanges } from '../services/records/changes.ts';
 import type { RoutePlugin } from './route-plugin.ts';
 
-export const changeRoutes: RoutePlugin = async (app, { context }) => {
+export const registerChangeRoutes: RoutePlugin = async (app, { context }) => {
   app.get(
     '/changes',
     {

@@ -80,7 +80,10 @@ const recordRoutes: RoutePlugin<{ name: CollectionName }> = async (app, { contex
   );
 };
 
-const periodListRoute: RoutePlugin<{ name: PeriodCollectionName }> = async (app, options) => {
+const registerPeriodListRoute: RoutePlugin<{ name: PeriodCollectionName }> = async (
+  app,
+  options,
+) => {
   const { context, name } = options;
   const listRecords = defineRecordList(name);
   app.get(
@@ -100,7 +103,7 @@ const periodListRoute: RoutePlugin<{ name: PeriodCollectionName }> = async (app,
   );
 };
 
-export const collectionRoutes: RoutePlugin = async (app, { context }) => {
+export const registerCollectionRoutes: RoutePlugin = async (app, { context }) => {
   app.get(
     COLLECTIONS.businesses.path,
     {
@@ -114,6 +117,6 @@ export const collectionRoutes: RoutePlugin = async (app, { context }) => {
 
   for (const name of COLLECTION_NAMES) {
     await app.register(recordRoutes, { context, name });
-    if (name !== 'businesses') await app.register(periodListRoute, { context, name });
+    if (name !== 'businesses') await app.register(registerPeriodListRoute, { context, name });
   }
 };

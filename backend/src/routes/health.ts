@@ -4,7 +4,7 @@ import type { RoutePlugin } from './route-plugin.ts';
 
 const response = { 200: z.object({ status: z.string() }) };
 
-export const healthRoutes: RoutePlugin = async (app, { context }) => {
+export const registerHealthRoutes: RoutePlugin = async (app, { context }) => {
   app.get(
     '/health/live',
     { logLevel: 'warn', schema: { summary: 'Check that the process responds', response } },

@@ -2,7 +2,7 @@ import { purchaseRequestSchema, purchaseResponseSchema } from '@cuadre/core';
 import { verifyPurchase } from '../services/subscriptions/verify-purchase.ts';
 import type { RoutePlugin } from './route-plugin.ts';
 
-export const purchaseRoutes: RoutePlugin = async (app, { context }) => {
+export const registerPurchaseRoutes: RoutePlugin = async (app, { context }) => {
   app.post(
     '/purchases',
     {

@@ -2,7 +2,7 @@ import { exchangeRateSchema, rateQuerySchema } from '@cuadre/core';
 import { getExchangeRate } from '../services/exchange-rates.ts';
 import type { RoutePlugin } from './route-plugin.ts';
 
-export const rateRoutes: RoutePlugin = async (app, { context }) => {
+export const registerRateRoutes: RoutePlugin = async (app, { context }) => {
   app.get(
     '/rates',
     {

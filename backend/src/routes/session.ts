@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { renewSession, revokeSession } from '../services/auth/sessions.ts';
 import type { RoutePlugin } from './route-plugin.ts';
 
-export const sessionRoutes: RoutePlugin = async (app, { context }) => {
+export const registerSessionRoutes: RoutePlugin = async (app, { context }) => {
   app.post(
     '/auth/refresh',
     { schema: { summary: 'Renew the session', response: { 200: sessionSchema } } },

@@ -5,7 +5,7 @@ import { createSession } from '../services/auth/sessions.ts';
 import { redeemSignInCode, sendSignInCode } from '../services/auth/sign-in-codes.ts';
 import type { RoutePlugin } from './route-plugin.ts';
 
-export const signInRoutes: RoutePlugin = async (app, { context }) => {
+export const registerSignInRoutes: RoutePlugin = async (app, { context }) => {
   app.post(
     '/auth/code',
     {

@@ -3,7 +3,7 @@ import { createAccountScope } from '../services/account-scope.ts';
 import { getUsage } from '../services/quota/usage.ts';
 import type { RoutePlugin } from './route-plugin.ts';
 
-export const usageRoutes: RoutePlugin = async (app, { context }) => {
+export const registerUsageRoutes: RoutePlugin = async (app, { context }) => {
   app.get(
     '/usage',
     {

@@ -11,7 +11,7 @@ import {
 import { buildReceipt } from '../receipts/build-receipt.ts';
 import { receiptPatchSchema } from '../receipts/receipt.ts';
 import { validateReceipts } from '../receipts/validate-receipt.ts';
-import { applyReading, canAcceptUnseen } from './apply-reading.ts';
+import { applyReading, canAcceptWithoutReview } from './apply-reading.ts';
 
 const INVOICE = {
   issuerTaxId: COMPANY_RNC,
@@ -34,14 +34,14 @@ const FOREIGN_INVOICE = {
 /** Returns the validated draft that reading `values` gives. */
 function prefillReceipt(
   values,
-  { form = '606', doubtful = [], typed = {}, previousReceipts = [], notices = [] } = {},
+  { form = '606', uncertain = [], typed = {}, previousReceipts = [], notices = [] } = {},
 ) {
   const fields = Object.fromEntries(
     Object.entries(values)
       .filter(([, value]) => value !== undefined)
       .map(([name, value]) => [
         name,
-        { value, confidence: 0.9, needsReview: doubtful.includes(name) },
+        { value, confidence: 0.9, needsReview: uncertain.includes(name) },
       ]),
   );
   const receipt = createBlankReceipt({ form, awaiting: 'extraction', ...typed });
@@ -148,7 +148,7 @@ describe('applyReading', () => {
 
   it('does not take a misread buyer for another taxpayer', () => {
     expect(
-      prefillReceipt({ ...INVOICE, buyerTaxId: '130999990' }, { doubtful: ['buyerTaxId'] }).issues,
+      prefillReceipt({ ...INVOICE, buyerTaxId: '130999990' }, { uncertain: ['buyerTaxId'] }).issues,
     ).toEqual([]);
   });
 });
@@ -201,13 +201,16 @@ describe('a known supplier', () => {
     });
   });
 
-  it('replaces a doubtful name and clears its flag', () => {
-    const receipt = prefillReceipt(INVOICE, { previousReceipts, doubtful: ['issuerName'] });
-    expect([receipt.counterpartyName, canAcceptUnseen(receipt)]).toEqual(['El Yunque SRL', true]);
+  it('replaces an uncertain name and clears its flag', () => {
+    const receipt = prefillReceipt(INVOICE, { previousReceipts, uncertain: ['issuerName'] });
+    expect([receipt.counterpartyName, canAcceptWithoutReview(receipt)]).toEqual([
+      'El Yunque SRL',
+      true,
+    ]);
   });
 
-  it('keeps the flag of a doubtful amount that moves to services', () => {
-    const receipt = prefillReceipt(INVOICE, { previousReceipts, doubtful: ['subtotal'] });
+  it('keeps the flag of an uncertain amount that moves to services', () => {
+    const receipt = prefillReceipt(INVOICE, { previousReceipts, uncertain: ['subtotal'] });
     expect(receipt.fieldEvidence.amountServices.needsReview).toBe(true);
   });
 
@@ -224,13 +227,13 @@ describe('a known supplier', () => {
   });
 });
 
-describe('canAcceptUnseen', () => {
+describe('canAcceptWithoutReview', () => {
   it.each([
     [true, 'a clean reading', prefillReceipt(INVOICE)],
-    [false, 'a flag', prefillReceipt(INVOICE, { doubtful: ['itbis'] })],
+    [false, 'a flag', prefillReceipt(INVOICE, { uncertain: ['itbis'] })],
     [false, 'a notice', prefillReceipt(INVOICE, { notices: ['testDocument'] })],
     [false, 'a warning', prefillReceipt({ ...INVOICE, ncf: 'B0200000001' })],
   ])('is %s for %s', (expected, _, receipt) => {
-    expect(canAcceptUnseen(receipt)).toBe(expected);
+    expect(canAcceptWithoutReview(receipt)).toBe(expected);
   });
 });

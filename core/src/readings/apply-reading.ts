@@ -9,7 +9,7 @@ import type { Filer } from '../records/business.ts';
 import { getFirstDay } from '../values/period.ts';
 import { recallCounterparty } from './counterparty-memory.ts';
 import { mapReadFields, type ReadReceiptFields } from './read-fields.ts';
-import { listActiveNotices, listFlaggedFields } from './reading-doubts.ts';
+import { listActiveNotices, listFlaggedFields } from './reading-flags.ts';
 import type { FieldEvidence, Reading } from './reading.ts';
 
 interface ReadingInput {
@@ -136,7 +136,7 @@ export function applyReading(input: ReadingInput): ReceiptPatch {
 }
 
 /** Whether a draft was read with no flag, notice or issue, so that it needs no review of its own. */
-export function canAcceptUnseen(receipt: ValidatedReceipt): boolean {
+export function canAcceptWithoutReview(receipt: ValidatedReceipt): boolean {
   return (
     receipt.awaiting === 'review' &&
     receipt.extractionConfidence !== null &&

@@ -6,4 +6,4 @@ export * from './receipt-rate.ts';
 export * from './suggest-move.ts';
 export * from './suggest-withholdings.ts';
 export * from './review-queue.ts';
-export { listActiveNotices } from './reading-doubts.ts';
+export { listActiveNotices } from './reading-flags.ts';

@@ -28,7 +28,7 @@ function mapPrintedFiler(
   if (taxId?.value === business.taxId) {
     return { printedFilerName, printedFilerTaxId: { ...taxId, needsReview: false } };
   }
-  // A doubtful number that fails its check digit is a misreading, not another taxpayer.
+  // An uncertain number that fails its check digit is a misreading, not another taxpayer.
   const isMisread = taxId?.needsReview === true && !hasValidCheckDigit(taxId.value);
   return { printedFilerName, printedFilerTaxId: isMisread ? undefined : taxId };
 }

@@ -10,7 +10,7 @@ import { validateReceipts } from '../receipts/validate-receipt.ts';
 import {
   canSaveDraft,
   groupDrafts,
-  listDoubtfulFields,
+  listUncertainFields,
   suggestReviewPeriod,
 } from './review-queue.ts';
 
@@ -22,7 +22,7 @@ const createDraft = (overrides = {}) =>
   validateAll(createPurchase({ awaiting: 'review', extractionConfidence: 1, ...overrides }))[0];
 
 describe('groupDrafts', () => {
-  test('separates doubtful, clean and unread drafts, and omits saved receipts', () => {
+  test('separates uncertain, clean and unread drafts, and omits saved receipts', () => {
     const [clean, flagged, saved] = [
       createDraft(),
       createDraft(FLAGGED_ITBIS),
@@ -30,13 +30,13 @@ describe('groupDrafts', () => {
     ];
     const [unread] = validateAll(createBlankReceipt({ awaiting: 'extraction' }));
     expect(groupDrafts([clean, flagged, saved, unread])).toEqual({
-      doubtful: [flagged],
+      uncertain: [flagged],
       clean: [clean],
       unread: [unread],
     });
   });
 
-  test('counts a purchase whose only doubt is the name as clean', () => {
+  test('counts a purchase whose only flagged field is the name as clean', () => {
     const draft = createDraft({
       counterpartyName: 'Ferreteria',
       fieldEvidence: { counterpartyName: { confidence: 0.5, needsReview: true } },
@@ -58,7 +58,7 @@ describe('groupDrafts', () => {
 
   test('puts a draft with an error before an earlier flagged one', () => {
     const [flagged, invalid] = [createDraft(FLAGGED_ITBIS), createDraft({ ncf: 'B01' })];
-    expect(groupDrafts([flagged, invalid]).doubtful).toEqual([invalid, flagged]);
+    expect(groupDrafts([flagged, invalid]).uncertain).toEqual([invalid, flagged]);
   });
 });
 
@@ -71,16 +71,16 @@ test.each([
   expect(canSaveDraft(createDraft(overrides))).toBe(expected);
 });
 
-describe('listDoubtfulFields', () => {
+describe('listUncertainFields', () => {
   test('lists the issues and the flags of a draft', () => {
-    expect(listDoubtfulFields(createDraft({ ...FLAGGED_ITBIS, ncf: 'B01' }))).toEqual([
+    expect(listUncertainFields(createDraft({ ...FLAGGED_ITBIS, ncf: 'B01' }))).toEqual([
       'ncf',
       'itbis',
     ]);
   });
 
   test('ignores the flags of a saved receipt', () => {
-    expect(listDoubtfulFields(createDraft({ ...FLAGGED_ITBIS, awaiting: null }))).toEqual([]);
+    expect(listUncertainFields(createDraft({ ...FLAGGED_ITBIS, awaiting: null }))).toEqual([]);
   });
 });
 

@@ -4,13 +4,13 @@ import type { InvoiceField } from '../receipts/receipt.ts';
 import { compareByCreation } from '../receipts/validation-context.ts';
 import type { ExportJob } from '../records/export-job.ts';
 import { addMonths, getPeriod, type Period } from '../values/period.ts';
-import { canAcceptUnseen } from './apply-reading.ts';
-import { listFlaggedFields } from './reading-doubts.ts';
+import { canAcceptWithoutReview } from './apply-reading.ts';
+import { listFlaggedFields } from './reading-flags.ts';
 import { suggestPeriod } from './suggest-move.ts';
 
 export interface DraftGroups {
   /** Those with errors come first. */
-  doubtful: ValidatedReceipt[];
+  uncertain: ValidatedReceipt[];
   clean: ValidatedReceipt[];
   unread: ValidatedReceipt[];
 }
@@ -27,22 +27,22 @@ export function canSaveDraft(receipt: ValidatedReceipt): boolean {
 
 export function getDraftGroup(draft: ValidatedReceipt): DraftGroup {
   if (draft.awaiting === 'extraction') return 'unread';
-  return canAcceptUnseen(draft) ? 'clean' : 'doubtful';
+  return canAcceptWithoutReview(draft) ? 'clean' : 'uncertain';
 }
 
 /** Groups the drafts among `receipts`, each group in the order of capture. */
 export function groupDrafts(receipts: readonly ValidatedReceipt[]): DraftGroups {
-  const groups: DraftGroups = { doubtful: [], clean: [], unread: [] };
+  const groups: DraftGroups = { uncertain: [], clean: [], unread: [] };
   const drafts = receipts.filter(({ awaiting }) => awaiting !== null).sort(compareByCreation);
   for (const draft of drafts) groups[getDraftGroup(draft)].push(draft);
-  groups.doubtful.sort(
+  groups.uncertain.sort(
     (left, right) => Math.sign(countErrors(right)) - Math.sign(countErrors(left)),
   );
   return groups;
 }
 
 /** Lists the fields that have an issue or, in a draft, were flagged by the reader. */
-export function listDoubtfulFields(receipt: ValidatedReceipt): InvoiceField[] {
+export function listUncertainFields(receipt: ValidatedReceipt): InvoiceField[] {
   const flaggedFields = receipt.awaiting === null ? [] : listFlaggedFields(receipt);
   return INVOICE_FIELDS.filter(
     (field) =>

@@ -102,7 +102,7 @@ describe('a Dominican invoice that is read on the 609 and moved to the 606', () 
     expect(purchase).toMatchObject({ amountGoods: '1000.00', itbis: '180.00' });
   });
 
-  it('still flags a doubtful part', () => {
+  it('still flags an uncertain part', () => {
     expect(purchase.fieldEvidence.itbis.needsReview).toBe(true);
   });
 });

@@ -4,7 +4,7 @@ import { useServices, type Shortcut } from '../services/index.ts';
 
 export const SHORTCUTS = {
   mainAction: { key: 'Enter', control: true, keycaps: ['Ctrl', 'Enter'] },
-  nextDoubt: { key: 'Enter', alt: true, keycaps: ['Alt', 'Enter'] },
+  nextUncertainField: { key: 'Enter', alt: true, keycaps: ['Alt', 'Enter'] },
   next: { key: 'ArrowDown', alt: true, keycaps: ['Alt', '↓'] },
   previous: { key: 'ArrowUp', alt: true, keycaps: ['Alt', '↑'] },
 } satisfies Record<string, Shortcut & { keycaps: string[] }>;

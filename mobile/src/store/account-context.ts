@@ -37,7 +37,7 @@ export function createAccountThunk<Result>(
 }
 
 /** Every read-modify-write of the storage or the archive runs under this lock. Not reentrant. */
-export function withStorageLock<Result>(
+export function runWithStorageLock<Result>(
   context: AccountContext,
   task: () => Promise<Result>,
 ): Promise<Result> {

@@ -24,9 +24,9 @@ const SIMILARITY = {
   exact: 1,
   lostDecimals: 0.9,
   misreadCurrencySign: 0.8,
-  unsureDigit: 0.7,
+  uncertainDigit: 0.7,
   lostOrExtraDigit: 0.55,
-  sureDigit: 0.3,
+  confidentDigit: 0.3,
 };
 /** Shorter numbers resemble each other by chance. */
 const MIN_COMPARABLE_LENGTH = 4;
@@ -62,8 +62,8 @@ function getSimilarity(amount: LabeledAmount, cents: number): number {
   if (digits.length !== expected.length) return 0;
   const index = [...digits].findIndex((digit, position) => digit !== expected[position]);
   if (digits.slice(index + 1) !== expected.slice(index + 1)) return 0;
-  const isSure = (listConfidences(span)[index] ?? 0) >= CONFIDENCE.trusted;
-  return isSure ? SIMILARITY.sureDigit : SIMILARITY.unsureDigit;
+  const isConfident = (listConfidences(span)[index] ?? 0) >= CONFIDENCE.trusted;
+  return isConfident ? SIMILARITY.confidentDigit : SIMILARITY.uncertainDigit;
 }
 
 function scoreLabels({ roles }: LabeledAmount, roleScores: RoleWeights): number {

@@ -127,14 +127,14 @@ describe('confidence', () => {
     expect(itbis.confidence).toBeLessThan(CONFIDENCE.trusted);
   });
 
-  it('trusts an unsure digit that the sum confirms', () => {
+  it('trusts an uncertain digit that the sum confirms', () => {
     const { total } = readAmounts('Subtotal|700.00; ITBIS|126.00; Total|8{2}6.00');
     expect(total.confidence).toBeGreaterThanOrEqual(CONFIDENCE.trusted);
   });
 
   // prettier-ignore
   it.each([
-    ['has an unsure digit that nothing confirms', 'Total|8{2}6.00', '826.00'],
+    ['has an uncertain digit that nothing confirms', 'Total|8{2}6.00', '826.00'],
     ['was corrected by the sum', 'Subtotal|700.00; ITBIS|126.00; Total|{6}26.00', '826.00'],
     ['may have lost its point twice', 'Subtotal|$2500; Total|$2500', '2500.00'],
     ['is cut off but follows from its parts', 'Subtotal|700.00; ITBIS|126.00', '826.00'],

@@ -27,7 +27,7 @@ const MIN_CONFIRMING_FIT = 0.88;
 
 function createFinding(cents: number, { amount }: Evidence, verdict: Verdict): Finding {
   const textConfidence =
-    amount?.cents === cents ? getLowestConfidence(amount.span) : CONFIDENCE.doubtful;
+    amount?.cents === cents ? getLowestConfidence(amount.span) : CONFIDENCE.uncertain;
   return {
     value: convertToMoney(cents),
     span: amount?.span,
@@ -137,7 +137,7 @@ function mayLackItbis(figures: Figures, { breakdown, checks }: ScoredBreakdown):
   return breakdown.itbis === undefined && (figures.mentionsItbis || !isExplained);
 }
 
-/** The net amount follows from the other amounts, so it is as sure as the least sure of them. */
+/** The net amount follows from the other amounts, so it takes the lowest of their confidences. */
 function describeSubtotal(figures: Figures, best: ScoredBreakdown, parts: Findings): Finding {
   const net = findRoundedNet(figures, best.breakdown) ?? getNetCents(best.breakdown);
   const confidences = Object.values(parts).map((part) => part?.confidence ?? 1);

@@ -6,7 +6,7 @@ const CONFUSIONS = [
   { pairs: ['06', '08', '68', '38'], frequency: 4 },
   { pairs: ['09', '89', '69', '58', '59', '35', '39', '17', '27', '14'], frequency: 1 },
 ];
-/** The recognizer is sometimes sure of a wrong digit. */
+/** The recognizer is sometimes confident in a wrong digit. */
 const MIN_ERROR_PROBABILITY = 0.02;
 
 function listLookalikes(digit: string): { lookalike: string; frequency: number }[] {

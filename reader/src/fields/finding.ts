@@ -28,7 +28,7 @@ export const CONFIDENCE = {
 
   ambiguous: 0.7,
   /** Differs from the text that was read, or fails a check. */
-  doubtful: 0.5,
+  uncertain: 0.5,
 } as const;
 
 export interface Verdict {
@@ -37,7 +37,7 @@ export interface Verdict {
   isContested: boolean;
 }
 
-/** Corroboration outweighs unsure characters, but not doubt about which value is the field. */
+/** Corroboration outweighs uncertain characters, but not uncertainty about which value is the field. */
 export function applyVerdict(
   textConfidence: number,
   { isCorroborated, isContested }: Verdict,

@@ -50,7 +50,7 @@ describe('issue date', () => {
   });
 
   it.each([
-    ['an unsure digit', 'Fecha: 0{7}/09/2026'],
+    ['an uncertain digit', 'Fecha: 0{7}/09/2026'],
     ['slashed zeros read as 8', 'Fecha: 87/89/2826'],
     ['a lost slash', 'Fecha: 7/92026'],
     ['a slash read as 1', 'Fecha: 07/0912026'],

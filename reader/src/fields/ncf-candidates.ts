@@ -108,8 +108,8 @@ function readCandidate(rows: Row[], body: Span, series: Series): NcfCandidate | 
   const isRepaired = number.isRepaired || digits !== number.digits;
   // The series and the first digit of the type follow from the shape.
   const confidences = listConfidences(span).slice(2, value.length);
-  const isDoubtful = isRepaired || (isRecognized(span) && SLASHED_ZERO.test(digits));
-  const confidence = Math.min(isDoubtful ? CONFIDENCE.doubtful : 1, ...confidences);
+  const isUncertain = isRepaired || (isRecognized(span) && SLASHED_ZERO.test(digits));
+  const confidence = Math.min(isUncertain ? CONFIDENCE.uncertain : 1, ...confidences);
   return { value, confidence, span, label, hasSeriesLetter, isRepaired };
 }
 

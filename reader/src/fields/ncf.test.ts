@@ -26,7 +26,7 @@ describe('NCF', () => {
   });
 
   it.each([
-    ['an unsure digit', 'NCF: B01000073{1}5'],
+    ['an uncertain digit', 'NCF: B01000073{1}5'],
     ['a lost zero', 'NCF: B010007315'],
     ['an extra zero', 'NCF: B01000007315'],
     ['a slashed zero read as 8', 'NCF: B01{8}0007315'],
@@ -41,7 +41,7 @@ describe('NCF', () => {
     expect(parseText(text).fields.ncf).toMatchObject({ value: 'B0100007315', needsReview: true });
   });
 
-  it('flags a sure 6 among the leading zeros', () => {
+  it('flags a confident 6 among the leading zeros', () => {
     expect(parseText('NCF: B0160007315').fields.ncf.needsReview).toBe(true);
   });
 

@@ -41,7 +41,7 @@ function contradictsTitle(candidate: NcfCandidate, titles: DocumentTitle[]): boo
   return isRecognized(candidate.span) && hasInvoiceTitle && !matchesTitle(candidate, titles);
 }
 
-/** A document has one NCF of its own, so a second, well-formed one casts doubt on the first. */
+/** A document has one NCF of its own, so a second, well-formed one makes the first uncertain. */
 function isUnexplainedNcf({ label, hasSeriesLetter, isRepaired }: NcfCandidate): boolean {
   return label === undefined && hasSeriesLetter && !isRepaired;
 }

@@ -42,7 +42,7 @@ const UNFORMATTED_CEDULA = /^\d{11}$/;
 const PHONE_NUMBER = /(?<![\d-])(1[ -]?)?\(?8[024]9\)?[ .-]?\d{3}[ .-]?\d{4}(?!\d)/g;
 /** Companies start with 1, public and non-profit bodies with 4, and foreign persons with 5. */
 const RNC_PREFIX = /^(1[0-3]|4[0-3]|5[0-3])/;
-/** A wrong digit passes the check one time in ten, so very unsure text still needs review. */
+/** A wrong digit passes the check one time in ten, so very uncertain text still needs review. */
 const MIN_CHECKED_CONFIDENCE = 0.4;
 /** Some registered numbers fail the check, so a clearly printed number is never changed. */
 const MAX_REPLACEABLE_CONFIDENCE = 0.98;
@@ -96,7 +96,7 @@ function readLabeledNumber(prefixes: Span[]): TaxIdCandidate | undefined {
     const repairs = isRecognized(span) ? listRepairs(digits, span) : [];
     const repairedValue = repairs.find(isPlausibleTaxId);
     if (repairedValue)
-      return { value: repairedValue, confidence: CONFIDENCE.doubtful, span, isLabeled: true };
+      return { value: repairedValue, confidence: CONFIDENCE.uncertain, span, isLabeled: true };
     const confidence = isRecognized(span)
       ? CONFIDENCE.ambiguous * getLowestConfidence(span)
       : CONFIDENCE.exact;

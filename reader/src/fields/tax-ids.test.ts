@@ -25,8 +25,8 @@ describe('tax id text', () => {
   });
 
   it.each([
-    ['an unsure digit that fails the check', 'RNC: 13099901{6}'],
-    ['a sure 6 for a 5, beside an unsure digit', 'RNC: 1309990{1}6'],
+    ['an uncertain digit that fails the check', 'RNC: 13099901{6}'],
+    ['a confident 6 for a 5, beside an uncertain digit', 'RNC: 1309990{1}6'],
     ['a colon read as 1', 'RNC1130999015'],
     ['a 1 read as a colon', 'RNC :30999015'],
     ['an illegible label joined to it', 'PWQ130999015'],

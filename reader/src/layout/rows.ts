@@ -50,7 +50,7 @@ function canShareRow(a: TextLine, b: TextLine): boolean {
   );
 }
 
-/** Merges the best aligned neighbors first, so that a doubtful line cannot displace a clear one. */
+/** Merges the best aligned neighbors first, so that an uncertain line cannot displace a clear one. */
 function groupLines(lines: TextLine[]): TextLine[][] {
   const groupByLine = new Map(lines.map((line) => [line, [line]]));
   for (const { a, b } of listNeighborPairs(lines)) {

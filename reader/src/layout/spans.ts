@@ -43,7 +43,7 @@ export function listCells(row: Row): Span[] {
   return matchSpans(row, /[^\t]+/g).map(({ span }) => span);
 }
 
-/** The confidence of each letter and digit. A doubtful separator does not change a value. */
+/** The confidence of each letter and digit. An uncertain separator does not change a value. */
 export function listConfidences(span: Span): number[] {
   const text = span.row.numericText.slice(span.start, span.end);
   return span.row.glyphs

@@ -47,7 +47,7 @@ async function detectAtRotation(
   };
 }
 
-/** The detector merges and misses sideways lines, so a doubtful page is also tried on its side. */
+/** The detector merges and misses sideways lines, so an uncertain page is also tried on its side. */
 export async function detectLayout(models: OcrModels, page: Raster): Promise<PageLayout> {
   const first = await detectAtRotation(models, page, 0);
   if (first.score === 1) return first.uprightLayout;

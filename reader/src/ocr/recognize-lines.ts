@@ -39,7 +39,7 @@ function isGarbled({ text, characterConfidences }: RecognizedText): boolean {
   return text.length >= MIN_WORD_LENGTH && confidenceSum / text.length < MIN_MEAN_CONFIDENCE;
 }
 
-/** Drafts every line at a low resolution, and reads the doubtful ones again. */
+/** Drafts every line at a low resolution, and reads the uncertain ones again. */
 export async function recognizeLines(
   models: OcrModels,
   raster: Raster,

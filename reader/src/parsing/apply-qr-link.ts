@@ -4,7 +4,7 @@ import { isRecognized } from '../layout/spans.ts';
 
 type QrFindings = QrLink['findings'];
 
-function isBeyondDoubt({ confidence, isCorroborated, span }: Finding): boolean {
+function isCertain({ confidence, isCorroborated, span }: Finding): boolean {
   return (
     confidence >= CONFIDENCE.trusted &&
     (isCorroborated || (span !== undefined && !isRecognized(span)))
@@ -17,7 +17,7 @@ export function applyQrFindings(findings: Findings, qrFindings: QrFindings): Fin
   for (const name of Object.keys(qrFindings) as (keyof QrFindings)[]) {
     const [printed, encoded] = [findings[name], qrFindings[name]];
     if (!encoded) continue;
-    const isContradicted = printed && printed.value !== encoded.value && isBeyondDoubt(printed);
+    const isContradicted = printed && printed.value !== encoded.value && isCertain(printed);
     const confidence = isContradicted ? CONFIDENCE.ambiguous : encoded.confidence;
     merged[name] = { value: encoded.value, confidence, span: printed?.span };
   }

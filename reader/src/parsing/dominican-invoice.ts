@@ -52,7 +52,7 @@ function reclassifyInsuranceTax(rows: Row[], amounts: Findings): Findings {
 }
 
 /** An invoice whose NCF is illegible still has the label or the title of a fiscal receipt. */
-function looksFiscal(rows: Row[], titles: DocumentTitle[]): boolean {
+function hasFiscalContent(rows: Row[], titles: DocumentTitle[]): boolean {
   if (titles.some(({ kind }) => kind === 'notFiscal')) return false;
   return titles.length > 0 || rows.some(({ text }) => /NCF\W*\w*\d/.test(text));
 }
@@ -80,7 +80,7 @@ export function parseDominicanInvoice(
   if (Object.keys(findings).length === 0) return { findings, notices: [] };
 
   const notices: ReadingNotice[] = [];
-  if (!findings.ncf && !looksFiscal(rows, titles)) notices.push('notFiscalDocument');
+  if (!findings.ncf && !hasFiscalContent(rows, titles)) notices.push('notFiscalDocument');
   if (qrLink?.isTestDocument) notices.push('testDocument');
 
   const buyerName = findings.buyerTaxId && findBuyerName(rows, findings);

@@ -34,14 +34,14 @@ async function readFields(page) {
 }
 
 describe('runSecondPass', () => {
-  it('reads nothing again when every field is sure', async () => {
+  it('reads nothing again when every field is confident', async () => {
     const page = createPage({});
     await readFields(page);
     expect(page.rereadSegment).not.toHaveBeenCalled();
     expect(page.recognizeText).toHaveBeenCalledOnce();
   });
 
-  it('trusts an unsure value that a second reading confirms', async () => {
+  it('trusts an uncertain value that a second reading confirms', async () => {
     const { ncf } = await readFields(createPage({ ncf: 'NCF: B020000731{5}' }, [LINES.ncf]));
     expect(ncf).toMatchObject({ value: 'B0200007315', needsReview: false });
   });

@@ -5,10 +5,10 @@ import type { CropName } from '../ocr/recognize-line.ts';
 import type { OrientedPageText, TextSegment } from '../page-text.ts';
 import {
   hasGarbledName,
-  listDoubtfulFields,
-  listDoubtfulSegments,
+  listUncertainFields,
+  listUncertainSegments,
   mayHaveMissedLines,
-} from './doubts.ts';
+} from './uncertain-fields.ts';
 import { createPass, type Pass } from './first-pass.ts';
 import { mergePasses } from './merge-passes.ts';
 
@@ -29,12 +29,12 @@ async function revisePages(
   return revisedTexts;
 }
 
-function createRereader(doubtfulSegments: TextSegment[], cropName: CropName): PageReviser {
+function createRereader(uncertainSegments: TextSegment[], cropName: CropName): PageReviser {
   return async (page, text) => {
     const segments: TextSegment[] = [];
     for (const segment of text.segments) {
-      const isDoubtful = doubtfulSegments.includes(segment);
-      segments.push(isDoubtful ? await page.rereadSegment(segment, cropName) : segment);
+      const isUncertain = uncertainSegments.includes(segment);
+      segments.push(isUncertain ? await page.rereadSegment(segment, cropName) : segment);
     }
     return { ...text, segments };
   };
@@ -49,7 +49,7 @@ function isStable(name: FieldName, { findings }: Pass, laterPasses: Pass[]): boo
 }
 
 /**
- * Reads the lines of doubtful fields again under other crops, until no field is doubtful. If a key
+ * Reads the lines of uncertain fields again under other crops, until no field is uncertain. If a key
  * field is still missing, it looks for the lines that detection missed.
  */
 export async function runSecondPass(
@@ -67,12 +67,12 @@ export async function runSecondPass(
   }
 
   for (const cropName of CROP_NAMES) {
-    const names = listDoubtfulFields(result, options).filter(
+    const names = listUncertainFields(result, options).filter(
       (name) => !isStable(name, firstPass, laterPasses),
     );
     // No file carries the issuer's name, so it is worth one more reading at most.
     if (laterPasses.length === 0 && hasGarbledName(firstPass)) names.push('issuerName');
-    const segments = listDoubtfulSegments(firstPass, names);
+    const segments = listUncertainSegments(firstPass, names);
     if (segments.length > 0) await addPass(createRereader(segments, cropName));
   }
   if (mayHaveMissedLines(result, options)) {

@@ -40,7 +40,7 @@ function getLinks(currentPage: LegalPage, language: Language): { url: string; la
   return [...documentLinks, languageLink];
 }
 
-export const legalPageRoutes: RoutePlugin = async (app, { context }) => {
+export const registerLegalPageRoutes: RoutePlugin = async (app, { context }) => {
   const templateData = { operator: context.config.operator, plans: PLANS };
   for (const { page, templateName, title } of DOCUMENTS) {
     app.get(

@@ -26,7 +26,7 @@ const codeFormSchema = z.object({ email: emailSchema, code: z.string() });
 const codeFormQuerySchema = emailFormSchema.extend({ email: emailSchema });
 const errorPageQuerySchema = z.object({ language: languageSchema.catch('es') });
 
-export const signInPageRoutes: RoutePlugin = async (app, { context }) => {
+export const registerSignInPageRoutes: RoutePlugin = async (app, { context }) => {
   const querystring = authorizeQuerySchema.extend({
     redirect_uri: z.enum(getAllowedRedirectUris(context.config)),
   });

@@ -43,7 +43,7 @@ async function readExtractRequest(
   return { ...body, files };
 }
 
-export const uploadRoutes: RoutePlugin = async (app, { context }) => {
+export const registerUploadRoutes: RoutePlugin = async (app, { context }) => {
   const uploadBudget = new UploadBudget();
   await app.register(multipart, MULTIPART_OPTIONS);
   // A failed or repeated reading uses no quota, so the quota alone does not bound the work.

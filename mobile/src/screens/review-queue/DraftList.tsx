@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { SectionTitle } from '../../components/ui/index.ts';
 import { DraftRow } from './DraftRow.tsx';
 
-export const GROUP_ORDER: readonly DraftGroup[] = ['doubtful', 'clean', 'unread'];
+export const GROUP_ORDER: readonly DraftGroup[] = ['uncertain', 'clean', 'unread'];
 
 /** A group's heading, or one of its drafts. */
 type ListItem = DraftGroup | ValidatedReceipt;

@@ -2,7 +2,7 @@ import {
   countErrors,
   describeIssue,
   listActiveNotices,
-  listDoubtfulFields,
+  listUncertainFields,
   suggestMove,
   type ValidatedReceipt,
 } from '@cuadre/core';
@@ -23,7 +23,7 @@ import {
 } from '../../store/index.ts';
 
 /** The main reason why `draft` needs a review of its own, or null. */
-function useDoubtText(draft: ValidatedReceipt): string | null {
+function useUncertainFieldsText(draft: ValidatedReceipt): string | null {
   const { t } = useTranslation();
   const language = useLanguage();
   const getErrorMessage = useErrorMessage();
@@ -44,7 +44,7 @@ function useDoubtText(draft: ValidatedReceipt): string | null {
   if (notice) return t(`review.notices.${notice}`);
   const [issue] = draft.issues;
   if (issue) return describeIssue(issue, language);
-  const labels = listDoubtfulFields(draft).map((field) => getLabel(field, draft));
+  const labels = listUncertainFields(draft).map((field) => getLabel(field, draft));
   return labels.length > 0 ? t('review.summary.check', { labels: labels.join(', ') }) : null;
 }
 
@@ -61,15 +61,15 @@ export const DraftRow = memo(function DraftRow({ draft, onOpen }: DraftRowProps)
       ? undefined
       : selectBusiness(state, draft.businessId)?.name,
   );
-  const doubtText = useDoubtText(draft);
+  const uncertainFieldsText = useUncertainFieldsText(draft);
   const destination = `${draft.form} · ${formatShortMonth(draft.period)}`;
 
   const note = (
     <>
       {businessName}
-      {businessName && doubtText && '\n'}
+      {businessName && uncertainFieldsText && '\n'}
       <Text variant="caption" tone={countErrors(draft) > 0 ? 'error' : 'warning'}>
-        {doubtText}
+        {uncertainFieldsText}
       </Text>
     </>
   );
@@ -81,7 +81,7 @@ export const DraftRow = memo(function DraftRow({ draft, onOpen }: DraftRowProps)
           <Badge tone="neutral" icon={FileText} label={destination} />
         ) : undefined
       }
-      note={businessName || doubtText ? note : undefined}
+      note={businessName || uncertainFieldsText ? note : undefined}
       onPress={() => onOpen(draft)}
     />
   );

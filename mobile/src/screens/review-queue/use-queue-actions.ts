@@ -26,13 +26,13 @@ interface QueueActions {
 }
 
 export function useQueueActions(
-  { doubtful, clean }: DraftGroups,
+  { uncertain, clean }: DraftGroups,
   openDraft: (draft: ValidatedReceipt) => void,
 ): QueueActions {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const drafts = [...doubtful, ...clean];
+  const drafts = [...uncertain, ...clean];
   const destinationMoves = useAppSelector(
     (state) => selectDestinationMoves(state, drafts),
     isEqual,
@@ -53,7 +53,7 @@ export function useQueueActions(
   });
 
   const steps: Action[] = [];
-  const [firstDoubtful] = doubtful;
+  const [firstUncertain] = uncertain;
   if (destinationMoves.length > 0) {
     steps.push({
       icon: ArrowRightLeft,
@@ -68,11 +68,11 @@ export function useQueueActions(
       onPress: accepting.run,
     });
   }
-  if (firstDoubtful) {
+  if (firstUncertain) {
     steps.push({
       icon: Eye,
-      label: t('queue.review', { count: doubtful.length }),
-      onPress: () => openDraft(firstDoubtful),
+      label: t('queue.review', { count: uncertain.length }),
+      onPress: () => openDraft(firstUncertain),
     });
   }
 

@@ -1,4 +1,4 @@
-import { canSaveDraft, listDoubtfulFields } from '@cuadre/core';
+import { canSaveDraft, listUncertainFields } from '@cuadre/core';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,8 +29,8 @@ export function ReviewFooter({ actions, hasNext }: ReviewFooterProps): ReactNode
     hints.push({ ...SHORTCUTS.next, label: t('review.next') });
     hints.push({ ...SHORTCUTS.previous, label: t('review.previous') });
   }
-  if (listDoubtfulFields(receipt).length > 0) {
-    hints.push({ ...SHORTCUTS.nextDoubt, label: t('review.nextDoubt') });
+  if (listUncertainFields(receipt).length > 0) {
+    hints.push({ ...SHORTCUTS.nextUncertainField, label: t('review.nextUncertainField') });
   }
 
   return (

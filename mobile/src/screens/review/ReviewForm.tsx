@@ -1,4 +1,4 @@
-import { listDoubtfulFields } from '@cuadre/core';
+import { listUncertainFields } from '@cuadre/core';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -25,7 +25,7 @@ const REVEAL_MARGIN = 16;
 
 interface ReviewFormProps {
   files: ReceiptFiles;
-  /** Focuses the first doubtful field on mount. */
+  /** Focuses the first uncertain field on mount. */
   shouldAutoFocus: boolean;
 }
 
@@ -43,11 +43,12 @@ export function ReviewForm({ files, shouldAutoFocus }: ReviewFormProps): ReactNo
       scrollRef.current?.scrollTo({ y: y - REVEAL_MARGIN }),
     );
   };
-  const focusNextDoubt = (): void => focusNextField(listDoubtfulFields(receipt), revealPicker);
-  useShortcut(SHORTCUTS.nextDoubt, focusNextDoubt);
+  const focusNextUncertainField = (): void =>
+    focusNextField(listUncertainFields(receipt), revealPicker);
+  useShortcut(SHORTCUTS.nextUncertainField, focusNextUncertainField);
 
   const handleMount = useEffectEvent(() => {
-    if (shouldAutoFocus) focusNextDoubt();
+    if (shouldAutoFocus) focusNextUncertainField();
   });
   useEffect(() => handleMount(), []);
 
@@ -60,7 +61,7 @@ export function ReviewForm({ files, shouldAutoFocus }: ReviewFormProps): ReactNo
     >
       <View ref={contentRef} className="w-full max-w-narrow gap-3 self-center px-4 pb-6">
         {(isSaved || receipt.extractionConfidence !== null) && (
-          <SummaryCard onShowDoubt={focusNextDoubt} />
+          <SummaryCard onShowUncertainField={focusNextUncertainField} />
         )}
         <DestinationSuggestion />
         <ReadingBanners />

@@ -1,7 +1,7 @@
 import { countDaysBetween, getPeriod, getToday } from '@cuadre/core';
 import {
   readDocument,
-  withStorageLock,
+  runWithStorageLock,
   writeDocuments,
   type AccountContext,
 } from '../account-context.ts';
@@ -31,7 +31,7 @@ async function readAllLocalFiles(context: AccountContext): Promise<IndexedFiles[
 
 /** Deletes, once a month, the files of receipts that were deleted and not restored. */
 export function purgeOrphanedFiles(context: AccountContext): Promise<void> {
-  return withStorageLock(context, async () => {
+  return runWithStorageLock(context, async () => {
     const { session, data } = context.getState();
     const period = getPeriod(session.today);
     if ((await readDocument(context, 'lastPurge')) === period) return;

@@ -3,7 +3,7 @@ import { getArchiveExtension } from '../../services/index.ts';
 import {
   createAccountThunk,
   readDocuments,
-  withStorageLock,
+  runWithStorageLock,
   type AccountContext,
 } from '../account-context.ts';
 import type { LocalFiles } from '../data/documents.ts';
@@ -48,7 +48,7 @@ async function createPages(context: AccountContext, files: LocalFiles): Promise<
 /** The caller releases the URI of each page. */
 export function loadReceiptFiles(receipt: ReceiptIdentity): AppThunk<Promise<ReceiptFiles>> {
   return createAccountThunk((context) =>
-    withStorageLock(context, async (): Promise<ReceiptFiles> => {
+    runWithStorageLock(context, async (): Promise<ReceiptFiles> => {
       await completeInterruptedMove(context);
       const files = await readLocalFiles(context, receipt);
       if (!files) return { status: 'otherDevice' };
@@ -69,7 +69,7 @@ export function findArchivedFiles(
   receipts: readonly ReceiptIdentity[],
 ): AppThunk<Promise<ArchivedFile[]>> {
   return createAccountThunk((context) =>
-    withStorageLock(context, async () => {
+    runWithStorageLock(context, async () => {
       await completeInterruptedMove(context);
       const indexes = await readDocuments(context, 'files', [
         ...new Set(receipts.map(getPartition)),

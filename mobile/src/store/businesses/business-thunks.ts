@@ -1,7 +1,7 @@
 import { businessSchema, type Business, type BusinessPatch, type Period } from '@cuadre/core';
 import {
   createAccountThunk,
-  withStorageLock,
+  runWithStorageLock,
   writeDocuments,
   type AccountContext,
 } from '../account-context.ts';
@@ -20,7 +20,7 @@ import {
 import type { AppThunk } from '../state.ts';
 import { pullChanges } from '../sync/pull.ts';
 import { pushOutbox } from '../sync/push.ts';
-import { withSyncLock } from '../sync/synchronize.ts';
+import { runWithSyncLock } from '../sync/synchronize.ts';
 import { selectActiveBusiness, selectBusinesses } from './business-selectors.ts';
 
 /** Waits for the server, which decides whether the plan has room for the business. */
@@ -33,7 +33,7 @@ export function createBusiness(fields: NewRecord<'businesses'>): AppThunk<Promis
     const record = parseRecord('businesses', { ...fields, id, createdAt });
     attemptedBusinessIds.set(attemptKey, id);
 
-    return withSyncLock(context, async (api) => {
+    return runWithSyncLock(context, async (api) => {
       // A deletion that is still unsent frees the slot that this business may need.
       const entries = Object.values(context.getState().data.outbox);
       if (entries.some(({ base }) => base.collection === 'businesses'))
@@ -84,7 +84,7 @@ async function writeSelection(
 /** Loads the business first, so that no screen shows it empty. */
 export function setActiveBusiness(businessId: string): AppThunk {
   return createAccountThunk((context) =>
-    withStorageLock(context, async () => {
+    runWithStorageLock(context, async () => {
       await readScope(context, businessId);
       await writeSelection(context, businessId);
     }),
@@ -93,7 +93,7 @@ export function setActiveBusiness(businessId: string): AppThunk {
 
 export function setActivePeriod(period: Period): AppThunk {
   return createAccountThunk((context) =>
-    withStorageLock(context, async () => {
+    runWithStorageLock(context, async () => {
       const business = selectActiveBusiness(context.getState());
       if (business) await writeSelection(context, business.id, period);
     }),

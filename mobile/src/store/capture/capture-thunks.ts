@@ -9,7 +9,7 @@ import {
 import {
   createAccountThunk,
   readDocument,
-  withStorageLock,
+  runWithStorageLock,
   type AccountContext,
 } from '../account-context.ts';
 import { batchChanged } from '../activity-slice.ts';
@@ -84,7 +84,7 @@ async function captureReceipt(
   if (knownDuplicate) return knownDuplicate;
 
   const prepared = await prepareFiles(pickedFiles, inspected);
-  return withStorageLock(context, async () => {
+  return runWithStorageLock(context, async () => {
     const concurrentDuplicate = findDuplicate();
     if (concurrentDuplicate) return concurrentDuplicate;
     const entry = createReceiptEntry(context, {

@@ -6,7 +6,7 @@ import {
   type AppErrorCode,
   type UploadFile,
 } from '../../services/index.ts';
-import { readDocument, withStorageLock, type AccountContext } from '../account-context.ts';
+import { readDocument, runWithStorageLock, type AccountContext } from '../account-context.ts';
 import { paywallRequested } from '../activity-slice.ts';
 import { readLocalFiles } from '../archive/local-files.ts';
 import { documentsChanged } from '../data/data-reducer.ts';
@@ -18,7 +18,7 @@ import {
 } from '../data/outbox-entry.ts';
 import { selectServerAllowance } from '../quota/usage.ts';
 import { writeEntries } from '../records/outbox.ts';
-import { withAccountApi } from '../session/authorized-api.ts';
+import { runWithAccountApi } from '../session/authorized-api.ts';
 import { storeReading } from './store-reading.ts';
 
 const MAX_RETRY_COUNT = 2;
@@ -94,20 +94,20 @@ async function openRequest(
 }
 
 async function requestReading(context: AccountContext, receiptId: string): Promise<void> {
-  const request = await withStorageLock(context, () => openRequest(context, receiptId));
+  const request = await runWithStorageLock(context, () => openRequest(context, receiptId));
   if (!request) return;
   const { receipt, files } = request;
   const { businessId, form } = receipt;
-  const reading = await withAccountApi(context, (api) =>
+  const reading = await runWithAccountApi(context, (api) =>
     api.extractReceipt({ businessId, form, receiptId }, files),
   );
-  await withStorageLock(context, () => storeReading(context, receipt, reading));
+  await runWithStorageLock(context, () => storeReading(context, receipt, reading));
 }
 
 /** Rejects when the server does not answer a cheap request either. */
 async function assertServerIsReachable(context: AccountContext): Promise<void> {
   const cursor = context.getState().data.status?.cursor ?? 0;
-  await withAccountApi(context, (api) => api.getChanges(cursor));
+  await runWithAccountApi(context, (api) => api.getChanges(cursor));
 }
 
 /** Rejects, without spending a retry, when the server is busy or unreachable. */
@@ -120,7 +120,7 @@ export async function attemptExtraction(context: AccountContext, receiptId: stri
     if (errorCode === 'network_error' || errorCode === 'internal_error') {
       await assertServerIsReachable(context);
     }
-    await withStorageLock(context, async () => {
+    await runWithStorageLock(context, async () => {
       const entry = await readQueuedEntry(context, receiptId);
       if (entry) await storeFailure(context, entry, error);
     });

@@ -1,4 +1,4 @@
-import { readDocuments, withStorageLock, type AccountContext } from '../account-context.ts';
+import { readDocuments, runWithStorageLock, type AccountContext } from '../account-context.ts';
 import { getLocalRecord, isUncreated, type OutboxEntry } from '../data/outbox-entry.ts';
 import { getScope } from '../data/records.ts';
 import { writeEntries } from '../records/outbox.ts';
@@ -28,7 +28,7 @@ export async function resumeWaitingWork(context: AccountContext): Promise<void> 
     if (allowance > 0) resumableIds.push(entry.base.record.id);
   }
   if (resumableIds.length === 0) return;
-  await withStorageLock(context, async () => {
+  await runWithStorageLock(context, async () => {
     const entries = await readDocuments(context, 'outbox', resumableIds);
     await writeEntries(context, [...entries.values()].filter(isWaitingForQuota).map(resumeEntry));
   });

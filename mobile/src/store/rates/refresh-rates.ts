@@ -1,6 +1,6 @@
 import { getRateRequest, type RateRequest } from '@cuadre/core';
 import { getErrorCode, type AccountApi } from '../../services/index.ts';
-import { withStorageLock, type AccountContext } from '../account-context.ts';
+import { runWithStorageLock, type AccountContext } from '../account-context.ts';
 import { selectBusinesses } from '../businesses/business-selectors.ts';
 import { appendUpdate, getLocalReceipt } from '../data/outbox-entry.ts';
 import { openEntries, writeEntries } from '../records/outbox.ts';
@@ -36,7 +36,7 @@ async function fetchRate(
   if (now - (rateRequestTimes.get(requestKey) ?? 0) < REQUEST_INTERVAL_MS) return;
   try {
     const rate = await api.getRate(request.base, request.date);
-    await withStorageLock(context, () => cacheRate(context, rate));
+    await runWithStorageLock(context, () => cacheRate(context, rate));
   } catch (error) {
     if (getErrorCode(error) === 'network_error') throw error;
     // A rate can be typed, so a failed lookup does not fail the sync. The next one asks again.
@@ -62,7 +62,7 @@ export async function refreshRates(
     await fetchRate(context, api, request);
   if (requests.size === 0) return;
 
-  await withStorageLock(context, async () => {
+  await runWithStorageLock(context, async () => {
     const state = context.getState();
     const receiptIds = [...findRateRequests(state, editedIds).keys()];
     const updatedEntries = (await openEntries(context, 'receipts', receiptIds)).flatMap((entry) => {

@@ -44,7 +44,7 @@ export function addReceipts(receipts: NewReceipt[]): AppThunk<Promise<string[]>>
   });
 }
 
-function assertRoomForMove(
+function assertQuotaForMove(
   context: AccountContext,
   entries: OutboxEntry[],
   businessId: string,
@@ -61,7 +61,7 @@ export function updateReceipts(ids: string[], edit: ReceiptEdit): AppThunk {
   return createWriteThunk(async (context) => {
     const entries = await openEntries(context, 'receipts', ids);
     if (edit.businessId) {
-      assertRoomForMove(context, entries, edit.businessId);
+      assertQuotaForMove(context, entries, edit.businessId);
       await readScope(context, edit.businessId);
     }
     await commitEntries(context, editReceiptEntries(context, entries, edit));

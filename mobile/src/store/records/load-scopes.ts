@@ -1,4 +1,4 @@
-import { withStorageLock, type AccountContext } from '../account-context.ts';
+import { runWithStorageLock, type AccountContext } from '../account-context.ts';
 import { selectActiveBusiness } from '../businesses/business-selectors.ts';
 import { documentsChanged } from '../data/data-reducer.ts';
 import { getDocumentKey, readDocumentsByPrefix } from '../data/documents.ts';
@@ -14,7 +14,7 @@ export async function readScope(context: AccountContext, scope: string): Promise
 
 /** Loads one scope at a time, so that parsing never blocks the interface for long. */
 export async function loadScopes(context: AccountContext, scopes: string[]): Promise<void> {
-  for (const scope of scopes) await withStorageLock(context, () => readScope(context, scope));
+  for (const scope of scopes) await runWithStorageLock(context, () => readScope(context, scope));
 }
 
 /** Requires the storage lock. */

@@ -1,5 +1,5 @@
 import { COLLECTIONS, type CollectionName, type ResourcePatch } from '@cuadre/core';
-import { createAccountThunk, withStorageLock, type AccountContext } from '../account-context.ts';
+import { createAccountThunk, runWithStorageLock, type AccountContext } from '../account-context.ts';
 import {
   appendDeletion,
   appendUpdate,
@@ -27,7 +27,7 @@ export function createWriteThunk<Result>(
   write: (context: AccountContext) => Promise<Result>,
 ): AppThunk<Promise<Result>> {
   return createAccountThunk((context) =>
-    withStorageLock(context, () => write(context)).finally(() => requestSync(context)),
+    runWithStorageLock(context, () => write(context)).finally(() => requestSync(context)),
   );
 }
 

@@ -3,7 +3,7 @@ import { MIME_TYPES } from '../../services/index.ts';
 import {
   createAccountThunk,
   readDocument,
-  withStorageLock,
+  runWithStorageLock,
   writeDocuments,
   type AccountContext,
 } from '../account-context.ts';
@@ -11,13 +11,13 @@ import { deleteAccountFiles } from '../archive/clean-up.ts';
 import { getAccountPrefix, SINGLETON } from '../data/documents.ts';
 import type { AppThunk } from '../state.ts';
 import { syncNow } from '../sync/sync-thunks.ts';
-import { withSyncLock } from '../sync/synchronize.ts';
-import { endSession, withAccountApi } from './authorized-api.ts';
+import { runWithSyncLock } from '../sync/synchronize.ts';
+import { endSession, runWithAccountApi } from './authorized-api.ts';
 
 /** Stores a new plan at once, and then fetches its quota and resumes the work that waits for it. */
 export function updateUser(user: User): AppThunk {
   return createAccountThunk(async (context) => {
-    await withStorageLock(context, async () => {
+    await runWithStorageLock(context, async () => {
       const status = await readDocument(context, 'status');
       if (status?.user.id !== user.id) return;
       await writeDocuments(context, [
@@ -30,7 +30,7 @@ export function updateUser(user: User): AppThunk {
 
 export function submitPurchase(request: PurchaseRequest): AppThunk<Promise<User>> {
   return createAccountThunk(async (context) => {
-    const user = await withAccountApi(context, (api) => api.submitPurchase(request));
+    const user = await runWithAccountApi(context, (api) => api.submitPurchase(request));
     await context.dispatch(updateUser(user));
     return user;
   });
@@ -39,7 +39,7 @@ export function submitPurchase(request: PurchaseRequest): AppThunk<Promise<User>
 export function downloadAccountData(): AppThunk {
   return createAccountThunk(async (context) => {
     await context.dispatch(syncNow());
-    const content = await withAccountApi(context, (api) => api.exportAccount());
+    const content = await runWithAccountApi(context, (api) => api.exportAccount());
     const fileName = `cuadre-${context.getState().session.today}.json`;
     await context.services.sharing.shareFile({ fileName, mimeType: MIME_TYPES.json, content });
   });
@@ -56,9 +56,9 @@ async function eraseLocalAccount(context: AccountContext): Promise<void> {
 /** Deletes the account on the server, and then its records and files on this device. */
 export function deleteAccount(): AppThunk {
   return createAccountThunk((context) =>
-    withSyncLock(context, (api) =>
+    runWithSyncLock(context, (api) =>
       // The lock keeps a concurrent request's 401 from ending the session before the erasure.
-      withStorageLock(context, async () => {
+      runWithStorageLock(context, async () => {
         await api.deleteAccount();
         await eraseLocalAccount(context);
       }),

@@ -5,7 +5,7 @@ import {
   type AccountApi,
   type AppErrorCode,
 } from '../../services/index.ts';
-import { withStorageLock, type AccountContext } from '../account-context.ts';
+import { runWithStorageLock, type AccountContext } from '../account-context.ts';
 import { accountChanged } from '../data/data-reducer.ts';
 import { sessionStatusChanged } from './session-slice.ts';
 
@@ -24,7 +24,7 @@ export async function endSession(context: AccountContext, errorCode?: AppErrorCo
 }
 
 /** Runs `task` with the account's token. A 401 ends the session, unless the token was replaced. */
-export async function withAccountApi<Result>(
+export async function runWithAccountApi<Result>(
   context: AccountContext,
   task: (api: AccountApi) => Promise<Result>,
 ): Promise<Result> {
@@ -34,7 +34,7 @@ export async function withAccountApi<Result>(
     return await task(context.services.api.withToken(token));
   } catch (error) {
     if (getErrorCode(error) === 'unauthorized' && context.isCurrent()) {
-      await withStorageLock(context, async () => {
+      await runWithStorageLock(context, async () => {
         if ((await readToken(context)) === token) await endSession(context, 'unauthorized');
       });
     }
@@ -51,7 +51,7 @@ export async function renewToken(context: AccountContext, api: AccountApi): Prom
   if (services.clock.now().getTime() / 1000 < (issuedAt + expiresAt) / 2) return;
 
   const session = await api.refreshSession();
-  await withStorageLock(context, async () => {
+  await runWithStorageLock(context, async () => {
     if ((await readToken(context)) !== token) return;
     await services.tokenStorage.writeCredentials({ userId, token: session.token });
   });

@@ -5,7 +5,7 @@ import {
   type AppErrorCode,
   type Services,
 } from '../../services/index.ts';
-import { createAccountThunk, withStorageLock, type AccountContext } from '../account-context.ts';
+import { createAccountThunk, runWithStorageLock, type AccountContext } from '../account-context.ts';
 import { accountChanged, documentsChanged } from '../data/data-reducer.ts';
 import { getDocumentKey, readDocumentsByPrefix } from '../data/documents.ts';
 import { ACCOUNT_SCOPE } from '../data/records.ts';
@@ -21,7 +21,7 @@ const START_UP_KINDS = ['status', 'selection', 'outbox', 'rates'] as const;
 /** Loads only what Home needs: the other businesses' records are loaded when they are opened. */
 async function loadAccount(context: AccountContext): Promise<void> {
   const { userId, services, dispatch } = context;
-  await withStorageLock(context, async () => {
+  await runWithStorageLock(context, async () => {
     const documents = await readDocumentsByPrefix(services.storage, [
       ...START_UP_KINDS.map((kind) => getDocumentKey(userId, kind, '')),
       getDocumentKey(userId, 'page', `${ACCOUNT_SCOPE}/`),
@@ -94,7 +94,7 @@ export function openInitialSession(): AppThunk {
 export function signOut(): AppThunk {
   return createAccountThunk(async (context) => {
     const token = await readToken(context);
-    await withStorageLock(context, () => endSession(context));
+    await runWithStorageLock(context, () => endSession(context));
     if (token === null) return;
     // If the server is unreachable, the discarded token expires by itself.
     context.services.api

@@ -1,6 +1,6 @@
 import { getToday } from '@cuadre/core';
 import type { InstanceMessage } from '../../services/index.ts';
-import { createAccountThunk, withStorageLock } from '../account-context.ts';
+import { createAccountThunk, runWithStorageLock } from '../account-context.ts';
 import { connectivityChanged, syncFailed } from '../activity-slice.ts';
 import { documentsChanged } from '../data/data-reducer.ts';
 import { getAccountPrefix, readDocumentsByKey } from '../data/documents.ts';
@@ -16,7 +16,7 @@ function reloadKeys(keys: string[]): AppThunk {
     const { userId, services, dispatch } = context;
     const accountKeys = keys.filter((key) => key.startsWith(getAccountPrefix(userId)));
     try {
-      await withStorageLock(context, async () => {
+      await runWithStorageLock(context, async () => {
         const stored = await readDocumentsByKey(services.storage, accountKeys);
         const documents = stored.filter(({ kind }) => kind !== 'selection');
         dispatch(documentsChanged({ userId, documents }));

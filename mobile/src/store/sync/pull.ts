@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import type { AccountApi } from '../../services/index.ts';
 import {
   readDocument,
-  withStorageLock,
+  runWithStorageLock,
   writeDocuments,
   type AccountContext,
 } from '../account-context.ts';
@@ -56,7 +56,7 @@ export async function pullChanges(context: AccountContext, api: AccountApi): Pro
   while (hasMore) {
     const status = await readDocument(context, 'status');
     const changes = await api.getChanges(status?.cursor ?? 0);
-    await withStorageLock(context, () => storeChanges(context, changes));
+    await runWithStorageLock(context, () => storeChanges(context, changes));
     hasMore = changes.hasMore;
   }
 }

@@ -7,7 +7,7 @@ import {
 } from '../../services/index.ts';
 import {
   readDocument,
-  withStorageLock,
+  runWithStorageLock,
   writeDocuments,
   type AccountContext,
 } from '../account-context.ts';
@@ -74,16 +74,16 @@ async function storeRefusal(
 
 async function pushEntry(context: AccountContext, api: AccountApi, id: string): Promise<void> {
   for (;;) {
-    const entry = await withStorageLock(context, () => readDocument(context, 'outbox', id));
+    const entry = await runWithStorageLock(context, () => readDocument(context, 'outbox', id));
     const operation = entry?.operations[0];
     if (!entry || !operation || !isSendable(entry)) return;
     try {
       const resource = await sendOperation(api, entry.base, operation);
       const change = convertResource(entry.base.collection, resource);
-      await withStorageLock(context, () => storeConfirmation(context, change));
+      await runWithStorageLock(context, () => storeConfirmation(context, change));
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      await withStorageLock(context, () => storeRefusal(context, id, getErrorCode(error)));
+      await runWithStorageLock(context, () => storeRefusal(context, id, getErrorCode(error)));
     }
   }
 }

@@ -8,17 +8,17 @@ import { Badge, Icon, Text } from '../../../components/ui/index.ts';
 
 interface ConfidenceMarkerProps {
   evidence: FieldEvidence | undefined;
-  /** False once a save or a move has resolved the reader's doubt. */
-  isDoubtful: boolean;
+  /** False once a save or a move has resolved the reader's flag. */
+  isUncertain: boolean;
 }
 
-export function ConfidenceMarker({ evidence, isDoubtful }: ConfidenceMarkerProps): ReactNode {
+export function ConfidenceMarker({ evidence, isUncertain }: ConfidenceMarkerProps): ReactNode {
   const { t } = useTranslation();
   if (!evidence) return null;
   if (evidence.needsReview) {
     const label =
       evidence.confidence === 0 ? t('review.confidence.notFound') : t('review.confidence.low');
-    return isDoubtful && <Badge tone="warning" icon={Eye} label={label} />;
+    return isUncertain && <Badge tone="warning" icon={Eye} label={label} />;
   }
   return (
     <View className="flex-row items-center gap-1">

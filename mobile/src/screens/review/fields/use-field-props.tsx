@@ -1,4 +1,4 @@
-import { describeIssue, listDoubtfulFields, type InvoiceField } from '@cuadre/core';
+import { describeIssue, listUncertainFields, type InvoiceField } from '@cuadre/core';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { FieldProps, ValueFieldProps } from '../../../components/ui/index.ts';
 import { useFieldLabel } from '../../../hooks/use-field-label.ts';
@@ -18,7 +18,7 @@ export function useFieldProps(field: InvoiceField): FieldProps {
     marker: (
       <ConfidenceMarker
         evidence={receipt.fieldEvidence[field]}
-        isDoubtful={receipt.awaiting !== null && listDoubtfulFields(receipt).includes(field)}
+        isUncertain={receipt.awaiting !== null && listUncertainFields(receipt).includes(field)}
       />
     ),
     messages: visibleIssues

@@ -1,6 +1,6 @@
 import {
   EXPENSE_TYPE_LABELS,
-  listDoubtfulFields,
+  listUncertainFields,
   PAYMENT_METHOD_LABELS,
   type InvoiceField,
   type ValidatedReceipt,
@@ -31,13 +31,13 @@ const DOMESTIC_DETAIL_FIELDS: readonly InvoiceField[] = [
   'isrWithholdingType',
 ];
 
-function countDetailDoubts(receipt: ValidatedReceipt): number {
+function countUncertainDetails(receipt: ValidatedReceipt): number {
   const detailFields = receipt.form === '609' ? FOREIGN_DETAIL_FIELDS : DOMESTIC_DETAIL_FIELDS;
   // A total that does not add up usually lacks one of the other charges.
   const totalIssues = receipt.issues.filter(({ code }) => code === 'totalMismatch');
   return (
     totalIssues.length +
-    listDoubtfulFields(receipt).filter((field) => detailFields.includes(field)).length
+    listUncertainFields(receipt).filter((field) => detailFields.includes(field)).length
   );
 }
 
@@ -86,17 +86,17 @@ function ForeignReceiptSection(): ReactNode {
   );
 }
 
-/** The rare fields. It opens by itself when one of them gets an issue or a doubtful reading. */
+/** The rare fields. It opens by itself when one of them gets an issue or an uncertain reading. */
 export function MoreDetails(): ReactNode {
   const { t } = useTranslation();
   const { receipt, finishEditing } = useReceiptEditor();
   const isForeign = receipt.form === '609';
-  const doubtCount = countDetailDoubts(receipt);
-  const [isOpen, setIsOpen] = useState(doubtCount > 0);
-  const [previousDoubtCount, setPreviousDoubtCount] = useState(doubtCount);
-  if (doubtCount !== previousDoubtCount) {
-    setPreviousDoubtCount(doubtCount);
-    if (doubtCount > previousDoubtCount) setIsOpen(true);
+  const uncertainCount = countUncertainDetails(receipt);
+  const [isOpen, setIsOpen] = useState(uncertainCount > 0);
+  const [previousUncertainCount, setPreviousUncertainCount] = useState(uncertainCount);
+  if (uncertainCount !== previousUncertainCount) {
+    setPreviousUncertainCount(uncertainCount);
+    if (uncertainCount > previousUncertainCount) setIsOpen(true);
   }
 
   const toggleDetails = async (): Promise<void> => {

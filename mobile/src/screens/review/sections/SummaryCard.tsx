@@ -1,7 +1,7 @@
 import {
   countErrors,
   getTotalAmount,
-  listDoubtfulFields,
+  listUncertainFields,
   type ValidatedReceipt,
 } from '@cuadre/core';
 import type { TFunction } from 'i18next';
@@ -31,11 +31,11 @@ function getStatus(
   };
 }
 
-function StatusLine({ onShowDoubt }: { onShowDoubt: () => void }): ReactNode {
+function StatusLine({ onShowUncertainField }: { onShowUncertainField: () => void }): ReactNode {
   const { t } = useTranslation();
   const getLabel = useFieldLabel();
   const { receipt } = useReceiptEditor();
-  const labels = listDoubtfulFields(receipt).map((field) => getLabel(field, receipt));
+  const labels = listUncertainFields(receipt).map((field) => getLabel(field, receipt));
   const { tone, text } = getStatus(receipt, labels.join(', '), t);
   const { fillClass, textTone, icon } = STATUS_STYLES[tone];
 
@@ -50,14 +50,18 @@ function StatusLine({ onShowDoubt }: { onShowDoubt: () => void }): ReactNode {
   );
   if (labels.length === 0) return line;
   return (
-    <Pressable role="button" className="active:opacity-80" onPress={onShowDoubt}>
+    <Pressable role="button" className="active:opacity-80" onPress={onShowUncertainField}>
       {line}
     </Pressable>
   );
 }
 
 /** The total and what is left to check, so that a clean reading is saved without scrolling. */
-export function SummaryCard({ onShowDoubt }: { onShowDoubt: () => void }): ReactNode {
+export function SummaryCard({
+  onShowUncertainField,
+}: {
+  onShowUncertainField: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { receipt } = useReceiptEditor();
   return (
@@ -82,7 +86,7 @@ export function SummaryCard({ onShowDoubt }: { onShowDoubt: () => void }): React
           </View>
         )}
       </View>
-      <StatusLine onShowDoubt={onShowDoubt} />
+      <StatusLine onShowUncertainField={onShowUncertainField} />
     </View>
   );
 }

@@ -18,7 +18,7 @@ const MAX_REMNANT_COUNT = 3;
 const MAX_AMOUNT_COUNT = 6;
 
 /** The key fields that are missing or need review. */
-export function listDoubtfulFields({ findings }: Pass, options: ReadOptions): FieldName[] {
+export function listUncertainFields({ findings }: Pass, options: ReadOptions): FieldName[] {
   const names: FieldName[] = [...listKeyFields(options), 'itbis'];
   // The subtotal is trusted only if nothing suggests an ITBIS that was not read.
   const isUntaxed = !findings.itbis && (findings.subtotal?.confidence ?? 0) >= CONFIDENCE.trusted;
@@ -52,7 +52,10 @@ function listRemnantSegments(rows: Row[], findings: Findings, name: FieldName): 
 }
 
 /** The segments that the fields in `names` were read from, or may be hiding in. */
-export function listDoubtfulSegments({ texts, findings }: Pass, names: FieldName[]): TextSegment[] {
+export function listUncertainSegments(
+  { texts, findings }: Pass,
+  names: FieldName[],
+): TextSegment[] {
   if (names.length === 0) return [];
   const rows = buildRows(texts);
   return names.flatMap((name) => {
