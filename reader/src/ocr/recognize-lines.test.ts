@@ -38,3 +38,7 @@ test('reads a figure with a doubled separator again', async () => {
 test('reads garbled words again', async () => {
   expect(await getStripHeights('ABC', 0.6)).toEqual([28, 48]);
 });
+
+test('keeps the draft of a long line with an uncertain figure', async () => {
+  expect(await getStripHeights(`${'ABC'.repeat(16)}123`, 0.85)).toEqual([28]);
+});

@@ -15,6 +15,8 @@ const MIN_FIGURE_DIGIT_COUNT = 3;
 const MIN_DRAFT_CONFIDENCE = 0.9;
 const MIN_WORD_LENGTH = 3;
 const MIN_MEAN_CONFIDENCE = 0.8;
+/** A longer line is prose. If it does hold an uncertain field, the second pass reads it again. */
+const MAX_REREAD_LENGTH = 50;
 /** A separator that falls between two time steps can be decoded as both a comma and a point. */
 const DOUBLED_SEPARATOR = /\d[.,]{2}\d/;
 
@@ -39,6 +41,10 @@ function isGarbled({ text, characterConfidences }: RecognizedText): boolean {
   return text.length >= MIN_WORD_LENGTH && confidenceSum / text.length < MIN_MEAN_CONFIDENCE;
 }
 
+function needsReread(draft: RecognizedText): boolean {
+  return draft.text.length <= MAX_REREAD_LENGTH && (hasUncertainFigure(draft) || isGarbled(draft));
+}
+
 /** Drafts every line at a low resolution, and reads the uncertain ones again. */
 export async function recognizeLines(
   models: OcrModels,
@@ -49,10 +55,9 @@ export async function recognizeLines(
   const segments: TextSegment[] = [];
   for (const box of boxes) {
     const draft = await recognizeLine(models, raster, box, getDraftCrop(pitches));
-    const line =
-      hasUncertainFigure(draft) || isGarbled(draft)
-        ? await recognizeLine(models, raster, box, CROPS.standard)
-        : draft;
+    const line = needsReread(draft)
+      ? await recognizeLine(models, raster, box, CROPS.standard)
+      : draft;
     if (line.text.length >= MIN_PITCH_SAMPLE_LENGTH) {
       pitches.push((box.width / box.height - BOX_PADDING) / line.text.length);
     }
