@@ -1,10 +1,10 @@
 import type { Size } from '../page-geometry.ts';
 import { CHANNEL_COUNT, type Raster, toRaster, toSharp } from '../raster.ts';
+import { detectInBands, SIDE_MULTIPLE } from './detect-in-bands.ts';
 import { findRegions, type Region } from './find-regions.ts';
 import type { Network, PlanarImage } from './network.ts';
 import { getToneCurve } from './tone-curve.ts';
 
-const SIDE_MULTIPLE = 32;
 const MAX_SIDE = 6400;
 const MAX_UPSCALE = 2;
 const PLANES = [
@@ -51,7 +51,7 @@ export async function detectRegions(
 ): Promise<Region[]> {
   const size = getInputSize(raster, pixelBudget);
   const input = await toRaster(toSharp(raster).resize({ ...size, fit: 'fill' }));
-  const scores = await detector(normalizeRaster(input));
+  const scores = await detectInBands(detector, normalizeRaster(input));
   const scaleX = raster.width / size.width;
   const scaleY = raster.height / size.height;
   return findRegions(scores, size).map((region) =>

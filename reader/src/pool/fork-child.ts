@@ -23,7 +23,7 @@ const CHILD_ENVIRONMENT = {
 /** V8 sizes its heap by the machine's memory unless it is told otherwise. In megabytes. */
 const HEAP_ARGUMENTS = ['--max-semi-space-size=4', '--max-old-space-size=384'];
 /** With a heap this small, V8 would start a full collection on helper threads for every image. */
-const COLLECTOR_ARGUMENTS = ['--heap-growing-percent=200', '--single-threaded-gc'];
+const COLLECTOR_ARGUMENTS = ['--heap-growing-percent=100', '--single-threaded-gc'];
 
 function getLoaderArguments(entryPath: string): string[] {
   if (path.extname(entryPath) !== '.ts') return [];
