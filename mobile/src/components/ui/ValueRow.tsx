@@ -34,7 +34,7 @@ export function NavyValueRow({ label, value }: Pick<ValueRowProps, 'label' | 'va
       <Text variant="small" tone="inverse-muted">
         {label}
       </Text>
-      <Text variant="label" tone="inverse" isNumeric>
+      <Text variant="label" tone="inverse" isNumeric className="ml-auto">
         {value}
       </Text>
     </View>
