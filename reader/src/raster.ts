@@ -23,11 +23,11 @@ export function checkPixelLimit({ width, height }: Size): void {
   }
 }
 
-export function toSharp({ pixels, width, height }: Raster): Sharp {
+export function convertToSharp({ pixels, width, height }: Raster): Sharp {
   return sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } });
 }
 
-export async function toRaster(image: Sharp): Promise<Raster> {
+export async function convertToRaster(image: Sharp): Promise<Raster> {
   const { data, info } = await image
     .flatten({ background: 'white' })
     .toColourspace('srgb')

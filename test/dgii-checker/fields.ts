@@ -15,7 +15,7 @@ export interface Format {
   getRowKey(row: Row): string;
 }
 
-export const matches = (pattern: RegExp) => (value: string) => pattern.test(value);
+export const matchesPattern = (pattern: RegExp) => (value: string) => pattern.test(value);
 
 export const allowEmpty = (isValid: (value: string) => boolean) => (value: string) =>
   value === '' || isValid(value);
@@ -23,13 +23,13 @@ export const allowEmpty = (isValid: (value: string) => boolean) => (value: strin
 export const isCodeUpTo = (lastCode: number) => (value: string) =>
   /^\d{1,2}$/.test(value) && Number(value) >= 1 && Number(value) <= lastCode;
 
-export const isTaxId = matches(/^(\d{9}|\d{11})$/);
-export const isAmount = matches(/^\d{1,9}\.\d{2}$/);
+export const isTaxId = matchesPattern(/^(\d{9}|\d{11})$/);
+export const isAmount = matchesPattern(/^\d{1,9}\.\d{2}$/);
 export const isOptionalAmount = allowEmpty(isAmount);
-export const isNcf = matches(/^(B(0[1-4]|1[1-7])\d{8}|E(3[1-4]|41|4[3-7])\d{10})$/);
-export const isNoteNcf = matches(/^(B0|E3)[34]/);
-export const isCreditNoteNcf = matches(/^(B0|E3)4/);
-export const isConsumerNcf = matches(/^(B0|E3)2/);
+export const isNcf = matchesPattern(/^(B(0[1-4]|1[1-7])\d{8}|E(3[1-4]|41|4[3-7])\d{10})$/);
+export const isNoteNcf = matchesPattern(/^(B0|E3)[34]/);
+export const isCreditNoteNcf = matchesPattern(/^(B0|E3)4/);
+export const isConsumerNcf = matchesPattern(/^(B0|E3)2/);
 
 export function isDate(value: string) {
   const isoDate = value.replace(/^(\d{4})(\d{2})(\d{2})$/, '$1-$2-$3');

@@ -2,9 +2,9 @@ import type { OcrModels } from '../ocr/load-models.ts';
 import { CROPS, recognizeLine } from '../ocr/recognize-line.ts';
 import { detectLayout, type PageLayout, refineLayout } from '../ocr/page-layout.ts';
 import { recognizePage } from '../ocr/recognize-page.ts';
-import { toTextBox } from '../ocr/text-box.ts';
+import { convertToTextBox } from '../ocr/text-box.ts';
 import type { PageSource } from '../page-source.ts';
-import { type Raster, toSharp } from '../raster.ts';
+import { type Raster, convertToSharp } from '../raster.ts';
 import type { DocumentPage } from './document.ts';
 import { readQrCodes } from './qr-codes.ts';
 
@@ -30,7 +30,10 @@ export function createPage(models: OcrModels, source: PageSource): DocumentPage 
     },
     async rereadSegment({ corners }, crop) {
       const { raster } = await getLayout();
-      return { ...(await recognizeLine(models, raster, toTextBox(corners), CROPS[crop])), corners };
+      return {
+        ...(await recognizeLine(models, raster, convertToTextBox(corners), CROPS[crop])),
+        corners,
+      };
     },
     async readQrCodes() {
       if (cachedLayout) return readQrCodes(cachedLayout.raster);
@@ -39,7 +42,7 @@ export function createPage(models: OcrModels, source: PageSource): DocumentPage 
     },
     async renderJpeg() {
       // Does not fill the cache, which would hold every page of a long PDF.
-      return toSharp(cachedPreview ?? source.renderPreview())
+      return convertToSharp(cachedPreview ?? source.renderPreview())
         .jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
         .toBuffer();
     },

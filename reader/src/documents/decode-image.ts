@@ -1,7 +1,7 @@
 import { READER_IMAGE_PIXELS } from '@cuadre/core';
 import sharp from 'sharp';
 import { ReadError } from '../invoice-reader.ts';
-import { checkPixelLimit, type Raster, toRaster } from '../raster.ts';
+import { checkPixelLimit, type Raster, convertToRaster } from '../raster.ts';
 
 function throwUnreadableImage(): never {
   throw new ReadError('unreadable_file', 'The image is corrupt or truncated.');
@@ -16,5 +16,5 @@ export async function decodeImage(file: Uint8Array): Promise<Raster> {
   const scale = Math.min(1, Math.sqrt(READER_IMAGE_PIXELS / (width * height)));
   const scaleSide = (side: number): number => Math.max(1, Math.floor(side * scale));
   image.resize(scaleSide(width), scaleSide(height), { fit: 'fill' });
-  return toRaster(image).catch(throwUnreadableImage);
+  return convertToRaster(image).catch(throwUnreadableImage);
 }

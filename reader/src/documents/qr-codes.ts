@@ -7,7 +7,7 @@ import {
   type ReadResult,
 } from 'zxing-wasm/reader';
 import { WASM_PATHS } from '../package-files.ts';
-import { type Raster, toSharp } from '../raster.ts';
+import { type Raster, convertToSharp } from '../raster.ts';
 
 /** Whether a blurred code decodes depends on how its modules fall on the pixel grid. */
 const CLOSE_UP_SIDES = [400, 480, 560, 640, 760];
@@ -50,7 +50,7 @@ function getCloseUpRegion(raster: Raster, position: Position): Region {
 async function decodeCloseUp(raster: Raster, region: Region): Promise<string[]> {
   if (region.width <= 0 || region.height <= 0) return [];
   for (const side of CLOSE_UP_SIDES) {
-    const closeUp = toSharp(raster).extract(region).resize(side, side, { fit: 'inside' });
+    const closeUp = convertToSharp(raster).extract(region).resize(side, side, { fit: 'inside' });
     const texts = getDecodedTexts(await scanImage(closeUp));
     if (texts.length > 0) return texts;
   }
@@ -59,7 +59,7 @@ async function decodeCloseUp(raster: Raster, region: Region): Promise<string[]> 
 
 /** Scans the whole page, then a close-up of a code that it located but could not decode. */
 export async function readQrCodes(raster: Raster): Promise<string[]> {
-  const results = await scanImage(toSharp(raster));
+  const results = await scanImage(convertToSharp(raster));
   const texts = getDecodedTexts(results);
   const failure = results.find(({ isValid }) => !isValid);
   if (!failure) return texts;

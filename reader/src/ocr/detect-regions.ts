@@ -1,5 +1,5 @@
 import type { Size } from '../page-geometry.ts';
-import { CHANNEL_COUNT, type Raster, toRaster, toSharp } from '../raster.ts';
+import { CHANNEL_COUNT, type Raster, convertToRaster, convertToSharp } from '../raster.ts';
 import { detectInBands, SIDE_MULTIPLE } from './detect-in-bands.ts';
 import { findRegions, type Region } from './find-regions.ts';
 import type { Network, PlanarImage } from './network.ts';
@@ -50,7 +50,7 @@ export async function detectRegions(
   pixelBudget: number,
 ): Promise<Region[]> {
   const size = getInputSize(raster, pixelBudget);
-  const input = await toRaster(toSharp(raster).resize({ ...size, fit: 'fill' }));
+  const input = await convertToRaster(convertToSharp(raster).resize({ ...size, fit: 'fill' }));
   const scores = await detectInBands(detector, normalizeRaster(input));
   const scaleX = raster.width / size.width;
   const scaleY = raster.height / size.height;

@@ -1,6 +1,6 @@
 import { getLevelingRotation, rotatePoint } from '../page-geometry.ts';
 import type { Rotation } from '../page-text.ts';
-import { type Raster, toRaster, toSharp } from '../raster.ts';
+import { type Raster, convertToRaster, convertToSharp } from '../raster.ts';
 import { detectRegions } from './detect-regions.ts';
 import type { Region } from './find-regions.ts';
 import type { OcrModels } from './load-models.ts';
@@ -26,7 +26,7 @@ async function rotateLayout(layout: PageLayout, rotation: Rotation): Promise<Pag
   if (rotation === 0) return layout;
   const { raster, regions } = layout;
   return {
-    raster: await toRaster(toSharp(raster).rotate(rotation)),
+    raster: await convertToRaster(convertToSharp(raster).rotate(rotation)),
     rotation: ((layout.rotation + rotation) % 360) as Rotation,
     regions: regions.map((region) => region.map((point) => rotatePoint(point, raster, rotation))),
   };

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { rasterizePdf } from '../../../test/fixtures/rasterize-pdf.ts';
 import { createPdf } from '../../../test/reader/files.ts';
-import { toRaster } from '../raster.ts';
+import { convertToRaster } from '../raster.ts';
 import { loadOcrModels } from './load-models.ts';
 import { CROPS, DRAFT_CROP, recognizeLine } from './recognize-line.ts';
 
@@ -10,7 +10,7 @@ const BOX = { center: { x: 128, y: 34 }, width: 232, height: 32, angle: 0 };
 
 const models = await loadOcrModels();
 const pdf = await createPdf((page) => page.text(TEXT), { size: [140, 50], margin: 10 });
-const raster = await toRaster(await rasterizePdf(pdf, 2));
+const raster = await convertToRaster(await rasterizePdf(pdf, 2));
 
 test.each([
   ['full', CROPS.standard],

@@ -3,7 +3,7 @@ import type { OcrModels } from './load-models.ts';
 import type { PageLayout } from './page-layout.ts';
 import { getLineAxis } from './reading-direction.ts';
 import { recognizeLines } from './recognize-lines.ts';
-import { fitLineBox, isCovered, toTextBox } from './text-box.ts';
+import { fitLineBox, isCovered, convertToTextBox } from './text-box.ts';
 
 /** Several times the lines of a dense invoice. It bounds the time spent on a patterned image. */
 const MAX_LINE_COUNT = 1500;
@@ -14,16 +14,16 @@ export async function recognizePage(
   knownSegments: TextSegment[],
 ): Promise<OrientedPageText> {
   const pageAngle = getLineAxis(regions);
-  const knownBoxes = knownSegments.map(({ corners }) => toTextBox(corners));
+  const knownBoxes = knownSegments.map(({ corners }) => convertToTextBox(corners));
   const boxes = regions
     .map((region) => fitLineBox(region, pageAngle))
     .filter((box) => !isCovered(box, knownBoxes))
     .sort((a, b) => a.center.y - b.center.y)
     .slice(0, MAX_LINE_COUNT);
   const newSegments = await recognizeLines(models, raster, boxes);
-  const newBoxes = newSegments.map(({ corners }) => toTextBox(corners));
+  const newBoxes = newSegments.map(({ corners }) => convertToTextBox(corners));
   const segments = knownSegments
-    .filter(({ corners }) => !isCovered(toTextBox(corners), newBoxes))
+    .filter(({ corners }) => !isCovered(convertToTextBox(corners), newBoxes))
     .concat(newSegments);
   return { width: raster.width, height: raster.height, source: 'ocr', rotation, segments };
 }

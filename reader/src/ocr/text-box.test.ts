@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { fitLineBox, getConvexHull, getCorners, isCovered, toTextBox } from './text-box.ts';
+import { fitLineBox, getConvexHull, getCorners, isCovered, convertToTextBox } from './text-box.ts';
 
 const lineBoxes = fc.record({
   center: fc.record({ x: fc.nat(2000), y: fc.nat(2000) }),
@@ -9,10 +9,10 @@ const lineBoxes = fc.record({
   angle: fc.integer({ min: -40, max: 40 }).map((degrees) => (degrees * Math.PI) / 180),
 });
 
-test('toTextBox inverts getCorners', () => {
+test('convertToTextBox inverts getCorners', () => {
   fc.assert(
     fc.property(lineBoxes, (box) => {
-      expect(toTextBox(getCorners(box))).toEqual({
+      expect(convertToTextBox(getCorners(box))).toEqual({
         center: { x: expect.closeTo(box.center.x), y: expect.closeTo(box.center.y) },
         width: expect.closeTo(box.width),
         height: expect.closeTo(box.height),

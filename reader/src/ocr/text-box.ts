@@ -91,7 +91,7 @@ export function getCorners({ center, width, height, angle }: TextBox): Corners {
   ];
 }
 
-export function toTextBox(corners: Corners): TextBox {
+export function convertToTextBox(corners: Corners): TextBox {
   const [topLeft, topRight] = corners;
   return fitBoxAtAngle(corners, Math.atan2(topRight.y - topLeft.y, topRight.x - topLeft.x));
 }

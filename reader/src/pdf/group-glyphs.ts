@@ -55,7 +55,7 @@ function groupWords(glyphs: TextRun[]): TextRun[] {
   return words;
 }
 
-function toSegment({ text, left, top, right, bottom }: TextRun): TextSegment {
+function convertToSegment({ text, left, top, right, bottom }: TextRun): TextSegment {
   const normalizedText = text.normalize('NFKC').replace(/ +/g, ' ').trim();
   return {
     text: normalizedText,
@@ -77,5 +77,5 @@ export function groupGlyphs(glyphs: TextRun[]): TextSegment[] {
     if (run) extendRun(run, word, getGap(run, word) >= MIN_WORD_GAP ? ' ' : '');
     else runs.push(word);
   }
-  return runs.sort((a, b) => a.top - b.top).map(toSegment);
+  return runs.sort((a, b) => a.top - b.top).map(convertToSegment);
 }

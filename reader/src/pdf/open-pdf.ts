@@ -32,7 +32,7 @@ function checkPageCount(pageCount: number): void {
 }
 
 function createPageSource(pdfium: Pdfium, document: number, pageIndex: number): PageSource {
-  function withPage<Result>(operation: (page: number) => Result): Result {
+  function runWithPage<Result>(operation: (page: number) => Result): Result {
     return pdfium.runGuarded(() => {
       const page = pdfium.api.FPDF_LoadPage(document, pageIndex);
       if (!page) throw new ReadError('unreadable_file', `Page ${pageIndex + 1} is corrupt.`);
@@ -46,12 +46,12 @@ function createPageSource(pdfium: Pdfium, document: number, pageIndex: number): 
 
   return {
     readTextLayer: () =>
-      withPage((page) =>
+      runWithPage((page) =>
         readTextLayer(pdfium, page, getRenderSize(pdfium, page, READER_IMAGE_PIXELS)),
       ),
-    hasWideImage: () => withPage((page) => hasWideImage(pdfium, page)),
-    renderRaster: () => withPage((page) => renderPage(pdfium, page, READER_IMAGE_PIXELS)),
-    renderPreview: () => withPage((page) => renderPage(pdfium, page, PREVIEW_PIXELS)),
+    hasWideImage: () => runWithPage((page) => hasWideImage(pdfium, page)),
+    renderRaster: () => runWithPage((page) => renderPage(pdfium, page, READER_IMAGE_PIXELS)),
+    renderPreview: () => runWithPage((page) => renderPage(pdfium, page, PREVIEW_PIXELS)),
   };
 }
 

@@ -24,7 +24,7 @@ function readGlyphs(
   const pageAngle = (api.FPDFPage_GetRotation(page) * Math.PI) / 2;
   const textPage = api.FPDFText_LoadPage(page);
 
-  function toDevicePoint({ x, y }: Point): Point {
+  function convertToDevicePoint({ x, y }: Point): Point {
     const { width, height } = size;
     api.FPDF_PageToDevice(
       page,
@@ -61,7 +61,7 @@ function readGlyphs(
     const angle = pageAngle + readBaselineAngle(index);
     return {
       text: readCharacter(index),
-      oppositeCorners: [toDevicePoint(topLeft), toDevicePoint(bottomRight)],
+      oppositeCorners: [convertToDevicePoint(topLeft), convertToDevicePoint(bottomRight)],
       rotation: getLevelingRotation(angle),
       isDiagonal: Math.abs(Math.sin(2 * angle)) > Math.sin(2 * MAX_TILT),
     };
@@ -85,7 +85,7 @@ function getMostFrequentRotation(glyphs: Glyph[]): Rotation {
   return mostFrequent;
 }
 
-function toUprightRun({ text, oppositeCorners, rotation }: Glyph, size: Size): TextRun {
+function convertToUprightRun({ text, oppositeCorners, rotation }: Glyph, size: Size): TextRun {
   const first = rotatePoint(oppositeCorners[0], size, rotation);
   const second = rotatePoint(oppositeCorners[1], size, rotation);
   return {
@@ -108,7 +108,7 @@ export function readTextLayer(
   const segments = groupGlyphs(
     glyphs
       .filter((glyph) => glyph.rotation === rotation || glyph.text.trim() === '')
-      .map((glyph) => toUprightRun(glyph, size)),
+      .map((glyph) => convertToUprightRun(glyph, size)),
   );
   if (segments.length === 0) return undefined;
   return { ...rotateSize(size, rotation), source: 'textLayer', rotation, segments };

@@ -53,7 +53,7 @@ function foldIntoConsumer(graph: ModelGraph, convolution: GraphNode, affine: Aff
 }
 
 /** Unlike Mul and Add, BatchNormalization runs in the blocked memory layout of the convolutions. */
-function toBatchNormalization(
+function convertToBatchNormalization(
   graph: ModelGraph,
   convolution: GraphNode,
   affine: Affine,
@@ -88,7 +88,7 @@ function foldAffine(graph: ModelGraph, convolution: GraphNode, affine: Affine): 
     for (const consumer of consumers) foldIntoConsumer(graph, consumer, affine);
     return [];
   }
-  return [toBatchNormalization(graph, convolution, affine)];
+  return [convertToBatchNormalization(graph, convolution, affine)];
 }
 
 function foldAffines(graph: ModelGraph): void {

@@ -26,7 +26,7 @@ function createTranspose(input: string, output: string, permutation: number[]): 
   return { opType: 'Transpose', input: [input], output: [output], attribute };
 }
 
-function toIntegerProduct(
+function convertToIntegerProduct(
   graph: ModelGraph,
   convolution: GraphNode,
   inputMeans: Float32Array,
@@ -105,7 +105,7 @@ export async function quantizeGraph(graph: ModelGraph): Promise<void> {
   let offset = 0;
   for (const convolution of convolutions) {
     const inputMeans = means.subarray(offset, offset + getInputCount(graph, convolution));
-    graph.replaceNodes([convolution], toIntegerProduct(graph, convolution, inputMeans));
+    graph.replaceNodes([convolution], convertToIntegerProduct(graph, convolution, inputMeans));
     offset += inputMeans.length;
   }
 }
