@@ -60,13 +60,13 @@ function getFormOverview(
   ledger: Ledger,
   key: FilingKey,
   exportJobs: readonly ExportJob[],
+  summary: ConsumerSummary | null,
 ): FormOverview {
   const records = listFilingRecords(ledger, key);
   const countRecords = (status: ReceiptStatus): number =>
     records.filter((record) => record.status === status).length;
   const [errorCount, draftCount] = [countRecords('error'), countRecords('draft')];
 
-  const summary = key.form === '607' ? getConsumerSummary(ledger, key.period) : null;
   const saved = ledger.receipts
     .filter((receipt) => isReceiptInFiling(receipt, key) && receipt.status !== 'draft')
     .filter((receipt) => !receipt.isConsumer && findExclusionReason(receipt) === null)
@@ -96,8 +96,9 @@ export function getMonthOverview(
   const { business, period, today } = input;
   const ledger = createLedger(input);
   const exportJobs = filterByBusiness(input.exportJobs, business);
+  const consumerSummary = getConsumerSummary(ledger, period);
   const getOverview = (form: FilingForm): FormOverview =>
-    getFormOverview(ledger, { form, period }, exportJobs);
+    getFormOverview(ledger, { form, period }, exportJobs, form === '607' ? consumerSummary : null);
   return {
     forms: {
       606: getOverview('606'),
@@ -105,7 +106,7 @@ export function getMonthOverview(
       608: getOverview('608'),
       609: getOverview('609'),
     },
-    consumerSummary: getConsumerSummary(ledger, period),
+    consumerSummary,
     estimate: buildItbisEstimate(ledger, period),
     deadline: getDeadline(period, today),
   };

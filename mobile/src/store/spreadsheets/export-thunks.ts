@@ -1,7 +1,6 @@
 import {
   annexA,
   filingFormSchema,
-  getMonthOverview,
   type Business,
   type Filing,
   type Period,
@@ -13,12 +12,8 @@ import { findArchivedFiles } from '../archive/receipt-files.ts';
 import { selectBusinesses } from '../businesses/business-selectors.ts';
 import { loadAllBusinesses } from '../businesses/business-thunks.ts';
 import { prepareStoredFiling, recordExport } from '../filings/export-thunks.ts';
+import { selectMonthOverview } from '../filings/overview-selectors.ts';
 import { selectReceipts } from '../receipts/receipt-selectors.ts';
-import {
-  selectConsumerTotals,
-  selectExportJobs,
-  selectVoidedNcfs,
-} from '../records/record-selectors.ts';
 import { selectToday } from '../session/session-selectors.ts';
 import type { AppThunk, RootState } from '../state.ts';
 import { syncNow } from '../sync/sync-thunks.ts';
@@ -115,15 +110,7 @@ export function shareMonthPackage({
 }
 
 function prepareReadyReport(state: RootState, business: Business, period: Period): BusinessReport {
-  const { forms } = getMonthOverview({
-    business,
-    period,
-    receipts: selectReceipts(state, business.id),
-    voidedNcfs: selectVoidedNcfs(state, business.id),
-    consumerTotals: selectConsumerTotals(state, business.id),
-    exportJobs: selectExportJobs(state, business.id),
-    today: selectToday(state),
-  });
+  const { forms } = selectMonthOverview(state, business, period);
   const filings = filingFormSchema.options
     .filter((form) => forms[form].state === 'ready')
     .map((form) => prepareStoredFiling(state, business.id, { form, period }))
