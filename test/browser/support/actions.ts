@@ -67,6 +67,14 @@ export async function openHome(
   return { ...account, receiptIds };
 }
 
+/** Navigates as the browser's history does, which is cheaper than a reload. */
+export async function navigateToPath(page: Page, path: string) {
+  await page.evaluate((url) => {
+    window.history.pushState(null, '', url);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}
+
 /** Opens a form's list from Home. */
 export async function openFormList(page: Page, form: string) {
   await getButton(page, new RegExp(`^${form}`)).click();

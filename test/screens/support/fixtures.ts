@@ -1,0 +1,69 @@
+import { basename } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import type { Language } from '@cuadre/core';
+import { createInstance } from 'i18next';
+import en from '../../../mobile/src/i18n/en.json' with { type: 'json' };
+import es from '../../../mobile/src/i18n/es.json' with { type: 'json' };
+import { expectNoSeriousViolations } from '../../browser/support/actions.ts';
+import { test as base } from '../../browser/support/fixtures.ts';
+import { expectNoOverflowingText } from '../../browser/support/layout.ts';
+import { saveScreenshots } from './screenshots.ts';
+
+export { expect } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../../screenshots', import.meta.url));
+const PHONE_SIZE = { width: 360, height: 640 };
+const DESKTOP_SIZE = { width: 1280, height: 800 };
+
+export interface ScreenOptions {
+  language: Language;
+  phoneScheme: 'light' | 'dark';
+  desktopScheme: 'light' | 'dark';
+}
+
+export type Translate = (key: string, values?: Record<string, unknown>) => string;
+
+interface ScreenFixtures {
+  /** The app's own strings, in the project's language. */
+  t: Translate;
+  /** Checks the page's current state at both sizes, and saves its screenshots under `stateName`. */
+  captureState: (stateName: string) => Promise<void>;
+}
+
+export const test = base.extend<ScreenOptions & ScreenFixtures>({
+  language: ['es', { option: true }],
+  phoneScheme: ['light', { option: true }],
+  desktopScheme: ['light', { option: true }],
+  viewport: PHONE_SIZE,
+
+  t: async ({ language }, use) => {
+    const i18n = createInstance();
+    await i18n.init({
+      lng: language,
+      resources: { es: { translation: es }, en: { translation: en } },
+      interpolation: { escapeValue: false },
+      parseMissingKeyHandler: (key) => {
+        throw new Error(`The translation key "${key}" does not exist`);
+      },
+    });
+    await use(i18n.t);
+  },
+
+  captureState: async ({ page, language, phoneScheme, desktopScheme }, use, testInfo) => {
+    const directory = `${OUTPUT_DIRECTORY}/${basename(testInfo.file, '.spec.ts')}`;
+    await use(async (stateName) => {
+      for (const [size, colorScheme] of [
+        [PHONE_SIZE, phoneScheme],
+        [DESKTOP_SIZE, desktopScheme],
+      ] as const) {
+        await base.step(`${stateName} at ${size.width}`, async () => {
+          await page.emulateMedia({ colorScheme });
+          await saveScreenshots(page, size, `${directory}/${stateName}.${size.width}.${language}`);
+          await expectNoOverflowingText(page);
+          await expectNoSeriousViolations(page);
+        });
+      }
+      await page.setViewportSize(PHONE_SIZE);
+    });
+  },
+});
