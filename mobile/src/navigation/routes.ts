@@ -16,8 +16,11 @@ export type RouteParams = {
   Home: undefined;
   Capture: { form?: ReceiptForm } | undefined;
   Camera: { form: ReceiptForm };
-  /** `businessId` is the review queue's filter. */
-  Review: { receiptId: string; from?: 'queue'; businessId?: string };
+  /**
+   * `businessId` is the review queue's filter. `manualForm` marks a manual entry, which a reload
+   * opens again if it was blank.
+   */
+  Review: { receiptId: string; from?: 'queue'; businessId?: string; manualForm?: ReceiptForm };
   ReviewQueue: undefined;
   FormList: { form: ReceiptForm; filter?: ReceiptFilter };
   /** With `start`, the screen exports at once if there is nothing to confirm. */
