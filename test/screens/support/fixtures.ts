@@ -4,12 +4,18 @@ import type { Language } from '@cuadre/core';
 import { createInstance } from 'i18next';
 import en from '../../../mobile/src/i18n/en.json' with { type: 'json' };
 import es from '../../../mobile/src/i18n/es.json' with { type: 'json' };
-import { expectNoSeriousViolations } from '../../browser/support/actions.ts';
-import { test as base } from '../../browser/support/fixtures.ts';
+import {
+  expectNoSeriousViolations,
+  getText,
+  navigateToPath,
+  signInInBrowser,
+} from '../../browser/support/actions.ts';
+import { expect, test as base } from '../../browser/support/fixtures.ts';
 import { expectNoOverflowingText } from '../../browser/support/layout.ts';
 import { saveScreenshots } from './screenshots.ts';
+import { setLanguage } from './storage.ts';
 
-export { expect } from '@playwright/test';
+export { expect };
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../../screenshots', import.meta.url));
 const PHONE_SIZE = { width: 360, height: 640 };
@@ -28,6 +34,10 @@ interface ScreenFixtures {
   t: Translate;
   /** Checks the page's current state at both sizes, and saves its screenshots under `stateName`. */
   captureState: (stateName: string) => Promise<void>;
+  /** Waits until `expectedText` is visible, and then calls `captureState`. */
+  captureStateWithText: (stateName: string, expectedText: string | RegExp) => Promise<void>;
+  /** Signs in, and opens `path` in the project's language. */
+  openApp: (account: { email: string }, path?: string) => Promise<void>;
 }
 
 export const test = base.extend<ScreenOptions & ScreenFixtures>({
@@ -52,6 +62,8 @@ export const test = base.extend<ScreenOptions & ScreenFixtures>({
   captureState: async ({ page, language, phoneScheme, desktopScheme }, use, testInfo) => {
     const directory = `${OUTPUT_DIRECTORY}/${basename(testInfo.file, '.spec.ts')}`;
     await use(async (stateName) => {
+      // The pointer would otherwise hover over whatever each layout puts under it.
+      await page.mouse.move(0, 0);
       for (const [size, colorScheme] of [
         [PHONE_SIZE, phoneScheme],
         [DESKTOP_SIZE, desktopScheme],
@@ -64,6 +76,21 @@ export const test = base.extend<ScreenOptions & ScreenFixtures>({
         });
       }
       await page.setViewportSize(PHONE_SIZE);
+    });
+  },
+
+  captureStateWithText: async ({ page, captureState }, use) => {
+    await use(async (stateName, expectedText) => {
+      await expect(getText(page, expectedText).first()).toBeVisible();
+      await captureState(stateName);
+    });
+  },
+
+  openApp: async ({ page, server, language }, use) => {
+    await use(async ({ email }, path) => {
+      await signInInBrowser(page, server, email);
+      if (language !== 'es') await setLanguage(page, language);
+      if (path) await navigateToPath(page, path);
     });
   },
 });
