@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import type { Services } from '../../src/services/index.ts';
 import { createCommonServices } from '../common-services.ts';
 import { startCrashReporter } from '../crash-reporter.ts';
@@ -13,6 +14,8 @@ import { createSignInFlow } from './sign-in-flow.ts';
 import { storage, tokenStorage } from './storage.ts';
 
 export function createBrowserServices(serverUrl = window.location.origin): Services {
+  // The Content Security Policy forbids the `new Function` with which zod compiles its parsers.
+  z.config({ jitless: true });
   startHighResolutionCapture();
   return {
     ...createCommonServices(serverUrl),
