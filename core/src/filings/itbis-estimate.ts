@@ -1,4 +1,5 @@
 import type { ValidatedReceipt } from '../receipts/issue.ts';
+import type { ConsumerSummary } from '../records/consumer-total.ts';
 import { subtractMoney, sumMoney, ZERO, type Money } from '../values/money.ts';
 import type { Period } from '../values/period.ts';
 import { buildAnnexA } from './annex-a.ts';
@@ -18,13 +19,17 @@ export interface ItbisEstimate {
   balance: Money;
 }
 
-export function buildItbisEstimate(ledger: Ledger, period: Period): ItbisEstimate {
+export function buildItbisEstimate(
+  ledger: Ledger,
+  period: Period,
+  consumerSummary: ConsumerSummary | null,
+): ItbisEstimate {
   const key = { form: '607', period } as const;
   const sales = listFilingReceipts(ledger.receipts, key)
     .filter(isReportable)
     .map((sale) => getReportedReceipt(sale, key, ledger.context));
   const otherSales = sales.filter(({ isConsumer }) => !isConsumer);
-  const consumerItbis = getConsumerSummary(ledger, period)?.itbis ?? ZERO;
+  const consumerItbis = consumerSummary?.itbis ?? ZERO;
   const charged = sumMoney([sumReportedReceipts(otherSales, period).itbis, consumerItbis]);
   const withheldByCustomers = sumReportedReceipts(sales, period).itbisWithheld;
 
@@ -45,5 +50,7 @@ export function estimateItbis(
   input: LedgerInput<ValidatedReceipt> & { periods: readonly Period[] },
 ): ItbisEstimate[] {
   const ledger = createLedger(input);
-  return input.periods.map((period) => buildItbisEstimate(ledger, period));
+  return input.periods.map((period) =>
+    buildItbisEstimate(ledger, period, getConsumerSummary(ledger, period)),
+  );
 }

@@ -107,7 +107,7 @@ export function getMonthOverview(
       609: getOverview('609'),
     },
     consumerSummary,
-    estimate: buildItbisEstimate(ledger, period),
+    estimate: buildItbisEstimate(ledger, period, consumerSummary),
     deadline: getDeadline(period, today),
   };
 }
