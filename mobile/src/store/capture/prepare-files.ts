@@ -35,7 +35,10 @@ function detectExtension(file: PickedFile, bytes: Uint8Array): ArchiveExtension 
   throw new AppError(code, `The content of a file of type ${mimeType} is not an image, PDF or XML`);
 }
 
-async function computeHash(pickedFiles: PickedFiles, contents: Uint8Array[]): Promise<string> {
+export async function computeHash(
+  pickedFiles: PickedFiles,
+  contents: Uint8Array[],
+): Promise<string> {
   const digests = await Promise.all(contents.map((bytes) => pickedFiles.computeDigest(bytes)));
   const digestBytes = digests.flatMap((digest) => [...new Uint8Array(digest)]);
   if (contents.length > 1) return computeHash(pickedFiles, [Uint8Array.from(digestBytes)]);
