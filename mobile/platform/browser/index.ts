@@ -12,6 +12,7 @@ import { pickedFiles } from './picked-files.ts';
 import { sharing } from './sharing.ts';
 import { createSignInFlow } from './sign-in-flow.ts';
 import { storage, tokenStorage } from './storage.ts';
+import { unloadGuard } from './unload-guard.ts';
 
 export function createBrowserServices(serverUrl = window.location.origin): Services {
   // The Content Security Policy forbids the `new Function` with which zod compiles its parsers.
@@ -30,6 +31,7 @@ export function createBrowserServices(serverUrl = window.location.origin): Servi
     biometricLock: null,
     fileDrop: createFileDrop(),
     keyboardShortcuts,
+    unloadGuard,
     billing: null,
     crashReporter: startCrashReporter(() => import('@bugsnag/browser')),
   };

@@ -28,6 +28,7 @@ export function createPhoneServices(serverUrl: string): Services {
     biometricLock,
     fileDrop: null,
     keyboardShortcuts: null,
+    unloadGuard: null,
     billing: createStoreBilling(),
     crashReporter: startCrashReporter(() => import('@bugsnag/expo')),
   };

@@ -15,6 +15,11 @@ export interface AppVisibility {
   subscribe(listener: (isVisible: boolean) => void): Unsubscribe;
 }
 
+export interface UnloadGuard {
+  /** Asks the user before the page unloads, if `shouldConfirm` returns true at that moment. */
+  subscribe(shouldConfirm: () => boolean): Unsubscribe;
+}
+
 export interface BiometricLock {
   /** Whether the device has an enrolled biometric or a passcode. */
   isAvailable(): Promise<boolean>;

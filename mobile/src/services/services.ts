@@ -1,7 +1,7 @@
 import type { Api } from './api.ts';
 import type { Billing } from './billing.ts';
 import type { CrashReporter } from './crash-reporter.ts';
-import type { AppVisibility, BiometricLock, Clock, Connectivity } from './device.ts';
+import type { AppVisibility, BiometricLock, Clock, Connectivity, UnloadGuard } from './device.ts';
 import type { FileDrop, KeyboardShortcuts } from './desktop-input.ts';
 import type { FileArchive, PickedFiles, Sharing } from './files.ts';
 import type { SignInFlow } from './sign-in-flow.ts';
@@ -34,4 +34,6 @@ export interface Services {
   fileDrop: FileDrop | null;
   /** Null on a phone. */
   keyboardShortcuts: KeyboardShortcuts | null;
+  /** Null on a phone. */
+  unloadGuard: UnloadGuard | null;
 }

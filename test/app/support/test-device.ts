@@ -163,6 +163,7 @@ export class TestDevice {
       biometricLock: null,
       fileDrop: null,
       keyboardShortcuts: null,
+      unloadGuard: null,
       billing: null,
       crashReporter: null,
     };

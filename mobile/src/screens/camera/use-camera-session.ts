@@ -3,6 +3,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/ui/index.ts';
+import { useUnloadGuard } from '../../hooks/use-unload-guard.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { AppError, useServices, type PickedFile } from '../../services/index.ts';
 import type { Capture, NamedCaptureResult } from '../capture/use-capture.ts';
@@ -31,6 +32,7 @@ export function useCameraSession(form: ReceiptForm, capture: Capture): CameraSes
   const [results, setResults] = useState<NamedCaptureResult[]>([]);
   const [pendingPhotos, setPendingPhotos] = useState<PickedFile[]>([]);
 
+  useUnloadGuard(() => pendingPhotos.length > 0);
   usePreventRemove(pendingPhotos.length > 0, async ({ data }) => {
     const isConfirmed = await confirm({
       title: t('camera.discard.title'),
