@@ -1,47 +1,13 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import sharp from 'sharp';
-import { createInvoice, createInvoicePhoto } from '../fixtures/index.ts';
 import { getButton, getText, getTextbox, openHome } from './support/actions.ts';
+import { FAKE_CAMERA_FIXTURES, waitForPreview } from './support/camera.ts';
 import { openCapture } from './support/capture.ts';
-import { getChromiumLaunchOptions } from './support/chromium.ts';
 import { test as base, expect } from './support/fixtures.ts';
 
-const test = base.extend({
-  // Chromium plays a single JPEG as an endless video.
-  launchOptions: [
-    async ({ launchOptions }, use) => {
-      const directory = await mkdtemp(join(tmpdir(), 'cuadre-camera-'));
-      const feedPath = join(directory, 'invoice.mjpeg');
-      // A frame with an odd width or height decodes as black.
-      await sharp(await createInvoicePhoto(createInvoice()))
-        .resize(1200, 1600, { fit: 'contain' })
-        .jpeg({ quality: 92 })
-        .toFile(feedPath);
-      await use({
-        ...launchOptions,
-        ...getChromiumLaunchOptions([
-          '--use-fake-device-for-media-stream',
-          `--use-file-for-fake-video-capture=${feedPath}`,
-          '--deny-permission-prompts',
-        ]),
-      });
-      await rm(directory, { recursive: true });
-    },
-    { scope: 'worker' },
-  ],
-});
+const test = base.extend(FAKE_CAMERA_FIXTURES);
 
 async function openCamera(page) {
   await openCapture(page);
   await getButton(page, 'Tomar foto').click();
-}
-
-async function waitForPreview(page) {
-  await page.waitForFunction(
-    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
-  );
 }
 
 test.describe('with camera permission', () => {

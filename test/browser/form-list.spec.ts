@@ -1,4 +1,5 @@
 import { getButton, getText, openFormList, openHome } from './support/actions.ts';
+import { dragRowLeft } from './support/capture.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const RECEIPTS = [
@@ -15,14 +16,6 @@ async function openPurchases(page, server) {
 
 async function listStoredReceipts({ client, businessId }) {
   return (await client.get(`/receipts?businessId=${businessId}`)).body.receipts;
-}
-
-async function swipeLeft(page, row) {
-  const { x, y, width, height } = await row.boundingBox();
-  await page.mouse.move(x + width - 20, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width - 220, y + height / 2, { steps: 4 });
-  await page.mouse.up();
 }
 
 test('search and the status filter narrow the rows', async ({ page, server }) => {
@@ -47,8 +40,8 @@ test('a swipe deletes the row after confirmation, and undo restores it', async (
   const account = await openPurchases(page, server);
   const row = getButton(page, /^Papelería Cayena/);
 
-  await row.hover();
-  await swipeLeft(page, row);
+  await dragRowLeft(row);
+  await page.mouse.up();
   await page.getByRole('dialog').getByRole('button', { name: 'Eliminar' }).click();
   await expect(page.getByRole('radio', { name: 'Todas 2' })).toBeVisible();
 

@@ -7,7 +7,7 @@ import {
   openFormList,
   openHome,
 } from './support/actions.ts';
-import { fillFields, selectOption, startManualEntry } from './support/capture.ts';
+import { fillFields, holdStorageLock, selectOption, startManualEntry } from './support/capture.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const NCF = 'B0100000001';
@@ -86,4 +86,35 @@ test('Registrar pago stores the payment with the suggested withholding', async (
       itbisWithheld: '540.00',
       status: 'valid',
     });
+});
+
+test('a reload asks for confirmation until the typed text is stored', async ({ page, server }) => {
+  await openSavedReceipt(page, server);
+  const dialogTypes = [];
+  page.on('dialog', (dialog) => {
+    dialogTypes.push(dialog.type());
+    return dialog.dismiss();
+  });
+  const releaseLock = await holdStorageLock(page);
+  await getTextbox(page, 'NCF').fill('B0100012');
+  await page.evaluate(() => window.location.reload());
+  await expect.poll(() => dialogTypes).toEqual(['beforeunload']);
+
+  await releaseLock();
+  await getField(page, 'NCF').getByRole('alert').waitFor();
+  await page.reload();
+  await expect(getTextbox(page, 'NCF')).toHaveValue('B0100012');
+  expect(dialogTypes).toHaveLength(1);
+});
+
+test('a reload of an untouched manual entry opens the same empty form', async ({
+  page,
+  server,
+}) => {
+  await openHome(page, server);
+  await startManualEntry(page, '609');
+  await page.waitForURL(/\/facturas\//);
+  await page.reload();
+
+  await expect(getTextbox(page, 'Monto facturado')).toBeEmpty();
 });

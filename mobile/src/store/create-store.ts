@@ -3,6 +3,7 @@ import { configureStore, type Store } from '@reduxjs/toolkit';
 import type { Services } from '../services/index.ts';
 import { activityReducer } from './activity-slice.ts';
 import { dataReducer } from './data/data-reducer.ts';
+import { blankDraftSlice } from './receipts/blank-draft-slice.ts';
 import { sessionReducer, todayChanged } from './session/session-slice.ts';
 import { importQueueSlice } from './spreadsheets/import-queue-slice.ts';
 import type { AppDispatch, RootState, Runtime } from './state.ts';
@@ -25,6 +26,7 @@ export function createAppStore(services: Services): AppStore {
       session: sessionReducer,
       data: dataReducer,
       activity: activityReducer,
+      blankDraft: blankDraftSlice.reducer,
       importQueue: importQueueSlice.reducer,
     },
     middleware: (getDefaultMiddleware) =>

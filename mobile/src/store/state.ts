@@ -2,6 +2,7 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 import type { Services } from '../services/index.ts';
 import type { ActivityState } from './activity-slice.ts';
 import type { DataState } from './data/data-reducer.ts';
+import type { BlankDraftState } from './receipts/blank-draft-slice.ts';
 import type { SessionState } from './session/session-slice.ts';
 import type { ImportQueueState } from './spreadsheets/import-queue-slice.ts';
 
@@ -9,6 +10,7 @@ export interface RootState {
   session: SessionState;
   data: DataState;
   activity: ActivityState;
+  blankDraft: BlankDraftState;
   importQueue: ImportQueueState;
 }
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { createInvoice, createInvoicePdf } from '../../fixtures/index.ts';
 import { getButton, getTextbox } from './actions.ts';
 
@@ -39,7 +39,8 @@ export async function captureDocuments(page: Page, files: UploadedFile[], form =
   await pickFiles(page, /^PDF o XML/, files);
 }
 
-export async function dropFiles(page: Page, files: UploadedFile[]) {
+/** Drags `files` over the window, and returns their `DataTransfer`. */
+export async function dragFiles(page: Page, files: UploadedFile[]) {
   const dataTransfer = await page.evaluateHandle(
     (droppedFiles) => {
       const transfer = new DataTransfer();
@@ -51,7 +52,11 @@ export async function dropFiles(page: Page, files: UploadedFile[]) {
     files.map(({ buffer, ...file }) => ({ ...file, bytes: new Uint8Array(buffer) })),
   );
   await page.dispatchEvent('body', 'dragenter', { dataTransfer });
-  await page.dispatchEvent('body', 'drop', { dataTransfer });
+  return dataTransfer;
+}
+
+export async function dropFiles(page: Page, files: UploadedFile[]) {
+  await page.dispatchEvent('body', 'drop', { dataTransfer: await dragFiles(page, files) });
 }
 
 /** Opens an empty Review, starting from Home. */
@@ -68,4 +73,27 @@ export async function fillFields(page: Page, textByLabel: Record<string, string>
 export async function selectOption(page: Page, label: string, option: RegExp) {
   await getButton(page, new RegExp(`^${label}:`)).click();
   await page.getByRole('radio', { name: option }).click();
+}
+
+/** Delays the app's writes, as a busy tab does. Returns a function that lets them run. */
+export async function holdStorageLock(page: Page) {
+  const releaseHandle = await page.evaluateHandle(
+    () =>
+      new Promise<(value?: unknown) => void>((resolve) => {
+        void navigator.locks.request('storage', () => new Promise((release) => resolve(release)));
+      }),
+  );
+  return () => releaseHandle.evaluate((release) => release());
+}
+
+/** Swipes a receipt's row, and leaves the mouse button down. */
+export async function dragRowLeft(row: Locator) {
+  const { mouse } = row.page();
+  await row.hover();
+  const box = await row.boundingBox();
+  if (!box) throw new Error('Expected a visible row');
+  const { x, y, width, height } = box;
+  await mouse.move(x + width - 20, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width - 220, y + height / 2, { steps: 4 });
 }

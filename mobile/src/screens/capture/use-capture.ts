@@ -108,7 +108,8 @@ export function useCapture(): Capture {
   };
 
   const startManualEntry: Capture['startManualEntry'] = async (form) => {
-    if (checkQuota()) openCaptured([await dispatch(createDraft({ businessId, form, period }))]);
+    if (!checkQuota()) return;
+    openCaptured([await dispatch(createDraft({ businessId, form, period }))], form);
   };
 
   return {

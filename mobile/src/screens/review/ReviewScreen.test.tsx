@@ -73,6 +73,18 @@ describe('a saved receipt', () => {
     expect(await listServerReceipts(app)).toMatchObject([{ itbis: '90.00' }]);
   });
 
+  test('stores the text of a user who types without a pause', async () => {
+    const app = await openSavedReceipt();
+    const name = 'Papelería Tinta';
+    for (let length = 1; length <= name.length; length += 1) {
+      fireEvent.changeText(screen.getByLabelText('Nombre'), name.slice(0, length));
+      await act(async () => jest.advanceTimersByTime(200));
+    }
+
+    const [{ counterpartyName }] = await listServerReceipts(app);
+    expect(counterpartyName).toMatch(/^Papelería/);
+  });
+
   test('keeps its amount when the user confirms leaving with unparsable text', async () => {
     const app = await openSavedReceipt();
     typeText('ITBIS', '1.234');
@@ -115,7 +127,7 @@ describe('a manual draft', () => {
     expect(await listServerReceipts(app)).toEqual([]);
   });
 
-  test('is discarded when it is left blank', async () => {
+  test('leaves nothing to review when it is left blank', async () => {
     const app = await renderApp();
     await startManualEntry(app);
     await app.pressButton('Volver');

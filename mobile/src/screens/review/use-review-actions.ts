@@ -49,14 +49,13 @@ export function useReviewActions(
   const discardReceipt = async (): Promise<void> => {
     await editor.flushEdits();
     const receipt = selectReceipt(store.getState(), id);
-    const isConfirmed =
-      (receipt && isBlankDraft(receipt)) ||
-      (await confirm({
-        title: t('review.discard.title'),
-        message: t('review.discard.message'),
-        confirmLabel: t('review.discard.confirm'),
-        isDestructive: true,
-      }));
+    if (receipt && isBlankDraft(receipt)) return leaveReceipt();
+    const isConfirmed = await confirm({
+      title: t('review.discard.title'),
+      message: t('review.discard.message'),
+      confirmLabel: t('review.discard.confirm'),
+      isDestructive: true,
+    });
     if (!isConfirmed) return;
     await store.dispatch(discardDraft(id));
     leaveReceipt();

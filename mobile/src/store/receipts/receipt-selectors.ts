@@ -7,6 +7,7 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
 import { selectBusiness } from '../businesses/business-selectors.ts';
+import { getLocalReceipt, type OutboxEntry } from '../data/outbox-entry.ts';
 import { selectView } from '../records/record-selectors.ts';
 import { selectToday } from '../session/session-selectors.ts';
 import type { RootState } from '../state.ts';
@@ -35,11 +36,26 @@ export const selectReceipts = createSelector(
   },
 );
 
-/** Searches the loaded businesses. */
+export function selectBlankEntry({ blankDraft }: RootState, receiptId: string): OutboxEntry | null {
+  return blankDraft?.base.record.id === receiptId ? blankDraft : null;
+}
+
+const selectValidatedBlankDraft = createSelector(
+  [
+    (_: RootState, draft: Receipt) => draft,
+    (state: RootState, draft: Receipt) => selectBusiness(state, draft.businessId),
+    selectToday,
+  ],
+  (draft, business, today) =>
+    business && validateReceipt(draft, createValidationContext({ business, receipts: [], today })),
+);
+
+/** Searches the loaded businesses, and then the blank draft. */
 export function selectReceipt(state: RootState, receiptId: string): ValidatedReceipt | undefined {
   for (const [businessId, { receipts }] of Object.entries(state.data.views)) {
     const index = receipts.findIndex(({ id }) => id === receiptId);
     if (index !== -1) return selectReceipts(state, businessId)[index];
   }
-  return undefined;
+  const blankEntry = selectBlankEntry(state, receiptId);
+  return blankEntry ? selectValidatedBlankDraft(state, getLocalReceipt(blankEntry)) : undefined;
 }

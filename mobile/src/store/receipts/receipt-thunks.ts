@@ -11,7 +11,7 @@ import {
 import { getPartition } from '../data/records.ts';
 import { selectUsage } from '../quota/usage.ts';
 import { readScope } from '../records/load-scopes.ts';
-import { commitEntries, openEntries } from '../records/outbox.ts';
+import { commitEntries } from '../records/outbox.ts';
 import { createWriteThunk, queueDeletions } from '../records/record-thunks.ts';
 import type { AppThunk } from '../state.ts';
 import {
@@ -20,17 +20,21 @@ import {
   type NewReceipt,
   type ReceiptEdit,
 } from './edit-receipt.ts';
+import { commitReceiptEntries, openReceiptEntries } from './receipt-entries.ts';
 
 /** What `undoDeletion` needs. Screens only pass it on. */
 export interface DeletionToken {
   entries: OutboxEntry[];
 }
 
-/** Creates a receipt to enter by hand. It uses no quota until it is saved. Resolves to its id. */
+/**
+ * Creates a receipt to enter by hand, and resolves to its id. It is stored only while it has an
+ * entered field, and uses no quota until it is saved.
+ */
 export function createDraft(fields: NewReceipt): AppThunk<Promise<string>> {
   return createWriteThunk(async (context) => {
     const entry = createReceiptEntry(context, { ...fields, awaiting: 'review' });
-    await commitEntries(context, [{ ...entry, localDraft: createLocalDraft(null) }]);
+    await commitReceiptEntries(context, [{ ...entry, localDraft: createLocalDraft(null) }]);
     return entry.base.record.id;
   });
 }
@@ -59,12 +63,12 @@ function assertQuotaForMove(
 
 export function updateReceipts(ids: string[], edit: ReceiptEdit): AppThunk {
   return createWriteThunk(async (context) => {
-    const entries = await openEntries(context, 'receipts', ids);
+    const entries = await openReceiptEntries(context, ids);
     if (edit.businessId) {
       assertQuotaForMove(context, entries, edit.businessId);
       await readScope(context, edit.businessId);
     }
-    await commitEntries(context, editReceiptEntries(context, entries, edit));
+    await commitReceiptEntries(context, editReceiptEntries(context, entries, edit));
   });
 }
 

@@ -6,6 +6,8 @@ import { selectReceipt, updateReceipt, useAppStore } from '../../../store/index.
 
 /** The pause in typing after which an edit is stored, and therefore validated. */
 const AUTOSAVE_DELAY_MS = 300;
+/** Bounds what a crash can lose while the user types without a pause. */
+const AUTOSAVE_MAX_DELAY_MS = 2000;
 
 interface Autosave {
   /** The edits of the last flush, until the store holds them. */
@@ -43,7 +45,9 @@ export function useAutosave(receiptId: string): Autosave {
     return true;
   }, [receiptId, store]);
 
-  const scheduleFlush = useDebouncedCallback(flushEdits, AUTOSAVE_DELAY_MS);
+  const scheduleFlush = useDebouncedCallback(flushEdits, AUTOSAVE_DELAY_MS, {
+    maxWait: AUTOSAVE_MAX_DELAY_MS,
+  });
 
   useEffect(() => {
     const unsubscribe = appVisibility.subscribe(() => void flushEdits());

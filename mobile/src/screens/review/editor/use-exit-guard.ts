@@ -1,23 +1,16 @@
-import { isBlankDraft } from '@cuadre/core';
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../components/ui/index.ts';
+import { useUnloadGuard } from '../../../hooks/use-unload-guard.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
-import { discardDraft, selectReceipt, useAppStore, type AppThunk } from '../../../store/index.ts';
+import { selectReceipt, useAppStore } from '../../../store/index.ts';
 import type { ReceiptEditor } from './use-receipt-editor.ts';
 
-function discardBlankDraft(receiptId: string): AppThunk {
-  return async (dispatch, getState) => {
-    const receipt = selectReceipt(getState(), receiptId);
-    if (receipt && isBlankDraft(receipt)) await dispatch(discardDraft(receiptId));
-  };
-}
-
-/** Asks before leaving with text that is not stored, and discards a draft that was left blank. */
+/** Asks before the user leaves the screen, or the browser's page, with text that is not stored. */
 export function useExitGuard({
   receipt,
   flushEdits,
+  hasQueuedEdits,
   writeErrorCode,
   unparsableLabels,
 }: ReceiptEditor): void {
@@ -46,13 +39,5 @@ export function useExitGuard({
     if (await confirmExit()) navigation.dispatch(data.action);
   });
 
-  useEffect(
-    () => () => {
-      // A blank draft that cannot be discarded stays visible in the review queue.
-      flushEdits()
-        .then(() => store.dispatch(discardBlankDraft(receiptId)))
-        .catch(() => undefined);
-    },
-    [flushEdits, receiptId, store],
-  );
+  useUnloadGuard(() => label !== undefined || hasQueuedEdits());
 }

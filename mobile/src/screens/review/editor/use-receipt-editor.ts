@@ -34,6 +34,7 @@ export interface ReceiptEditor extends FieldFocus {
    */
   commitEdit: (patch: ReceiptPatch | ((latest: Receipt) => ReceiptPatch)) => void;
   flushEdits: () => Promise<boolean>;
+  hasQueuedEdits: () => boolean;
   setParsable: (label: string, isParsable: boolean) => void;
   /** Resolves to whether the store holds exactly what the form shows. If not, it tells the user. */
   finishEditing: () => Promise<boolean>;
@@ -89,6 +90,7 @@ export function useCreateReceiptEditor(storedReceipt: ValidatedReceipt): Receipt
     unparsableLabels,
     queueEdit,
     flushEdits,
+    hasQueuedEdits: () => getQueuedPatch() !== null,
     commitEdit(patch) {
       queueEdit(typeof patch === 'function' ? patch(getLatestReceipt()) : patch);
       void flushEdits();
