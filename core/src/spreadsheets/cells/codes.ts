@@ -97,7 +97,7 @@ const CURRENCY_PATTERNS: readonly [RegExp, string][] = [
 ];
 
 export const parseCurrency: CodeParser<string> = (text) => {
-  const code = text.toUpperCase();
-  if (code in CURRENCY_LABELS) return code;
-  return CURRENCY_PATTERNS.find(([pattern]) => pattern.test(text))?.[1] ?? null;
+  const name = text.replace(/\./g, '').toUpperCase();
+  if (name in CURRENCY_LABELS) return name;
+  return CURRENCY_PATTERNS.find(([pattern]) => pattern.test(name))?.[1] ?? null;
 };

@@ -26,6 +26,12 @@ describe('rejects', () => {
     ],
     ['an .xls file', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1), { code: 'legacyWorkbook' }],
     [
+      'an .xls file that holds HTML',
+      '<table><tr><td>NCF</td></tr></table>',
+      { code: 'legacyWorkbook' },
+    ],
+    ['an Excel 2003 XML file', '<?xml version="1.0"?>\n<Workbook/>', { code: 'legacyWorkbook' }],
+    [
       'a 608',
       '608|130999996|202612|1\nB0100000008|20261211|04',
       { code: 'unsupportedForm', params: { form: '608' } },

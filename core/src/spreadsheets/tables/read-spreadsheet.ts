@@ -11,6 +11,9 @@ import type { Table } from './table.ts';
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** The container of an .xls file, and of an .xlsx file that has a password. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+/** Many billing programs write an HTML table or Excel 2003 XML, and name the file .xls. */
+const MARKUP_TABLE_START =
+  /^\s*(<\?xml[^>]*>\s*)?<(!doctype html|html|meta|style|div|table|\?mso-application|Workbook)\b/i;
 
 /** Leaves room for empty and total rows. The preview applies the exact limit to invoice rows. */
 const MAX_LINE_COUNT = LIMITS.rowsPerImport * 10;
@@ -26,6 +29,7 @@ function readTextTables(bytes: Uint8Array): Table[] {
   const lines = ensureString(bytes).split(/\r\n?|\n/, MAX_LINE_COUNT + 1);
   if (lines.length > MAX_LINE_COUNT) throw new SpreadsheetError({ code: 'tooManyRows' });
   const text = lines.join('\n');
+  if (MARKUP_TABLE_START.test(text)) throw new SpreadsheetError({ code: 'legacyWorkbook' });
   const table = readDgiiTable(text) ?? readCsvTable(text);
   return table ? [table] : [];
 }
