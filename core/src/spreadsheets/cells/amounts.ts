@@ -31,6 +31,12 @@ function roundToStorable(decimalText: string): Money | null {
   return moneySchema.safeParse(amount).success ? amount : null;
 }
 
+function convertNumber(value: number): Money | null {
+  const fixedText = value.toFixed(2);
+  const needsNoRounding = Number(fixedText) === value && PLAIN_AMOUNT.test(fixedText);
+  return needsNoRounding ? fixedText : roundToStorable(value.toPrecision(EXCEL_PRECISION));
+}
+
 function parseNumber(text: string, decimalMark: DecimalMark): Money | null {
   const match = NUMBER_PATTERNS[decimalMark].exec(text);
   if (!match) return null;
@@ -51,10 +57,8 @@ function createExactReadings(amount: Money | null, isNegative: boolean): AmountR
 
 /** Unlike a typed amount, a cell can be negative and can have any number of decimals. */
 export function parseAmountCell(cell: Cell): AmountReadings {
-  if (typeof cell === 'number') {
-    const decimalText = Math.abs(cell).toPrecision(EXCEL_PRECISION);
-    return createExactReadings(roundToStorable(decimalText), cell < 0);
-  }
+  if (typeof cell === 'number') return createExactReadings(convertNumber(Math.abs(cell)), cell < 0);
+
   // Most cells need neither cleaning nor rounding.
   const plainMark = PLAIN_AMOUNT.exec(cell)?.[1];
   if (plainMark) {

@@ -1,10 +1,13 @@
 import { expect, test } from 'vitest';
 import { parseAmountCell } from './amounts.ts';
-import { parseExpenseType, parsePaymentMethod } from './codes.ts';
+import { parseCurrency, parseExpenseType, parsePaymentMethod } from './codes.ts';
 import { detectDateOrder, parseDateCell } from './dates.ts';
 
 test.each([
   [180.00499999999997, '180.01'],
+  [1180.5, '1180.50'],
+  [1.005, '1.01'],
+  [1e14, null],
   ['222.2208', '222.22'],
   ["1'180.50", '1180.50'],
   ['RD$ -', '0.00'],
@@ -38,7 +41,7 @@ test.each([
   [['12/03/2026', '12/04/2026'], null],
   [['15/12/2026', '12/16/2026'], null],
 ])('detects in %j, for December, the order %j', (cells, expected) => {
-  expect(detectDateOrder(cells, '202612')).toBe(expected);
+  expect(detectDateOrder(cells.map(parseDateCell), '202612')).toBe(expected);
 });
 
 test.each([
@@ -61,4 +64,14 @@ test.each([
   ['Varios', null],
 ])('parses the expense type %j as %j', (text, expected) => {
   expect(parseExpenseType(text)).toBe(expected);
+});
+
+test.each([
+  ['DOP.', 'DOP'],
+  ['R.D.$', 'DOP'],
+  ['U.S.D.', 'USD'],
+  ['Dólares', 'USD'],
+  ['$', null],
+])('parses the currency %j as %j', (text, expected) => {
+  expect(parseCurrency(text)).toBe(expected);
 });

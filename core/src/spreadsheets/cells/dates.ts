@@ -5,7 +5,7 @@ import { normalizeWords, type Cell } from './cell.ts';
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
 /** The day under each order, or null where the text is invalid in that order. */
-type DateReadings = Record<DateOrder, Day | null>;
+export type DateReadings = Record<DateOrder, Day | null>;
 
 const EXCEL_EPOCH: Day = '1899-12-30';
 /** Excel's serial numbers for 2000-01-01 and 2099-12-31. */
@@ -68,13 +68,14 @@ export function parseDateCell(cell: Cell): DateReadings {
 }
 
 /**
- * Returns the order that the dates in `cells` require. When either order is valid for all of them,
+ * Returns the order that `dates` require. When either order is valid for all of them,
  * the Dominican order applies only if it puts every date in `expectedPeriod`.
  */
-export function detectDateOrder(cells: readonly Cell[], expectedPeriod: Period): DateOrder | null {
-  const readings = cells
-    .map(parseDateCell)
-    .filter(({ dayFirst, monthFirst }) => dayFirst !== monthFirst);
+export function detectDateOrder(
+  dates: readonly DateReadings[],
+  expectedPeriod: Period,
+): DateOrder | null {
+  const readings = dates.filter(({ dayFirst, monthFirst }) => dayFirst !== monthFirst);
   const requiresDayFirst = readings.some(({ monthFirst }) => monthFirst === null);
   const requiresMonthFirst = readings.some(({ dayFirst }) => dayFirst === null);
   if (requiresMonthFirst) return requiresDayFirst ? null : 'monthFirst';

@@ -1,10 +1,12 @@
-import type { Row, Sheet as XlsxSheet } from 'write-excel-file/universal-single-thread';
+import type { Cell, Row, Sheet as XlsxSheet } from 'write-excel-file/universal-single-thread';
 import type { AnnexA } from '../../filings/annex-a.ts';
 import type { Filing } from '../../filings/prepare-filing.ts';
 import type { Receipt } from '../../receipts/receipt.ts';
 import type { ConsumerSummary } from '../../records/consumer-total.ts';
 import { ANNEX_A_LABELS, type AnnexABox } from '../../regime/annex-a-map.ts';
 import { FORM_LABELS } from '../../regime/labels.ts';
+import type { LayoutColumn } from '../../regime/layouts.ts';
+import { ZERO } from '../../values/money.ts';
 import {
   CELL_FACTORIES,
   createAmountCell,
@@ -42,6 +44,16 @@ function createSheet({ business, period }: MonthReport, content: SheetContent): 
   };
 }
 
+/** A zero in these says that the ITBIS is claimed, which an import cannot tell from a blank. */
+const EXPLICIT_ZERO_COLUMN_IDS = ['itbisCost', 'itbisProportional'];
+
+/** Half of a row's cells are empty or zero, and the time to write a workbook is per cell. */
+function createFilingCell({ id, type }: LayoutColumn, value: string | null): Cell {
+  const isUnusedAmount =
+    type === 'amount' && value === ZERO && !EXPLICIT_ZERO_COLUMN_IDS.includes(id);
+  return value === null || isUnusedAmount ? null : CELL_FACTORIES[type](value);
+}
+
 /** DGII's columns in their order. The 606 and 607 carry no names, so a last column adds them. */
 export function createFilingSheet(
   report: MonthReport,
@@ -62,7 +74,7 @@ export function createFilingSheet(
     title: `Formato ${form} · ${FORM_LABELS[form].es}`,
     columns: sheetColumns,
     rows: filing.rows.map(({ recordId, cells }) => [
-      ...columns.map(({ type }, index) => CELL_FACTORIES[type](cells[index] ?? null)),
+      ...columns.map((column, index) => createFilingCell(column, cells[index] ?? null)),
       ...(hasNameColumn ? [createTextCell(nameById.get(recordId) ?? null)] : []),
     ]),
   });

@@ -57,7 +57,7 @@ test('writes ids and codes as text, dates as dates and amounts as numbers', asyn
     null,
     new Date('2026-12-10'),
     null,
-    0,
+    null,
     1000,
   ]);
 });

@@ -42,7 +42,7 @@ export interface ImportedPayment {
 export interface ImportRow {
   number: number;
   outcome: RowOutcome;
-  /** The row's first cells, which identify a row that has no `receipt`. */
+  /** The first cells of a row that has no `receipt`; otherwise empty. */
   excerpt: string;
   /** For a payment, the recorded receipt with the payment applied. Otherwise its id is temporary. */
   receipt: Receipt | null;

@@ -23,6 +23,9 @@ import { readCounterparty } from './read-counterparty.ts';
 import { readAmount, readDay, type RowContext } from './read-values.ts';
 import type { RowReader } from './row-reader.ts';
 
+/** The fields that divide an amount between goods and services. */
+const SPLIT_FIELDS = ['amountGoods', 'amountServices', 'foreignAmounts'];
+
 function readPayment(context: RowContext, amounts: InvoiceAmounts): ReceiptPatch {
   const paymentSplit = { ...ZERO_PAYMENT_SPLIT };
   for (const column of PAYMENT_COLUMNS) paymentSplit[column] = readAmount(context, column) ?? ZERO;
@@ -92,8 +95,7 @@ function readForeignAmounts({ reader }: RowContext, foreignAmounts: InvoiceAmoun
 
 export interface RowFields {
   fields: ReceiptPatch;
-  /** The names of the fields that the row states, which supplier memory must not replace. */
-  statedFields: string[];
+  isSplitStated: boolean;
 }
 
 /** The result is meaningful only if `reader` has no problems afterwards. */
@@ -106,7 +108,7 @@ export function readFields(
   const currency = reader.parseText('currency', parseCurrency) ?? 'DOP';
   const context = { reader, conventions, ncf, currency };
   const { amounts, printedTotal, isSplitStated } = readInvoiceAmounts(context);
-  const details: ReceiptPatch = {
+  const fields: ReceiptPatch = {
     ncf,
     currency,
     printedTotal,
@@ -119,14 +121,15 @@ export function readFields(
     ...readCounterparty(context),
     ...readWithholdings(context),
     ...readPayment(context, amounts),
+    ...(currency === 'DOP' ? amounts : readForeignAmounts(context, amounts)),
   };
-  const fieldNames = Object.keys(details) as (keyof ReceiptPatch)[];
-  const statedFields = fieldNames.filter((name) => details[name] !== undefined);
-  return {
-    fields: {
-      ...details,
-      ...(currency === 'DOP' ? amounts : readForeignAmounts(context, amounts)),
-    },
-    statedFields: isSplitStated ? [...statedFields, 'amountGoods'] : statedFields,
-  };
+  return { fields, isSplitStated };
+}
+
+/** Lists the fields that the row states, which supplier memory must not replace. */
+export function listStatedFields({ fields, isSplitStated }: RowFields): string[] {
+  return Object.entries(fields)
+    .filter(([, value]) => value !== undefined)
+    .map(([name]) => name)
+    .filter((name) => isSplitStated || !SPLIT_FIELDS.includes(name));
 }

@@ -174,6 +174,21 @@ test("fills in from the supplier's last receipt only what the row does not state
 });
 
 test.each([
+  [{}, '1000.00'],
+  [{ Moneda: 'USD', 'Tasa de cambio': '60' }, '60000.00'],
+  [{ Bienes: '1000' }, '0.00'],
+])(
+  'gives the row %j of a supplier of services an amountServices of %s',
+  async (cells, expected) => {
+    const receipts = [createPurchase({ amountServices: '1000.00' })];
+
+    const { receipt } = await previewRow({ Proveedor: '', ...cells }, { receipts });
+
+    expect(receipt.amountServices).toBe(expected);
+  },
+);
+
+test.each([
   ['the month of its date', '15/11/2026', null, '202611'],
   ['the chosen month', '15/11/2026', '202701', '202701'],
   ['the active month when its date is in the future', '15/11/2062', null, '202612'],

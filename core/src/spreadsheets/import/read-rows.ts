@@ -5,10 +5,11 @@ import { FIRST_PERIOD } from '../../regime/thresholds.ts';
 import type { Day } from '../../values/day.ts';
 import { getPeriod, type Period } from '../../values/period.ts';
 import { sanitizeText } from '../../values/text.ts';
+import type { TableRow } from '../tables/table.ts';
 import { detectConventions } from './conventions.ts';
 import type { ImportInput, ImportRow } from './import-row.ts';
 import type { ImportQuestion } from './notices.ts';
-import { readFields, type RowFields } from './read-fields.ts';
+import { listStatedFields, readFields, type RowFields } from './read-fields.ts';
 import { getRowKind, isVoided } from './row-kind.ts';
 import { RowReader } from './row-reader.ts';
 
@@ -41,37 +42,43 @@ function getPeriodOfDate(
 function createReceiptBuilder(input: ImportInput): (rowNumber: number, row: RowFields) => Receipt {
   const { business, form, period } = input;
   const receiptsByTaxId = groupRecentReceipts(input);
-  return (rowNumber, { fields, statedFields }) => {
+  return (rowNumber, row) => {
     const receipt = buildReceipt({
-      ...fields,
       id: `row-${rowNumber}`,
       businessId: business.id,
       form,
-      period: period ?? getPeriodOfDate(fields.issueDate, input),
+      period: period ?? getPeriodOfDate(row.fields.issueDate, input),
       sourceType: 'import',
       createdAt: PREVIEW_CREATED_AT,
+      // Last, because V8 is several times slower at adding properties after a spread.
+      ...row.fields,
     });
     const previousReceipts = receiptsByTaxId.get(receipt.counterpartyTaxId);
     if (!previousReceipts) return receipt;
-    const patch = recallCounterparty({ receipt, previousReceipts, typedFields: statedFields });
+    const patch = recallCounterparty({
+      receipt,
+      previousReceipts,
+      typedFields: listStatedFields(row),
+    });
     return buildReceipt({ ...receipt, ...patch });
   };
 }
 
+function createExcerpt({ cells }: TableRow): string {
+  return sanitizeText(cells.filter((cell) => cell !== '').join(' · '), EXCERPT_LENGTH);
+}
+
 function createRow(
   { row }: RowReader,
-  result: Partial<ImportRow> & Pick<ImportRow, 'outcome'>,
+  {
+    outcome,
+    receipt = null,
+    problems = [],
+    remarks = [],
+  }: Partial<ImportRow> & Pick<ImportRow, 'outcome'>,
 ): ImportRow {
-  const excerpt = sanitizeText(row.cells.filter((cell) => cell !== '').join(' · '), EXCERPT_LENGTH);
-  return {
-    number: row.number,
-    excerpt,
-    receipt: null,
-    issues: [],
-    problems: [],
-    remarks: [],
-    ...result,
-  };
+  const excerpt = receipt ? '' : createExcerpt(row);
+  return { number: row.number, outcome, excerpt, receipt, issues: [], problems, remarks };
 }
 
 function listFirstQuestions(readers: readonly RowReader[]): ImportQuestion[] {

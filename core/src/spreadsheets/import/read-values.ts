@@ -54,7 +54,7 @@ export function readDay({ reader, conventions }: RowContext, columnId: ColumnId)
   const cell = reader.getCell(columnId);
   if (cell === '') return null;
 
-  const readings = parseDateCell(cell);
+  const readings = conventions.readingsByDateCell.get(cell) ?? parseDateCell(cell);
   const { dayFirst, monthFirst } = readings;
   if (dayFirst === null && monthFirst === null) reader.reportProblem('invalidDate', columnId);
   if (dayFirst === null || monthFirst === null || dayFirst === monthFirst)

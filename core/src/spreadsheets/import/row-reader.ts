@@ -29,12 +29,14 @@ export class RowReader {
   /** Returns "" for a blank cell and for a column that the table lacks. */
   getCell(columnId: ColumnId): Cell {
     const columnIndex = this.source.mapping.indexOf(columnId);
-    const cell = columnIndex === -1 ? '' : (this.row.cells[columnIndex] ?? '');
+    if (columnIndex === -1) return '';
+    const cell = this.row.cells[columnIndex] ?? '';
     return isBlank(cell) ? '' : cell;
   }
 
   getText(columnId: ColumnId, maxLength: number = LIMITS.identifierLength): string {
-    return sanitizeText(String(this.getCell(columnId)), maxLength).replace(/\s+/g, ' ');
+    const cell = this.getCell(columnId);
+    return cell === '' ? '' : sanitizeText(String(cell), maxLength).replace(/\s+/g, ' ');
   }
 
   /** Returns undefined for a blank cell, and after it reports text that `parse` rejects. */

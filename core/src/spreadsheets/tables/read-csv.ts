@@ -26,10 +26,10 @@ function findDelimiter(text: string): string | undefined {
 /** An unquoted delimiter in a name or an amount shifts the rest of its row. */
 function markMisalignedRows({ headings, rows }: Table): TableRow[] {
   const hasTrailingDelimiters = rows.every(({ cells }) => cells.length > headings.length);
-  return rows.map((row) => {
-    const extraCells = row.cells.slice(headings.length);
+  return rows.map(({ number, cells }) => {
+    const extraCells = cells.slice(headings.length);
     const isMisaligned = extraCells.some((cell) => cell !== '' || !hasTrailingDelimiters);
-    return { ...row, isMisaligned };
+    return { number, cells, isMisaligned };
   });
 }
 

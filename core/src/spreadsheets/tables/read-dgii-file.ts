@@ -29,6 +29,10 @@ export function readDgiiTable(text: string): Table | null {
     filerTaxId,
     period: periodSchema.safeParse(period).data ?? null,
     headings,
-    rows: rows.map((row) => ({ ...row, isMisaligned: row.cells.length !== headings.length })),
+    rows: rows.map(({ number, cells }) => ({
+      number,
+      cells,
+      isMisaligned: cells.length !== headings.length,
+    })),
   };
 }
