@@ -1,28 +1,16 @@
 import { formatAmount, multiplyMoney, subtractMoney, sumMoney } from '@cuadre/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createPageText, getValues } from '../../../test/fixtures/page-text.ts';
+import { createPageText, formatTable, getValues } from '../../../test/fixtures/page-text.ts';
 import { CONFIDENCE } from '../fields/finding.ts';
 import { buildRows } from '../layout/rows.ts';
 import { collectAlignedFigures } from './align-figures.ts';
 import { convertToMoney } from './cents.ts';
 import { selectAmounts } from './select-amounts.ts';
 
-/** In `table`, a semicolon ends a row and a bar ends a cell. Amounts are aligned to the right. */
 function readAmounts(table, options) {
-  const lines = table.split(';').map((row) => {
-    const [label, ...values] = row.split('|').map((cell) => cell.trim());
-    return (
-      label.padEnd(26) +
-      values
-        .map((value) => value.padStart(16))
-        .join('')
-        .padStart(48)
-    );
-  });
-  return selectAmounts(
-    collectAlignedFigures(buildRows([createPageText(lines.join('\n'), options)])),
-  );
+  const rows = buildRows([createPageText(formatTable(table), options)]);
+  return selectAmounts(collectAlignedFigures(rows));
 }
 
 describe('total and ITBIS', () => {

@@ -2,6 +2,7 @@ import type { ReadingNotice } from '@cuadre/core';
 import { collectAlignedFigures } from '../amounts/align-figures.ts';
 import { convertToCents } from '../amounts/cents.ts';
 import type { Figures } from '../amounts/figures.ts';
+import { deductInsurerShare } from '../amounts/insurer-share.ts';
 import { selectAmounts } from '../amounts/select-amounts.ts';
 import type { QrLink } from '../ecf/qr-link.ts';
 import { findStatedCurrency } from '../fields/currency.ts';
@@ -66,10 +67,11 @@ export function parseDominicanInvoice(
   const titles = findTitles(rows);
   const figures = collectAlignedFigures(rows);
   const ncfs = selectNcfs(findNcfCandidates(rows), titles);
+  const amounts = reclassifyInsuranceTax(rows, readAmounts(rows, figures, qrTotal));
   const values = {
     ...ncfs,
     ...findDates(rows, { ...options, ncf: ncfs.ncf?.value }),
-    ...reclassifyInsuranceTax(rows, readAmounts(rows, figures, qrTotal)),
+    ...deductInsurerShare(rows, figures.amounts, amounts, qrTotal !== undefined),
   };
   const taxIds = assignTaxIds(findTaxIdCandidates(rows), {
     ...options,
