@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
+import { getToday } from '@cuadre/core';
 import pLimit from 'p-limit';
 import { createReaderPool, type InvoiceReader, ReadError } from './index.ts';
 
@@ -10,7 +11,8 @@ async function readInvoiceFile(reader: InvoiceReader, file: string): Promise<obj
   try {
     // npm runs scripts in the repository root, and INIT_CWD is where the command was typed.
     const bytes = await readFile(path.resolve(process.env.INIT_CWD ?? '', file));
-    const { fields, confidence, notices } = await reader.readInvoice([bytes]);
+    const options = { today: getToday(new Date()) };
+    const { fields, confidence, notices } = await reader.readInvoice([bytes], options);
     return { file, fields, confidence, notices };
   } catch (error) {
     if (error instanceof ReadError) return { file, error: error.code, message: error.message };

@@ -7,6 +7,8 @@ import { matchSpans, type Span, type SpanMatch } from '../layout/spans.ts';
 export interface DateCandidate {
   dayFirst: Day | null;
   monthFirst: Day | null;
+  /** The reading of "26/04/03" as 3 April 2026. Null unless both ends have two digits. */
+  yearFirst: Day | null;
   span: Span;
   /** Whether a separator is missing, so that only a label shows this to be a date. */
   isDamaged: boolean;
@@ -72,7 +74,9 @@ function readDate({ span, groups }: SpanMatch, isDamaged: boolean): DateCandidat
   const month = Number(groups.month ?? groups.isoMonth ?? classifyMonth(groups.monthName ?? ''));
   const dayFirst = createDay(year, month, day);
   const monthFirst = groups.month === undefined ? dayFirst : createDay(year, day, month);
-  return { dayFirst, monthFirst, span, isDamaged };
+  const isReversible = groups.year?.length === 2 && groups.day?.length === 2;
+  const yearFirst = isReversible ? createDay(2000 + day, month, year - 2000) : null;
+  return { dayFirst, monthFirst, yearFirst, span, isDamaged };
 }
 
 /** A slashed zero is read as 6, 8 or 9, with which no day, month or century starts. */

@@ -26,6 +26,7 @@ const classifyLabel = createClassifier({
 
 export interface LabeledDate {
   value: Day;
+  yearFirst: Day | null;
   span: Span;
   label: ReturnType<typeof classifyLabel>;
   isDamaged: boolean;

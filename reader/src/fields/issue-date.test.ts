@@ -81,7 +81,32 @@ describe('issue date', () => {
   });
 
   it('flags a date before series B existed', () => {
-    expect(parseText('NCF B0100007315\nFecha: 26/09/07').fields.issueDate.needsReview).toBe(true);
+    expect(parseText('NCF B0100007315\nFecha: 26/09/2007').fields.issueDate.needsReview).toBe(true);
+  });
+
+  it.each([
+    ['years old', 'Fecha: 26/09/20', '2026-09-20'],
+    ['in the future', '26/09/29 10:58', '2026-09-29'],
+    ['older than its NCF', 'NCF B0100007315\nFecha: 26/09/07', '2026-09-07'],
+    ['in another order than the expiry', 'Fecha: 26/09/25\nVence: 27/12/31', '2026-09-25'],
+    ['unlike its copy with a full year', 'Fecha: 26/09/25\nFirma: 25/09/2026', '2026-09-25'],
+  ])('reads the year first, and flags it, if the date would be %s', (_, text, expected) => {
+    const { issueDate } = parseText(text, { today: '2026-10-02' }).fields;
+    expect(issueDate).toMatchObject({ value: expected, needsReview: true });
+  });
+
+  it("flags last year's date if it is a recent one with the year first", () => {
+    const { issueDate } = parseText('Fecha: 26/09/25', { today: '2026-09-25' }).fields;
+    expect(issueDate).toMatchObject({ value: '2025-09-26', needsReview: true });
+  });
+
+  it.each([
+    ['Fecha: 25/09/26', '2026-09-25'],
+    ['Fecha: 27/09/26', '2026-09-27'],
+    ['Fecha: 26/09/25\nVence: 31/12/26', '2025-09-26'],
+  ])('trusts the day first in %j', (text, expected) => {
+    const { issueDate } = parseText(text, { today: '2026-10-02' }).fields;
+    expect(issueDate).toMatchObject({ value: expected, needsReview: false });
   });
 
   it('swaps the day and the month of a date that would be in the future', () => {

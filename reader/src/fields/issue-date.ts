@@ -1,4 +1,4 @@
-import { countDaysBetween, type Day } from '@cuadre/core';
+import { countDaysBetween } from '@cuadre/core';
 import { hasDecimalAmount } from '../layout/fold-text.ts';
 import type { Row } from '../layout/rows.ts';
 import { getLowestConfidence, getText, isRecognized } from '../layout/spans.ts';
@@ -15,14 +15,18 @@ import {
 import { isDigitConfusion } from './digit-confusions.ts';
 import { applyVerdict, rankByScore, sumWeights, type Findings } from './finding.ts';
 import { isNoteNcf } from './ncf.ts';
+import {
+  MAX_PLAUSIBLE_AGE_DAYS,
+  predatesNcf,
+  resolveYearPosition,
+  type DateContext,
+} from './year-first-date.ts';
 
 type DateOrder = 'dayFirst' | 'monthFirst';
 
-interface DateOptions {
-  today?: Day;
+interface DateOptions extends DateContext {
   /** The order that is usual in the issuer's country. */
   defaultOrder?: DateOrder;
-  ncf?: string;
 }
 
 const LABEL_SCORES = {
@@ -61,8 +65,6 @@ interface ScoredDate extends LabeledDate {
 const MIN_SCORE = 0.2;
 const MIN_CLEAR_SCORE = 2;
 const MIN_SCORE_MARGIN = 1.4;
-const FIRST_SERIES_B_DAY = '2018-05-01';
-const MAX_PLAUSIBLE_AGE_DAYS = 3 * 365;
 
 /** A date such as 25/12/2026 shows the order that the document uses. */
 function inferOrder(candidates: DateCandidate[]): DateOrder | undefined {
@@ -75,21 +77,22 @@ function labelDates(rows: Row[], { today, defaultOrder = 'dayFirst' }: DateOptio
   const candidates = findDateCandidates(rows);
   const order = inferOrder(candidates) ?? defaultOrder;
   return candidates.flatMap((candidate) => {
-    const { span, isDamaged, dayFirst, monthFirst } = candidate;
+    const { span, isDamaged, dayFirst, monthFirst, yearFirst } = candidate;
     const readings = [candidate[order], dayFirst, monthFirst].filter((day) => day !== null);
     const value = readings.find((day) => !today || day <= today) ?? readings[0];
     if (!value) return [];
     // One misread digit can make a date valid in the unusual order only.
     const usualValue = candidate[defaultOrder];
     const isOrderUncertain = usualValue === null ? isRecognized(span) : value !== usualValue;
-    return [{ value, span, isDamaged, isOrderUncertain, label: findDateLabel(rows, span) }];
+    const label = findDateLabel(rows, span);
+    return [{ value, yearFirst, span, isDamaged, isOrderUncertain, label }];
   });
 }
 
 function getFeatures(
   date: LabeledDate,
   dates: LabeledDate[],
-  { today, ncf = '' }: DateOptions,
+  { today, ncf }: DateOptions,
 ): DateFeatures {
   const { value, span, isDamaged } = date;
   const hasTime = isFollowedByTime(span);
@@ -109,7 +112,7 @@ function getFeatures(
       !hasTime &&
       !others.some((other) => other.value > value && isYearEnd(other.value)),
     isFuture: today !== undefined && value > today,
-    predatesNcf: /^[BE]/.test(ncf) && value < FIRST_SERIES_B_DAY,
+    predatesNcf: predatesNcf(value, ncf),
     // A fiscal printer also prints the date of the resolution that authorized it.
     isLongBeforeOthers:
       date.label !== 'issue' &&
@@ -171,9 +174,13 @@ export function findDates(
   const [best, ...others] = ranking;
   if (!best || best.score < MIN_SCORE) return { modifiedIssueDate };
 
+  const resolvedValue = resolveYearPosition(best, others, options);
   const rating = applyVerdict(best.confidence, {
     isCorroborated: best.features.isRepeated,
-    isContested: isContested(best, others),
+    isContested: resolvedValue !== undefined || isContested(best, others),
   });
-  return { issueDate: { ...best, ...rating }, modifiedIssueDate };
+  return {
+    issueDate: { ...best, ...rating, value: resolvedValue ?? best.value },
+    modifiedIssueDate,
+  };
 }
