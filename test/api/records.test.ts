@@ -110,6 +110,18 @@ describe('receipt status', () => {
     expect(body.issues.map(({ code }) => code)).toContain('duplicateDocument');
   });
 
+  it('is an error on only the later of two duplicates in one list', async () => {
+    const account = await createAccount(server);
+    const first = buildReceiptInput(account.businessId, { createdAt: '2026-12-16T10:00:00.000Z' });
+    const second = { ...first, id: randomUUID(), createdAt: undefined };
+    await account.client.post('/receipts', first);
+    await account.client.post('/receipts', second);
+    const { body } = await account.client.get(`/receipts?businessId=${account.businessId}`);
+    expect(body.receipts.filter(({ status }) => status === 'error')).toMatchObject([
+      { id: second.id },
+    ]);
+  });
+
   it('ignores a status that the caller sends', async () => {
     const input = buildReceiptInput(businessId, { ncf: 'B0100012', status: 'valid', issues: [] });
     const { body } = await client.post('/receipts', input);
@@ -194,4 +206,19 @@ it('reports a deletion, the user and the usage in the changes', async () => {
     user,
     usage: [{ businessId, count: 1, limit: 5 }],
   });
+});
+
+it("moves a cursor that is past the account's last write back to that write", async () => {
+  const { client } = await createAccount(server);
+  expect((await client.get('/changes?cursor=50')).body).toMatchObject({
+    cursor: 1,
+    hasMore: false,
+  });
+});
+
+it("takes no revision for a write that is refused because its id is another user's", async () => {
+  const { id } = (await client.post('/receipts', buildReceiptInput(businessId))).body;
+  const other = await createAccount(server);
+  await other.client.post('/receipts', buildReceiptInput(other.businessId, { id }));
+  expect((await other.client.get('/changes')).body.cursor).toBe(1);
 });

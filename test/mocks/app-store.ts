@@ -14,7 +14,11 @@ const STATUS_PATH = /^\/(Production|Sandbox)\/inApps\/v1\/subscriptions\/([^/]+)
 /** Mocks "Get All Subscription Statuses" of the App Store Server API, in both environments. */
 export async function startMockAppStore() {
   const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const credentials = { issuerId: 'issuer-id', keyId: 'KEY1234567', privateKey };
+  const credentials = {
+    issuerId: 'issuer-id',
+    keyId: 'KEY1234567',
+    privateKey: privateKey.export({ type: 'pkcs8', format: 'pem' }),
+  };
   const subscriptions = new Map<string, AppleSubscription>();
   /** An HTTP status with which an environment answers every request. */
   const failures: Record<string, number | undefined> = {};

@@ -11,7 +11,10 @@ const ACKNOWLEDGE_PATH = new RegExp(
 /** Mocks Google's OAuth token endpoint and the subscription calls of the Play Developer API. */
 export async function startMockGooglePlay() {
   const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
-  const credentials = { clientEmail: 'billing@cuadre.test', privateKey };
+  const credentials = {
+    clientEmail: 'billing@cuadre.test',
+    privateKey: privateKey.export({ type: 'pkcs8', format: 'pem' }),
+  };
   const accessToken = randomUUID();
   const purchases = new Map<string, Record<string, unknown>>();
   /** An HTTP status with which the API answers every request. */

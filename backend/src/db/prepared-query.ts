@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Executor } from './database.ts';
 
 /** The value of each `sql.placeholder` in a query, by name. */
@@ -6,6 +7,17 @@ export type PlaceholderValues = Record<string, unknown>;
 
 interface PreparedQuery<Result> {
   execute(values: PlaceholderValues): Promise<Result>;
+}
+
+/**
+ * Returns the values of a prepared INSERT or UPDATE: for each column, a placeholder of its name.
+ * The driver encodes them, because Drizzle's own encoder for a timestamp placeholder throws on null.
+ */
+export function createColumnPlaceholders<Name extends string>(
+  columnNames: Name[],
+): Record<Name, SQL> {
+  const entries = columnNames.map((name) => [name, sql`${sql.placeholder(name)}`]);
+  return Object.fromEntries(entries) as Record<Name, SQL>;
 }
 
 /** For a query that most requests run: Drizzle builds it, and PostgreSQL parses it, only once. */

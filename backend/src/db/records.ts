@@ -9,11 +9,16 @@ import {
 } from '@cuadre/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from './database.ts';
-import { definePreparedQuery, type PlaceholderValues } from './prepared-query.ts';
+import {
+  createColumnPlaceholders,
+  definePreparedQuery,
+  type PlaceholderValues,
+} from './prepared-query.ts';
 import { businesses } from './schema/businesses.ts';
 import { consumerTotals } from './schema/consumer-totals.ts';
 import { exportJobs } from './schema/export-jobs.ts';
 import { receipts } from './schema/receipts.ts';
+import { users } from './schema/users.ts';
 import { voidedNcfs } from './schema/voided-ncfs.ts';
 
 export const RECORD_TABLES = { businesses, receipts, voidedNcfs, consumerTotals, exportJobs };
@@ -41,10 +46,9 @@ export interface OwnerScope {
 }
 
 export type RecordTable = (typeof RECORD_TABLES)[CollectionName];
-export type SortKey = 'id' | 'revision';
 
-/** Every read of a record table goes through this filter. */
-export function buildOwnerFilter(table: RecordTable, filter: SQL | undefined): SQL | undefined {
+/** Every query on a record table goes through this filter. */
+export function buildOwnerFilter(table: RecordTable, filter?: SQL): SQL | undefined {
   return and(eq(table.userId, sql.placeholder('userId')), filter);
 }
 
@@ -52,7 +56,6 @@ export function buildOwnerFilter(table: RecordTable, filter: SQL | undefined): S
 export function defineRecordQuery<Name extends CollectionName>(
   name: Name,
   filter: SQL | undefined,
-  orderBy: SortKey = 'id',
 ): (scope: OwnerScope, values?: PlaceholderValues) => Promise<RecordRow<Name>[]> {
   const table: RecordTable = RECORD_TABLES[name];
   const { id, userId, fields, revision, updatedAt, deletedAt } = table;
@@ -61,7 +64,7 @@ export function defineRecordQuery<Name extends CollectionName>(
       .select({ id, userId, fields, revision, updatedAt, deletedAt })
       .from(table)
       .where(buildOwnerFilter(table, filter))
-      .orderBy(table[orderBy]),
+      .orderBy(id),
   );
   return async (scope, values) => {
     const rows = await selectRows(scope.executor, { ...values, userId: scope.userId });
@@ -70,22 +73,17 @@ export function defineRecordQuery<Name extends CollectionName>(
   };
 }
 
-type CollectionQueries = { [Name in CollectionName]: ReturnType<typeof defineRecordQuery<Name>> };
-
 /** Defines the same query on every collection. */
-export function defineCollectionQueries(
-  buildFilter: (table: RecordTable) => SQL | undefined,
-  orderBy?: SortKey,
-): CollectionQueries {
-  return Object.fromEntries(
-    COLLECTION_NAMES.map((name) => [
-      name,
-      defineRecordQuery(name, buildFilter(RECORD_TABLES[name]), orderBy),
-    ]),
-  ) as CollectionQueries;
+function defineCollectionQueries<Query>(
+  defineQuery: (name: CollectionName) => Query,
+): Record<CollectionName, Query> {
+  const entries = COLLECTION_NAMES.map((name) => [name, defineQuery(name)]);
+  return Object.fromEntries(entries) as Record<CollectionName, Query>;
 }
 
-const QUERIES_BY_ID = defineCollectionQueries((table) => eq(table.id, sql.placeholder('id')));
+const QUERIES_BY_ID = defineCollectionQueries((name) =>
+  defineRecordQuery(name, eq(RECORD_TABLES[name].id, sql.placeholder('id'))),
+);
 
 /** Returns a deleted record too. */
 export async function findRecord<Name extends CollectionName>(
@@ -94,20 +92,34 @@ export async function findRecord<Name extends CollectionName>(
   id: string,
 ): Promise<RecordRow<Name> | undefined> {
   const [row] = await QUERIES_BY_ID[name](scope, { id });
-  return row;
+  return row as RecordRow<Name> | undefined;
 }
 
-/** Returns false, and writes nothing, when `row.id` belongs to another user. */
+const UPSERT_QUERIES = defineCollectionQueries((name) =>
+  definePreparedQuery((executor) => {
+    const table = RECORD_TABLES[name];
+    const changes = createColumnPlaceholders(['fields', 'revision', 'updatedAt', 'deletedAt']);
+    const updateOwner = executor
+      .update(users)
+      .set({ revision: changes.revision })
+      .where(eq(users.id, sql.placeholder('userId')));
+    return executor
+      .with(executor.$with('updated_owner').as(updateOwner))
+      .insert(table)
+      .values({ ...createColumnPlaceholders(['id', 'userId']), ...changes })
+      .onConflictDoUpdate({ target: table.id, set: changes, setWhere: buildOwnerFilter(table) });
+  }),
+);
+
+/**
+ * Stores `row`, and its revision as the owner's latest. Returns false when `row.id` belongs to
+ * another user: the caller must then roll its transaction back.
+ */
 export async function upsertRecord(
-  executor: Executor,
+  transaction: Executor,
   name: CollectionName,
   row: RecordRow<CollectionName>,
 ): Promise<boolean> {
-  const table = RECORD_TABLES[name];
-  const { id, userId, ...changes } = row;
-  const result = await executor
-    .insert(table)
-    .values(row)
-    .onConflictDoUpdate({ target: table.id, set: changes, setWhere: eq(table.userId, userId) });
+  const result = await UPSERT_QUERIES[name](transaction, { ...row });
   return result.rowCount === 1;
 }

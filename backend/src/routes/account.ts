@@ -1,6 +1,6 @@
 import { accountSchema, getToday } from '@cuadre/core';
 import * as z from 'zod';
-import { createAccountScope } from '../services/account-scope.ts';
+import { runWithAccount } from '../services/account-scope.ts';
 import { exportUserData } from '../services/data-export.ts';
 import { listBusinesses } from '../services/records/reads.ts';
 import { deleteUser } from '../services/users.ts';
@@ -12,7 +12,7 @@ export const registerAccountRoutes: RoutePlugin = async (app, { context }) => {
     { schema: { summary: 'Get the user and their businesses', response: { 200: accountSchema } } },
     async ({ principal: { user } }) => ({
       user,
-      businesses: await listBusinesses(createAccountScope(context, user)),
+      businesses: await runWithAccount(context, user, listBusinesses),
     }),
   );
 

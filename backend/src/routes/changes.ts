@@ -12,6 +12,6 @@ export const registerChangeRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: changesSchema },
       },
     },
-    ({ principal, query }) => getChanges(context, principal.user.id, query.cursor),
+    ({ principal, query }) => getChanges(context, principal, query.cursor),
   );
 };

@@ -8,7 +8,7 @@ import {
   type CollectionName,
 } from '@cuadre/core';
 import * as z from 'zod';
-import { createAccountScope } from '../services/account-scope.ts';
+import { runWithAccount } from '../services/account-scope.ts';
 import type { Principal } from '../services/auth/sessions.ts';
 import {
   defineRecordList,
@@ -55,7 +55,9 @@ const recordRoutes: RoutePlugin<{ name: CollectionName }> = async (app, { contex
   );
 
   app.get(`${path}/:id`, { schema: { summary: 'Get a record', params, response } }, (request) =>
-    getRecord(createAccountScope(context, request.principal.user), name, request.params.id),
+    runWithAccount(context, request.principal.user, (scope) =>
+      getRecord(scope, name, request.params.id),
+    ),
   );
 
   app.put(
@@ -96,8 +98,9 @@ const registerPeriodListRoute: RoutePlugin<{ name: PeriodCollectionName }> = asy
       },
     },
     async ({ principal, query }) => {
-      const scope = createAccountScope(context, principal.user);
-      const { resources, nextCursor } = await listRecords(scope, query);
+      const { resources, nextCursor } = await runWithAccount(context, principal.user, (scope) =>
+        listRecords(scope, query),
+      );
       return { [name]: resources, nextCursor };
     },
   );
@@ -110,7 +113,7 @@ export const registerCollectionRoutes: RoutePlugin = async (app, { context }) =>
       schema: { summary: 'List the businesses', response: { 200: createPageSchema('businesses') } },
     },
     async ({ principal }) => ({
-      businesses: await listBusinesses(createAccountScope(context, principal.user)),
+      businesses: await runWithAccount(context, principal.user, listBusinesses),
       nextCursor: null,
     }),
   );

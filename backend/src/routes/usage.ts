@@ -1,5 +1,5 @@
 import { usageCounterSchema, usageQuerySchema } from '@cuadre/core';
-import { createAccountScope } from '../services/account-scope.ts';
+import { runWithAccount } from '../services/account-scope.ts';
 import { getUsage } from '../services/quota/usage.ts';
 import type { RoutePlugin } from './route-plugin.ts';
 
@@ -14,6 +14,8 @@ export const registerUsageRoutes: RoutePlugin = async (app, { context }) => {
       },
     },
     ({ principal, query }) =>
-      getUsage(createAccountScope(context, principal.user), query.businessId, query.period),
+      runWithAccount(context, principal.user, (scope) =>
+        getUsage(scope, query.businessId, query.period),
+      ),
   );
 };

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { COLLECTION_NAMES, type User } from '@cuadre/core';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context.ts';
-import { definePageQuery } from '../db/record-pages.ts';
+import { defineIdPageQuery } from '../db/record-pages.ts';
 import { subscriptions } from '../db/schema/subscriptions.ts';
 import { createAccountScope, type AccountScope } from './account-scope.ts';
 import { consumeRateLimits } from './rate-limiter.ts';
@@ -10,22 +10,22 @@ import { serializeRecord } from './records/collection.ts';
 
 const FORMAT_VERSION = 1;
 
-const PAGE_QUERIES = new Map(COLLECTION_NAMES.map((name) => [name, definePageQuery(name)]));
+const PAGE_QUERIES = new Map(COLLECTION_NAMES.map((name) => [name, defineIdPageQuery(name)]));
 
 /** Yields the items of a JSON array, a page at a time. */
 async function* generateArrayItems(
   scope: AccountScope,
-  selectPage: ReturnType<typeof definePageQuery>,
+  selectPage: ReturnType<typeof defineIdPageQuery>,
 ): AsyncGenerator<string> {
-  let cursor: string | undefined;
+  let cursor: string | null = null;
   let separator = '';
   do {
-    const { rows, nextCursor } = await selectPage(scope, cursor);
+    const { rows, nextKey } = await selectPage(scope, cursor);
     if (rows.length > 0) {
       yield separator + rows.map((row) => `\n${JSON.stringify(serializeRecord(row))}`).join(',');
       separator = ',';
     }
-    cursor = nextCursor;
+    cursor = nextKey;
   } while (cursor);
 }
 

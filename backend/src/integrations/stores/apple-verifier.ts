@@ -1,7 +1,6 @@
-import type { KeyObject } from 'node:crypto';
 import { APPLICATION_ID, findPlanByProductId } from '@cuadre/core';
 import axios from 'axios';
-import { decodeJwt, SignJWT } from 'jose';
+import { createDecoder, createSigner } from 'fast-jwt';
 import * as z from 'zod';
 import {
   STORE_TIMEOUT_MS,
@@ -19,6 +18,8 @@ const STATUS_GRACE_PERIOD = 4;
 
 /** InvalidTransactionIdError and TransactionIdNotFoundError. */
 const unknownTransactionSchema = z.object({ errorCode: z.literal([4000006, 4040010]) });
+
+const decodeJwt = createDecoder();
 
 // A JWS that comes straight from Apple over TLS needs no signature check.
 const jwsPayloadSchema = z.string().transform((jws): unknown => decodeJwt(jws));
@@ -49,7 +50,8 @@ const statusResponseSchema = z.object({
 interface AppleCredentials {
   issuerId: string;
   keyId: string;
-  privateKey: KeyObject;
+  /** In PEM format. */
+  privateKey: string;
 }
 
 function convertTransaction(
@@ -86,14 +88,14 @@ function parseStatusResponse(body: unknown, now: Date): StoreSubscription | null
   return subscriptions.find(({ hasAccess }) => hasAccess) ?? subscriptions[0] ?? null;
 }
 
-function signBearerToken({ issuerId, keyId, privateKey }: AppleCredentials): Promise<string> {
-  return new SignJWT({ bid: APPLICATION_ID })
-    .setProtectedHeader({ alg: 'ES256', kid: keyId, typ: 'JWT' })
-    .setIssuer(issuerId)
-    .setAudience('appstoreconnect-v1')
-    .setIssuedAt()
-    .setExpirationTime('5m')
-    .sign(privateKey);
+function signBearerToken({ issuerId, keyId, privateKey }: AppleCredentials): string {
+  const signToken = createSigner({
+    key: privateKey,
+    algorithm: 'ES256',
+    kid: keyId,
+    expiresIn: '5m',
+  });
+  return signToken({ iss: issuerId, aud: 'appstoreconnect-v1', bid: APPLICATION_ID });
 }
 
 /** Uses "Get All Subscription Statuses" of the App Store Server API. */
@@ -105,7 +107,7 @@ export function createAppleVerifier(
     async fetchSubscription(transactionId, now) {
       const path = `/inApps/v1/subscriptions/${encodeURIComponent(transactionId)}`;
       const http = axios.create({
-        headers: { Authorization: `Bearer ${await signBearerToken(credentials)}` },
+        headers: { Authorization: `Bearer ${signBearerToken(credentials)}` },
         timeout: STORE_TIMEOUT_MS,
         validateStatus: (status) => [200, 400, 401, 404].includes(status),
       });

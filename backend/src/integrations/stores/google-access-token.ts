@@ -1,7 +1,6 @@
-import type { KeyObject } from 'node:crypto';
 import axios from 'axios';
 import { addSeconds } from 'date-fns/addSeconds';
-import { SignJWT } from 'jose';
+import { createSigner } from 'fast-jwt';
 import * as z from 'zod';
 import { STORE_TIMEOUT_MS } from './purchase-verifier.ts';
 
@@ -12,7 +11,8 @@ const tokenResponseSchema = z.object({ access_token: z.string(), expires_in: z.n
 /** A service account that Play Console allows to view financial data and manage orders. */
 export interface GoogleCredentials {
   clientEmail: string;
-  privateKey: KeyObject;
+  /** In PEM format. */
+  privateKey: string;
 }
 
 /** Returns a function that resolves to an OAuth access token, cached until shortly before expiry. */
@@ -24,15 +24,12 @@ export function createAccessTokenProvider(
 
   return async (now) => {
     if (cached && now < cached.renewAt) return cached.accessToken;
-    const assertion = await new SignJWT({
+    const signAssertion = createSigner({ key: privateKey, algorithm: 'RS256', expiresIn: '5m' });
+    const assertion = signAssertion({
+      iss: clientEmail,
+      aud: tokenUrl,
       scope: 'https://www.googleapis.com/auth/androidpublisher',
-    })
-      .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
-      .setIssuer(clientEmail)
-      .setAudience(tokenUrl)
-      .setIssuedAt()
-      .setExpirationTime('5m')
-      .sign(privateKey);
+    });
     const form = new URLSearchParams({
       grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
       assertion,

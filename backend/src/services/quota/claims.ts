@@ -1,18 +1,59 @@
 import { randomUUID } from 'node:crypto';
 import type { Business } from '@cuadre/core';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { createColumnPlaceholders, definePreparedQuery } from '../../db/prepared-query.ts';
 import { quotaClaims, type QuotaClaimRow } from '../../db/schema/quota-claims.ts';
 import { ApiError } from '../../lib/api-error.ts';
 import type { AccountScope } from '../account-scope.ts';
 import {
-  buildLiveClaimFilter,
-  computeUsage,
-  countCharges,
   getQuotaPeriod,
   getReceiptLimit,
+  getUsage,
+  listBusinessCharges,
+  LIVE_CLAIM_FILTER,
 } from './usage.ts';
 
 type ClaimRequest = Pick<QuotaClaimRow, 'receiptId' | 'filesHash' | 'expiresAt'>;
+
+const receiptFilter = and(
+  LIVE_CLAIM_FILTER,
+  eq(quotaClaims.receiptId, sql.placeholder('receiptId')),
+);
+
+const selectReceiptClaims = definePreparedQuery((executor) =>
+  executor.select().from(quotaClaims).where(receiptFilter),
+);
+
+const insertClaim = definePreparedQuery((executor) =>
+  executor
+    .insert(quotaClaims)
+    .values(
+      createColumnPlaceholders([
+        'id',
+        'userId',
+        'receiptId',
+        'businessId',
+        'period',
+        'filesHash',
+        'expiresAt',
+      ]),
+    ),
+);
+
+const updateClaimBusiness = definePreparedQuery((executor) =>
+  executor
+    .update(quotaClaims)
+    .set(createColumnPlaceholders(['businessId']))
+    .where(and(receiptFilter, ne(quotaClaims.businessId, sql.placeholder('businessId'))))
+    .returning({ period: quotaClaims.period }),
+);
+
+const clearClaimExpiry = definePreparedQuery((executor) =>
+  executor
+    .update(quotaClaims)
+    .set({ expiresAt: null })
+    .where(and(LIVE_CLAIM_FILTER, eq(quotaClaims.id, sql.placeholder('claimId')))),
+);
 
 function createQuotaError(limit: number): ApiError {
   return new ApiError('quota_exceeded', `The monthly limit of ${limit} receipts is reached`);
@@ -20,13 +61,10 @@ function createQuotaError(limit: number): ApiError {
 
 /** Returns an earlier claim on the receipt whose charge also pays for `request`. */
 async function findCoveringClaim(
-  scope: AccountScope,
+  { executor, userId, now }: AccountScope,
   { receiptId, filesHash }: ClaimRequest,
 ): Promise<QuotaClaimRow | undefined> {
-  const claims = await scope.executor
-    .select()
-    .from(quotaClaims)
-    .where(and(buildLiveClaimFilter(scope), eq(quotaClaims.receiptId, receiptId)));
+  const claims = await selectReceiptClaims(executor, { userId, now, receiptId });
   const isFirstReading = claims.every((claim) => claim.filesHash === null);
   if (filesHash === null || isFirstReading) return claims[0];
   return claims.find((claim) => claim.filesHash === filesHash);
@@ -44,15 +82,13 @@ export async function claimQuota(
   const coveringClaim = await findCoveringClaim(scope, request);
   const period = coveringClaim?.period ?? getQuotaPeriod(scope);
   if (!coveringClaim) {
-    const { count, limit } = await computeUsage(scope, business, period);
+    const { count, limit } = await getUsage(scope, business.id, period);
     if (count >= limit) throw createQuotaError(limit);
   }
 
   const id = randomUUID();
   const businessId = coveringClaim?.businessId ?? business.id;
-  await scope.executor
-    .insert(quotaClaims)
-    .values({ ...request, id, userId: scope.userId, businessId, period });
+  await insertClaim(scope.executor, { ...request, id, userId: scope.userId, businessId, period });
   return id;
 }
 
@@ -65,31 +101,26 @@ export async function moveClaims(
   business: Business,
   receiptId: string,
 ): Promise<void> {
-  const movedClaims = await scope.executor
-    .update(quotaClaims)
-    .set({ businessId: business.id })
-    .where(
-      and(
-        buildLiveClaimFilter(scope),
-        eq(quotaClaims.receiptId, receiptId),
-        ne(quotaClaims.businessId, business.id),
-      ),
-    )
-    .returning({ period: quotaClaims.period });
+  const { executor, userId, now } = scope;
+  const movedClaims = await updateClaimBusiness(executor, {
+    userId,
+    now,
+    receiptId,
+    businessId: business.id,
+  });
 
   const limit = getReceiptLimit(scope.plan, business);
   for (const period of new Set(movedClaims.map((claim) => claim.period))) {
-    const chargeCounts = await countCharges(scope, period);
-    if ((chargeCounts.get(business.id) ?? 0) > limit) throw createQuotaError(limit);
+    const charges = await listBusinessCharges(scope, period);
+    const target = charges.find(({ businessId }) => businessId === business.id);
+    if (target && target.chargeCount > limit) throw createQuotaError(limit);
   }
 }
 
 /** Makes a reservation permanent. One that has expired may have been replaced, so it fails. */
 export async function confirmClaim(scope: AccountScope, claimId: string): Promise<void> {
-  const result = await scope.executor
-    .update(quotaClaims)
-    .set({ expiresAt: null })
-    .where(and(buildLiveClaimFilter(scope), eq(quotaClaims.id, claimId)));
+  const { executor, userId, now } = scope;
+  const result = await clearClaimExpiry(executor, { userId, now, claimId });
   if (result.rowCount === 0) throw new ApiError('extraction_failed', 'The reservation expired');
 }
 

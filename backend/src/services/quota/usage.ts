@@ -8,98 +8,87 @@ import {
   type PlanId,
   type UsageCounter,
 } from '@cuadre/core';
-import {
-  and,
-  countDistinct,
-  eq,
-  gt,
-  isNull,
-  or,
-  sql,
-  type Placeholder,
-  type SQL,
-} from 'drizzle-orm';
+import { and, countDistinct, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/prepared-query.ts';
+import { buildOwnerFilter } from '../../db/records.ts';
+import { businesses } from '../../db/schema/businesses.ts';
 import { quotaClaims } from '../../db/schema/quota-claims.ts';
 import type { AccountScope } from '../account-scope.ts';
-import { getActiveBusiness, listActiveBusinesses } from '../businesses.ts';
+import { createUnknownBusinessError } from '../businesses.ts';
 
-/** The charges of one month by business id, deleted businesses included. */
-type ChargeCounts = Map<string, number>;
+interface BusinessCharges {
+  businessId: string;
+  isClient: boolean;
+  isActive: boolean;
+  chargeCount: number;
+}
 
 export function getQuotaPeriod(scope: AccountScope): Period {
   return getPeriod(getToday(scope.now));
 }
 
-/** Matches the account's confirmed claims and its reservations that have not expired. */
-export function buildLiveClaimFilter({
-  userId,
-  now,
-}: {
-  userId: string | Placeholder;
-  now: Date | Placeholder;
-}): SQL | undefined {
-  const { expiresAt } = quotaClaims;
-  return and(eq(quotaClaims.userId, userId), or(isNull(expiresAt), gt(expiresAt, now)));
-}
+/** Matches the confirmed claims of `userId`, and its reservations that have not expired at `now`. */
+export const LIVE_CLAIM_FILTER = and(
+  eq(quotaClaims.userId, sql.placeholder('userId')),
+  or(isNull(quotaClaims.expiresAt), gt(quotaClaims.expiresAt, sql.placeholder('now'))),
+);
 
-/** A receipt is charged once for each distinct set of files that was read, and at least once. */
-const selectChargeCounts = definePreparedQuery((executor) => {
-  const isLive = buildLiveClaimFilter({
-    userId: sql.placeholder('userId'),
-    now: sql.placeholder('now'),
-  });
+const selectBusinessCharges = definePreparedQuery((executor) => {
+  // A receipt is charged once for each distinct set of files that was read, and at least once.
   const chargesByReceipt = executor
     .select({
       businessId: quotaClaims.businessId,
       chargeCount: sql`greatest(1, ${countDistinct(quotaClaims.filesHash)})`.as('charge_count'),
     })
     .from(quotaClaims)
-    .where(and(isLive, eq(quotaClaims.period, sql.placeholder('period'))))
-    .groupBy(quotaClaims.businessId, quotaClaims.receiptId)
-    .as('charges_by_receipt');
+    .where(and(LIVE_CLAIM_FILTER, eq(quotaClaims.period, sql.placeholder('period'))))
+    .groupBy(quotaClaims.businessId, quotaClaims.receiptId);
+  // Materialized, so that no plan counts the account's claims again for each business.
+  const charges = sql`(
+    with totals as materialized (
+      select business_id, sum(charge_count) as total from ${chargesByReceipt} as by_receipt
+      group by business_id)
+    select * from totals
+  ) as charges`;
   return executor
     .select({
-      businessId: chargesByReceipt.businessId,
-      chargeCount: sql`sum(${chargesByReceipt.chargeCount})`.mapWith(Number),
+      businessId: businesses.id,
+      isClient: sql<boolean>`${businesses.fields} -> 'isClient'`,
+      isActive: sql<boolean>`${businesses.deletedAt} is null`,
+      chargeCount: sql`coalesce(charges.total, 0)`.mapWith(Number),
     })
-    .from(chargesByReceipt)
-    .groupBy(chargesByReceipt.businessId);
+    .from(businesses)
+    .leftJoin(charges, eq(sql`charges.business_id`, businesses.id))
+    .where(buildOwnerFilter(businesses))
+    .orderBy(businesses.id);
 });
 
-export async function countCharges(
+/** Includes deleted businesses, whose charges still count for the account. */
+export function listBusinessCharges(
   { executor, userId, now }: AccountScope,
   period: Period,
-): Promise<ChargeCounts> {
-  const rows = await selectChargeCounts(executor, { userId, now, period });
-  return new Map(rows.map((row) => [row.businessId, row.chargeCount]));
+): Promise<BusinessCharges[]> {
+  return selectBusinessCharges(executor, { userId, now, period });
 }
 
 /** A client takes no new receipts on a plan without clients. */
-export function getReceiptLimit(plan: PlanId, business: Business): number {
+export function getReceiptLimit(plan: PlanId, business: Pick<Business, 'isClient'>): number {
   const { receiptLimit, clientLimit } = PLANS[plan];
   return business.isClient && clientLimit === 0 ? 0 : receiptLimit;
 }
 
-function buildUsageCounter(
-  plan: PlanId,
-  business: Business,
-  period: Period,
-  chargeCounts: ChargeCounts,
-): UsageCounter {
-  const limit = getReceiptLimit(plan, business);
-  const accountCount = [...chargeCounts.values()].reduce((sum, count) => sum + count, 0);
-  const accountRemainder = Math.max(0, getAccountReceiptLimit(plan) - accountCount);
-  const count = Math.max(chargeCounts.get(business.id) ?? 0, limit - accountRemainder);
-  return { businessId: business.id, period, count, limit };
-}
-
-export async function computeUsage(
-  scope: AccountScope,
-  business: Business,
-  period: Period,
-): Promise<UsageCounter> {
-  return buildUsageCounter(scope.plan, business, period, await countCharges(scope, period));
+/** Returns the counter of each active business. */
+export async function listUsage(scope: AccountScope, period: Period): Promise<UsageCounter[]> {
+  const charges = await listBusinessCharges(scope, period);
+  const accountCount = charges.reduce((sum, { chargeCount }) => sum + chargeCount, 0);
+  const accountRemainder = Math.max(0, getAccountReceiptLimit(scope.plan) - accountCount);
+  return charges
+    .filter((business) => business.isActive)
+    .map((business) => {
+      const limit = getReceiptLimit(scope.plan, business);
+      const count = Math.max(business.chargeCount, limit - accountRemainder);
+      return { businessId: business.businessId, period, count, limit };
+    });
 }
 
 export async function getUsage(
@@ -107,14 +96,8 @@ export async function getUsage(
   businessId: string,
   period: Period,
 ): Promise<UsageCounter> {
-  return computeUsage(scope, await getActiveBusiness(scope, businessId), period);
-}
-
-export async function listCurrentUsage(scope: AccountScope): Promise<UsageCounter[]> {
-  const period = getQuotaPeriod(scope);
-  const chargeCounts = await countCharges(scope, period);
-  const businesses = await listActiveBusinesses(scope);
-  return businesses.map(({ fields }) =>
-    buildUsageCounter(scope.plan, fields, period, chargeCounts),
-  );
+  const counters = await listUsage(scope, period);
+  const counter = counters.find((candidate) => candidate.businessId === businessId);
+  if (!counter) throw createUnknownBusinessError();
+  return counter;
 }

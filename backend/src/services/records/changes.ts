@@ -1,48 +1,44 @@
-import type { Changes, CollectionName } from '@cuadre/core';
-import { and, gt, lte, sql } from 'drizzle-orm';
+import { COLLECTION_NAMES, type Changes, type CollectionName, type User } from '@cuadre/core';
 import type { Context } from '../../context.ts';
-import { defineNextPageKeyQuery } from '../../db/record-pages.ts';
-import { defineCollectionQueries, RECORD_TABLES, type RecordRow } from '../../db/records.ts';
-import { runWithAccountSnapshot } from '../account-scope.ts';
-import { listCurrentUsage } from '../quota/usage.ts';
-import { serializeUser } from '../users.ts';
+import { definePageQuery, type PageRow } from '../../db/record-pages.ts';
+import type { RecordRow } from '../../db/records.ts';
+import { runWithAccount } from '../account-scope.ts';
+import { getQuotaPeriod, listUsage } from '../quota/usage.ts';
 import { serializeBusiness } from './business-collection.ts';
 import { serializeRecord } from './collection.ts';
 
-const findNextPageRevision = defineNextPageKeyQuery(
-  Object.values(RECORD_TABLES),
-  ({ revision }) => gt(revision, sql.placeholder('cursor')),
-  'revision',
-);
+const EMPTY_PAGE = { rows: [], nextKey: null };
 
-const CHANGE_QUERIES = defineCollectionQueries(
-  ({ revision }) =>
-    and(gt(revision, sql.placeholder('cursor')), lte(revision, sql.placeholder('nextCursor'))),
-  'revision',
-);
+const selectChangesPage = definePageQuery(COLLECTION_NAMES, 'revision');
 
-export function getChanges(context: Context, userId: string, cursor: number): Promise<Changes> {
-  return runWithAccountSnapshot(context, userId, async (scope, user) => {
-    const isUpToDate = cursor >= user.revision;
-    const nextPageRevision = isUpToDate ? undefined : await findNextPageRevision(scope, { cursor });
-    const nextCursor = nextPageRevision ? Number(nextPageRevision) - 1 : user.revision;
+function filterCollection<Name extends CollectionName>(
+  rows: PageRow<CollectionName>[],
+  name: Name,
+): RecordRow<Name>[] {
+  return rows.filter((row): row is PageRow<Name> => row.collection === name);
+}
 
-    async function selectChanged<Name extends CollectionName>(
-      name: Name,
-    ): Promise<RecordRow<Name>[]> {
-      return isUpToDate ? [] : CHANGE_QUERIES[name](scope, { cursor, nextCursor });
-    }
-
+/** `revision` was read before the page is, so the page's snapshot has every write up to it. */
+export function getChanges(
+  context: Context,
+  { user, revision }: { user: User; revision: number },
+  cursor: number,
+): Promise<Changes> {
+  return runWithAccount(context, user, async (scope) => {
+    const { rows, nextKey } =
+      cursor >= revision ? EMPTY_PAGE : await selectChangesPage(scope, { firstKey: cursor + 1 });
+    const hasMore = nextKey !== null;
+    const lastRevision = rows.at(-1)?.revision ?? 0;
     return {
-      businesses: (await selectChanged('businesses')).map(serializeBusiness),
-      receipts: (await selectChanged('receipts')).map(serializeRecord),
-      voidedNcfs: (await selectChanged('voidedNcfs')).map(serializeRecord),
-      consumerTotals: (await selectChanged('consumerTotals')).map(serializeRecord),
-      exportJobs: (await selectChanged('exportJobs')).map(serializeRecord),
-      user: serializeUser(user),
-      usage: await listCurrentUsage(scope),
-      cursor: nextCursor,
-      hasMore: nextCursor < user.revision,
+      businesses: filterCollection(rows, 'businesses').map(serializeBusiness),
+      receipts: filterCollection(rows, 'receipts').map(serializeRecord),
+      voidedNcfs: filterCollection(rows, 'voidedNcfs').map(serializeRecord),
+      consumerTotals: filterCollection(rows, 'consumerTotals').map(serializeRecord),
+      exportJobs: filterCollection(rows, 'exportJobs').map(serializeRecord),
+      user,
+      usage: await listUsage(scope, getQuotaPeriod(scope)),
+      cursor: hasMore ? lastRevision : Math.max(revision, lastRevision),
+      hasMore,
     };
   });
 }

@@ -17,16 +17,21 @@ export interface Collection<Name extends CollectionName> {
 
 type ServerFields = Pick<Resource<CollectionName>, 'revision' | 'updatedAt' | 'deletedAt'>;
 
-export function getServerFields(row: RecordRow<CollectionName>): ServerFields {
+export function addServerFields<Fields extends object>(
+  row: RecordRow<CollectionName>,
+  fields: Fields,
+): Fields & ServerFields {
+  // The spread is last: in V8, properties added after one give each object its own hidden class.
   return {
     revision: row.revision,
     updatedAt: row.updatedAt.toISOString(),
     deletedAt: row.deletedAt?.toISOString() ?? null,
+    ...fields,
   };
 }
 
 export function serializeRecord<Name extends CollectionName>(
   row: RecordRow<Name>,
 ): RecordFields[Name] & ServerFields {
-  return { ...row.fields, ...getServerFields(row) };
+  return addServerFields(row, row.fields);
 }

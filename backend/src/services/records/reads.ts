@@ -1,6 +1,6 @@
 import type { CollectionName, Period, Resource } from '@cuadre/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { definePageQuery } from '../../db/record-pages.ts';
+import { defineIdPageQuery } from '../../db/record-pages.ts';
 import { findRecord, RECORD_TABLES, type RecordRow } from '../../db/records.ts';
 import { ApiError } from '../../lib/api-error.ts';
 import type { AccountScope } from '../account-scope.ts';
@@ -62,13 +62,13 @@ export function defineRecordList<Name extends PeriodCollectionName>(
     isNull(table.deletedAt),
   );
   const inPeriod = and(inBusiness, eq(table.period, sql.placeholder('period')));
-  const selectBusinessPage = definePageQuery(name, inBusiness);
-  const selectPeriodPage = definePageQuery(name, inPeriod);
+  const selectBusinessPage = defineIdPageQuery(name, inBusiness);
+  const selectPeriodPage = defineIdPageQuery(name, inPeriod);
 
   return async (scope, { businessId, period, cursor }) => {
     await getActiveBusiness(scope, businessId);
     const selectPage = period ? selectPeriodPage : selectBusinessPage;
-    const { rows, nextCursor = null } = await selectPage(scope, cursor, { businessId, period });
+    const { rows, nextKey: nextCursor } = await selectPage(scope, cursor, { businessId, period });
     return { resources: await SERVER_COLLECTIONS[name].buildResources(scope, rows), nextCursor };
   };
 }

@@ -9,27 +9,13 @@ import {
   type Receipt,
   type Resource,
 } from '@cuadre/core';
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
-import { defineRecordQuery, findRecord, type RecordRow } from '../../db/records.ts';
-import { receipts } from '../../db/schema/receipts.ts';
+import type { RecordRow } from '../../db/records.ts';
+import { findReceiptsByKeys } from '../../db/related-receipts.ts';
 import { parseRequestData } from '../../lib/parse-request.ts';
 import type { AccountScope } from '../account-scope.ts';
-import { getActiveBusiness } from '../businesses.ts';
+import { findBusiness, getActiveBusiness } from '../businesses.ts';
 import { claimQuota, moveClaims } from '../quota/claims.ts';
-import { getServerFields, type Collection } from './collection.ts';
-
-const selectRelatedReceipts = defineRecordQuery(
-  'receipts',
-  and(
-    eq(receipts.businessId, sql.placeholder('businessId')),
-    isNull(receipts.deletedAt),
-    sql`${receipts.id} <> all(${sql.placeholder('subjectIds')})`,
-    or(
-      sql`${receipts.ncf} = any(${sql.placeholder('ncfs')})`,
-      sql`${receipts.documentKey} = any(${sql.placeholder('documentKeys')})`,
-    ),
-  ),
-);
+import { addServerFields, type Collection } from './collection.ts';
 
 // Valid input can derive an invalid field: a foreign amount times its rate may exceed the maximum.
 function parseDerivedReceipt(receipt: Receipt): Receipt {
@@ -37,7 +23,7 @@ function parseDerivedReceipt(receipt: Receipt): Receipt {
 }
 
 /** Returns the other receipts that the rules compare with `subjects`. */
-async function findRelatedReceipts(
+function findRelatedReceipts(
   scope: AccountScope,
   businessId: string,
   subjects: Receipt[],
@@ -46,14 +32,8 @@ async function findRelatedReceipts(
     .flatMap(({ ncf, modifiedNcf }) => [ncf, modifiedNcf])
     .filter((ncf) => ncf !== null);
   const documentKeys = subjects.flatMap((receipt) => getDocumentKey(receipt) ?? []);
-  const subjectIds = subjects.map((receipt) => receipt.id);
-  const rows = await selectRelatedReceipts(scope, {
-    businessId,
-    subjectIds,
-    ncfs,
-    documentKeys,
-  });
-  return rows.map((row) => row.fields);
+  const excludedIds = subjects.map((receipt) => receipt.id);
+  return findReceiptsByKeys(scope, { businessId, ncfs, documentKeys, excludedIds });
 }
 
 /** Derives `status` and `issues`. All of `rows` must belong to one business. */
@@ -64,7 +44,7 @@ async function buildReceiptResources(
   const subjects = rows.map((row) => row.fields);
   const businessId = subjects[0]?.businessId;
   if (!businessId) return [];
-  const business = await findRecord(scope, 'businesses', businessId);
+  const business = await findBusiness(scope, businessId);
   if (!business) return [];
 
   const validationContext = createValidationContext({
@@ -72,10 +52,7 @@ async function buildReceiptResources(
     receipts: [...subjects, ...(await findRelatedReceipts(scope, businessId, subjects))],
     today: getToday(scope.now),
   });
-  return rows.map((row) => ({
-    ...validateReceipt(row.fields, validationContext),
-    ...getServerFields(row),
-  }));
+  return rows.map((row) => addServerFields(row, validateReceipt(row.fields, validationContext)));
 }
 
 export const receiptCollection: Collection<'receipts'> = {

@@ -1,10 +1,9 @@
 import type { CollectionName, Resource, ResourceInput, ResourcePatch } from '@cuadre/core';
 import { addDays } from 'date-fns/addDays';
-import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
+import { createColumnPlaceholders, definePreparedQuery } from '../../db/prepared-query.ts';
 import { findRecord, upsertRecord, type RecordRow } from '../../db/records.ts';
 import { idempotencyKeys } from '../../db/schema/idempotency-keys.ts';
-import { users } from '../../db/schema/users.ts';
 import { runWithAccountLock, type AccountScope } from '../account-scope.ts';
 import { SERVER_COLLECTIONS } from './collections.ts';
 import { buildResource, createNotFoundError } from './reads.ts';
@@ -27,13 +26,21 @@ type Transition<Name extends CollectionName> = (
   now: Date,
 ) => RecordState<Name> | null;
 
+const insertIdempotencyKey = definePreparedQuery((executor) =>
+  executor
+    .insert(idempotencyKeys)
+    .values(createColumnPlaceholders(['userId', 'key', 'expiresAt']))
+    .onConflictDoNothing(),
+);
+
 /** Returns false when `key` was already used. A refused write rolls its key back. */
 async function registerIdempotencyKey(scope: AccountScope, key: string): Promise<boolean> {
   const expiresAt = addDays(scope.now, IDEMPOTENCY_KEY_LIFETIME_DAYS);
-  const result = await scope.executor
-    .insert(idempotencyKeys)
-    .values({ userId: scope.userId, key, expiresAt })
-    .onConflictDoNothing();
+  const result = await insertIdempotencyKey(scope.executor, {
+    userId: scope.userId,
+    key,
+    expiresAt,
+  });
   return result.rowCount === 1;
 }
 
@@ -56,7 +63,6 @@ function writeRecord<Name extends CollectionName>(
     const next = { ...nextState, id, userId, revision, updatedAt: scope.now };
     await SERVER_COLLECTIONS[name].authorizeWrite(scope, next, previous);
     if (!(await upsertRecord(scope.executor, name, next))) throw createNotFoundError(name);
-    await scope.executor.update(users).set({ revision }).where(eq(users.id, userId));
     return buildResource(scope, name, next);
   });
 }
