@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@cuadre/core';
-import compress from '@fastify/compress';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import type * as z from 'zod';
+import * as z from 'zod';
 import type { Context } from './context.ts';
 import { registerAccountRoutes } from './routes/account.ts';
 import { registerChangeRoutes } from './routes/changes.ts';
@@ -13,9 +12,11 @@ import { registerPageAssetRoutes } from './routes/pages/assets.ts';
 import { registerLegalPageRoutes } from './routes/pages/legal.ts';
 import { registerSignInPageRoutes } from './routes/pages/sign-in.ts';
 import { requireAuthentication } from './routes/plugins/authentication.ts';
+import { registerCompression } from './routes/plugins/compression.ts';
 import { enableConnectionDraining } from './routes/plugins/connection-draining.ts';
 import { handleError } from './routes/plugins/error-handler.ts';
 import { registerOpenApi } from './routes/plugins/openapi.ts';
+import { RequestLogController } from './routes/plugins/request-log.ts';
 import { registerSecurityHeaders } from './routes/plugins/security-headers.ts';
 import { registerPurchaseRoutes } from './routes/purchases.ts';
 import { registerRateRoutes } from './routes/rates.ts';
@@ -52,6 +53,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = Fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     genReqId: () => randomUUID(),
     trustProxy: config.trustedProxies,
     bodyLimit: LIMITS.jsonBytes,
@@ -62,14 +64,15 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   app.setValidatorCompiler(validatorCompiler);
   // The provider's serializer encodes, which is slower and gives an older record no defaults.
   app.setSerializerCompiler<z.ZodType>(({ schema }) => {
-    return (response) => JSON.stringify(schema.parse(response));
+    const compiledSchema = z.compile(schema);
+    return (response) => JSON.stringify(compiledSchema.parse(response));
   });
   app.decorate('crashReporter', context.crashReporter);
   app.setErrorHandler(handleError);
   enableConnectionDraining(app);
 
   await registerSecurityHeaders(app, config);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await registerCompression(app);
   await registerOpenApi(app);
 
   for (const routes of PUBLIC_ROUTES) await app.register(routes, { context });

@@ -12,8 +12,8 @@ import { WEB_APP_DIRECTORY } from './paths.ts';
 import { parseSettings, SettingsError, type Settings } from './settings.ts';
 import { startServer } from './start-server.ts';
 
-// On a contended core the API gets three times a reader's CPU share, and readers still progress.
-const READER_NICE_VALUE = 5;
+// On a contended core the API gets nine times a reader's CPU share, and readers still progress.
+const READER_NICE_VALUE = 10;
 
 function createDependencies(settings: Settings): ServerDependencies {
   const logger = createLogger(settings.LOG_LEVEL);
