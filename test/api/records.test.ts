@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DEFAULT_RATE_LIMITS } from '@cuadre/backend';
 import { COLLECTION_NAMES, COLLECTIONS } from '@cuadre/core';
 import { startDevServer } from '@cuadre/dev';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -221,4 +222,16 @@ it("takes no revision for a write that is refused because its id is another user
   const other = await createAccount(server);
   await other.client.post('/receipts', buildReceiptInput(other.businessId, { id }));
   expect((await other.client.get('/changes')).body.cursor).toBe(1);
+});
+
+it('limits the rate at which one user stores exported files', async () => {
+  const { client, businessId } = await createAccount(server);
+  const { maxRequests } = DEFAULT_RATE_LIMITS.exportJobsPerUser;
+  const statusCounts = await sendConcurrently(maxRequests + 1, () =>
+    client.post('/export-jobs', {
+      ...RECORD_EXAMPLES.exportJobs.buildInput(businessId),
+      content: '',
+    }),
+  );
+  expect(statusCounts).toEqual({ 201: maxRequests, 429: 1 });
 });

@@ -11,6 +11,8 @@ export const DEFAULT_RATE_LIMITS = {
   // An office or a carrier NAT puts many people behind one address.
   codesPerCaller: { maxRequests: 300, windowMinutes: 60 },
   uploadsPerUser: { maxRequests: 5_000, windowMinutes: 60 },
+  // They use no quota, and each can be as large as the JSON body limit.
+  exportJobsPerUser: { maxRequests: 300, windowMinutes: 60 },
   purchasesPerUser: { maxRequests: 60, windowMinutes: 60 },
   dataExportsPerUser: { maxRequests: 10, windowMinutes: 60 },
 };

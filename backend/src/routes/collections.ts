@@ -10,6 +10,7 @@ import {
 import * as z from 'zod';
 import { runWithAccount } from '../services/account-scope.ts';
 import type { Principal } from '../services/auth/sessions.ts';
+import { consumeRateLimits } from '../services/rate-limiter.ts';
 import {
   defineRecordList,
   getRecord,
@@ -49,8 +50,10 @@ const recordRoutes: RoutePlugin<{ name: CollectionName }> = async (app, { contex
     path,
     { schema: { summary: 'Create a record', headers, body: input, response: { 201: resource } } },
     async (request, reply) => {
-      const record = await createRecord(context, getTarget(request, request.body.id), request.body);
-      return reply.code(201).send(record);
+      const target = getTarget(request, request.body.id);
+      if (name === 'exportJobs')
+        await consumeRateLimits(context, [['exportJobsPerUser', target.userId]]);
+      return reply.code(201).send(await createRecord(context, target, request.body));
     },
   );
 
