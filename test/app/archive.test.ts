@@ -9,16 +9,9 @@ import {
   updateReceipt,
 } from '../../mobile/src/store/index.ts';
 import { encodeFakeInvoice } from '../fake-server/index.ts';
-import { createSignedInDevice, INVOICE } from './support/test-environment.ts';
+import { createSignedInDevice, INVOICE, saveInvoice } from './support/test-environment.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-async function saveInvoice({ environment, device }, invoice = INVOICE, format?: 'pdf') {
-  const id = await environment.captureInvoice(device, invoice, format);
-  await environment.advanceTime(0);
-  await device.dispatch(saveReceipts([id]));
-  return id;
-}
 
 it('archives a saved PDF byte for byte and deletes the temporary file', async () => {
   const setup = await createSignedInDevice();

@@ -34,7 +34,7 @@ describe('an unreadable storage', () => {
     ],
     [
       'has a corrupt value',
-      'storage_read_failed',
+      'storage_corrupt',
       (disk) => disk.values.set([...disk.values.keys()].at(-1), '{"base":'),
     ],
   ])(

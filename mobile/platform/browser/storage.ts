@@ -1,4 +1,9 @@
-import type { KeyValueStorage, StorageEntry, TokenStorage } from '../../src/services/index.ts';
+import {
+  parseStoredJson,
+  type KeyValueStorage,
+  type StorageEntry,
+  type TokenStorage,
+} from '../../src/services/index.ts';
 import { createPrefixRange, openDatabase, runWriteTransaction } from './database.ts';
 
 const CREDENTIALS_KEY = 'credentials';
@@ -30,7 +35,7 @@ export const storage: KeyValueStorage = {
 export const tokenStorage: TokenStorage = {
   async readCredentials() {
     const database = await openDatabase();
-    return JSON.parse((await database.get('values', CREDENTIALS_KEY)) ?? 'null');
+    return parseStoredJson((await database.get('values', CREDENTIALS_KEY)) ?? 'null');
   },
   async writeCredentials(credentials) {
     await storage.writeKeys([[CREDENTIALS_KEY, JSON.stringify(credentials)]]);

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import type { TokenStorage } from '../../src/services/index.ts';
+import { parseStoredJson, type TokenStorage } from '../../src/services/index.ts';
 import { storage } from './storage.ts';
 
 const CREDENTIALS_KEY = 'cuadre.credentials';
@@ -13,7 +13,7 @@ export const tokenStorage: TokenStorage = {
   async readCredentials() {
     const hasSignedIn = (await storage.readKeys([HAS_SIGNED_IN_KEY])).length > 0;
     if (!hasSignedIn) return null;
-    return JSON.parse((await SecureStore.getItemAsync(CREDENTIALS_KEY, OPTIONS)) ?? 'null');
+    return parseStoredJson((await SecureStore.getItemAsync(CREDENTIALS_KEY, OPTIONS)) ?? 'null');
   },
   async writeCredentials(credentials) {
     await SecureStore.setItemAsync(CREDENTIALS_KEY, JSON.stringify(credentials), OPTIONS);

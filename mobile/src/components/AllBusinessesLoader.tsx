@@ -8,6 +8,7 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../store/index.ts';
+import { RepairNotice } from './RepairNotice.tsx';
 import { Banner, Spinner } from './ui/index.ts';
 
 /** Renders `children` once the records of every business are loaded from the device. */
@@ -27,6 +28,7 @@ export function AllBusinessesLoader({ children }: { children: ReactNode }): Reac
 
   if (isLoaded) return children;
   if (errorCode === null) return <Spinner />;
+  if (errorCode === 'storage_corrupt') return <RepairNotice />;
   return (
     <Banner
       tone="error"

@@ -3,7 +3,7 @@ import { useToast } from '../components/ui/index.ts';
 import { AppError, getErrorCode, useServices } from '../services/index.ts';
 import { useErrorMessage } from './use-error-message.ts';
 
-interface AsyncAction<Args extends unknown[]> {
+export interface AsyncAction<Args extends unknown[]> {
   /** Never rejects. */
   run: (...args: Args) => Promise<void>;
   isRunning: boolean;

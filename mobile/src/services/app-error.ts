@@ -6,6 +6,8 @@ export type AppErrorCode =
   | 'network_error'
   | 'sign_in_failed'
   | 'storage_read_failed'
+  /** A stored value cannot be parsed. */
+  | 'storage_corrupt'
   /** Usually a full disk. */
   | 'storage_write_failed'
   /** A newer version of the app wrote the stored data. */

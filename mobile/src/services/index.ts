@@ -9,4 +9,5 @@ export * from './services-context.ts';
 export type * from './services.ts';
 export type * from './sign-in-flow.ts';
 export type * from './storage.ts';
+export * from './stored-json.ts';
 export * from './system-dialogs.ts';

@@ -21,6 +21,7 @@ export {
   selectVoidedNcfs,
 } from './records/record-selectors.ts';
 export { addRecords, deleteRecord, updateRecord } from './records/record-thunks.ts';
+export * from './repair/repair-storage.ts';
 export * from './session/account-thunks.ts';
 export { updatePreferences } from './session/device-settings.ts';
 export * from './session/session-selectors.ts';

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { PlanId } from '@cuadre/core';
-import { addReceipts, captureReceipts } from '../../../mobile/src/store/index.ts';
+import { addReceipts, captureReceipts, saveReceipts } from '../../../mobile/src/store/index.ts';
 import { FakeServer, type FakeInvoice } from '../../fake-server/index.ts';
 import { ManualClock } from './manual-clock.ts';
 import { TestDevice } from './test-device.ts';
@@ -113,4 +113,12 @@ export async function createSignedInDevice(plan?: PlanId) {
   const environment = new TestEnvironment(plan);
   const { account, businessId } = environment;
   return { environment, account, businessId, device: await environment.addDevice() };
+}
+
+/** Captures one file, waits for its reading and saves it. Returns the receipt's id. */
+export async function saveInvoice({ environment, device }, invoice = INVOICE, format?: 'pdf') {
+  const id = await environment.captureInvoice(device, invoice, format);
+  await environment.advanceTime(0);
+  await device.dispatch(saveReceipts([id]));
+  return id;
 }

@@ -23,7 +23,7 @@ export interface Action {
   icon?: LucideIcon;
 }
 
-interface ButtonProps extends Action {
+export interface ButtonProps extends Action {
   variant?: keyof typeof VARIANTS;
   isCompact?: boolean;
   isDisabled?: boolean;

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, type Action } from './Button.tsx';
+import { Button, type ButtonProps } from './Button.tsx';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
 
@@ -9,7 +9,7 @@ interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   message: string;
-  action?: Action;
+  action?: ButtonProps;
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
@@ -24,7 +24,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       <Text variant="small" tone="muted" className="text-center">
         {message}
       </Text>
-      {action && <Button {...action} variant="secondary" className="mt-3" />}
+      {action && <Button variant="secondary" {...action} className="mt-3" />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RepairNotice } from '../../components/RepairNotice.tsx';
 import { Button, EmptyState, Spinner } from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
 import { useErrorMessage } from '../../hooks/use-error-message.ts';
@@ -22,6 +23,8 @@ function StorageError(): ReactNode {
   const getErrorMessage = useErrorMessage();
   const errorCode = useAppSelector(selectSessionErrorCode) ?? 'storage_read_failed';
   const retry = useAction(() => dispatch(restoreSession()));
+
+  if (errorCode === 'storage_corrupt') return <RepairNotice />;
   return (
     <EmptyState
       icon={HardDrive}
@@ -40,6 +43,7 @@ function FirstSync(): ReactNode {
   const retry = useAction(() => dispatch(syncNow()));
   const leave = useAction(() => dispatch(signOut()));
 
+  if (errorCode === 'storage_corrupt') return <RepairNotice />;
   if (isOnline && errorCode === null) return <Spinner label={t('startup.firstSync')} />;
   return (
     <>

@@ -1,4 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,11 +9,14 @@ import {
   Card,
   Divider,
   IconTile,
+  Row,
+  RowGroup,
   Text,
   useToast,
   ValueRow,
 } from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
+import { useRepairStorage } from '../../hooks/use-repair-storage.ts';
 import {
   selectRefusedWrites,
   selectSyncStatus,
@@ -59,6 +63,7 @@ export function SyncStatusScreen(): ReactNode {
   const showToast = useToast();
   const refusedWrites = useAppSelector(selectRefusedWrites);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const repair = useRepairStorage();
 
   const startSync = useAction(async () => {
     const isComplete = await dispatch(syncNow());
@@ -92,6 +97,14 @@ export function SyncStatusScreen(): ReactNode {
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
+      <RowGroup>
+        <Row
+          icon={Wrench}
+          title={t('repair.action')}
+          description={t(repair.isRunning ? 'repair.running' : 'repair.hint')}
+          onPress={repair.run}
+        />
+      </RowGroup>
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ export function useSyncSummary(): SyncSummary {
       tone: 'warning',
       icon: CloudAlert,
       title: t('failed'),
-      message: getErrorMessage(errorCode),
+      message: errorCode === 'storage_corrupt' ? t('corruptHint') : getErrorMessage(errorCode),
     };
   }
   if (refusedCount > 0) {

@@ -1,5 +1,5 @@
 import type { ExchangeRate, Period, ReadingPage, UsageCounter, User } from '@cuadre/core';
-import { runWithErrorCode, type KeyValueStorage } from '../../services/index.ts';
+import { parseStoredJson, runWithErrorCode, type KeyValueStorage } from '../../services/index.ts';
 import type { OutboxEntry } from './outbox-entry.ts';
 import type { VersionedRecord } from './records.ts';
 
@@ -68,9 +68,9 @@ export function getDocumentKey(userId: string, kind: DocumentKind, name: string)
   return `${getAccountPrefix(userId)}${kind}:${name}`;
 }
 
-function parseDocument(key: string, text: string | undefined): StoredDocument {
+export function parseDocument(key: string, text: string | undefined): StoredDocument {
   const [, kind, name] = key.split(':');
-  return { kind, name, value: text === undefined ? null : JSON.parse(text) } as StoredDocument;
+  return { kind, name, value: text === undefined ? null : parseStoredJson(text) } as StoredDocument;
 }
 
 /** Returns one document for each key, in the order of `keys`. */

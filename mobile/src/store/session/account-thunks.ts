@@ -1,5 +1,5 @@
 import type { PurchaseRequest, User } from '@cuadre/core';
-import { MIME_TYPES } from '../../services/index.ts';
+import { AppError, MIME_TYPES } from '../../services/index.ts';
 import {
   createAccountThunk,
   readDocument,
@@ -9,6 +9,7 @@ import {
 } from '../account-context.ts';
 import { deleteAccountFiles } from '../archive/clean-up.ts';
 import { getAccountPrefix, SINGLETON } from '../data/documents.ts';
+import { scanAccount } from '../repair/scan-storage.ts';
 import type { AppThunk } from '../state.ts';
 import { syncNow } from '../sync/sync-thunks.ts';
 import { runWithSyncLock } from '../sync/synchronize.ts';
@@ -45,9 +46,19 @@ export function downloadAccountData(): AppThunk {
   });
 }
 
+async function assertNoCorruptDocuments({ services, userId }: AccountContext): Promise<void> {
+  const { corrupt } = await scanAccount(services.storage, userId);
+  if (corrupt.length === 0) return;
+  throw new AppError('storage_corrupt', `Found ${corrupt.length} corrupt documents`);
+}
+
 async function eraseLocalAccount(context: AccountContext): Promise<void> {
-  const { storage } = context.services;
+  const { archive, storage } = context.services;
   await deleteAccountFiles(context);
+  // A repair can leave files that the file index does not list.
+  for (const scope of (await readDocument(context, 'scopes')) ?? []) {
+    await archive.deleteDirectory(`receipts/${scope}`);
+  }
   const keys = await storage.listKeys(getAccountPrefix(context.userId));
   await storage.writeKeys(keys.map((key) => [key, null]));
   await endSession(context);
@@ -59,6 +70,8 @@ export function deleteAccount(): AppThunk {
     runWithSyncLock(context, (api) =>
       // The lock keeps a concurrent request's 401 from ending the session before the erasure.
       runWithStorageLock(context, async () => {
+        // No repair is possible once the account is deleted, and the erasure reads the storage.
+        await assertNoCorruptDocuments(context);
         await api.deleteAccount();
         await eraseLocalAccount(context);
       }),

@@ -13,7 +13,7 @@ import { readActiveBusiness } from '../records/load-scopes.ts';
 import type { AppThunk } from '../state.ts';
 import { scheduleSync } from '../sync/scheduler.ts';
 import { endSession, readToken } from './authorized-api.ts';
-import { readPreferences, writeFormatVersion } from './device-settings.ts';
+import { readCredentials, readPreferences, writeFormatVersion } from './device-settings.ts';
 import { preferencesChanged, sessionStatusChanged } from './session-slice.ts';
 
 const START_UP_KINDS = ['status', 'selection', 'outbox', 'rates'] as const;
@@ -38,9 +38,7 @@ export function restoreSession(signInErrorCode?: AppErrorCode): AppThunk {
   return async (dispatch, getState, { services }) => {
     try {
       dispatch(preferencesChanged(await readPreferences(services.storage)));
-      const credentials = await runWithErrorCode('storage_read_failed', () =>
-        services.tokenStorage.readCredentials(),
-      );
+      const credentials = await readCredentials(services.tokenStorage);
       if (credentials && credentials.userId === getState().data.userId) return;
       const status = credentials ? 'loading' : 'signedOut';
       dispatch(sessionStatusChanged({ status, errorCode: signInErrorCode }));

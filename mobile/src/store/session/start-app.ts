@@ -1,5 +1,5 @@
 import { getToday } from '@cuadre/core';
-import type { InstanceMessage } from '../../services/index.ts';
+import { getErrorCode, type InstanceMessage } from '../../services/index.ts';
 import { createAccountThunk, runWithStorageLock } from '../account-context.ts';
 import { connectivityChanged, syncFailed } from '../activity-slice.ts';
 import { documentsChanged } from '../data/data-reducer.ts';
@@ -22,8 +22,8 @@ function reloadKeys(keys: string[]): AppThunk {
         dispatch(documentsChanged({ userId, documents }));
         await readActiveBusiness(context);
       });
-    } catch {
-      if (context.isCurrent()) dispatch(syncFailed('storage_read_failed'));
+    } catch (error) {
+      if (context.isCurrent()) dispatch(syncFailed(getErrorCode(error)));
     }
   });
 }

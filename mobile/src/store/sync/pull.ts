@@ -28,8 +28,8 @@ function excludeReadingsInProgress(context: AccountContext, counter: UsageCounte
   };
 }
 
-/** The cursor is written last, so an interrupted page is requested again. */
-async function storeChanges(context: AccountContext, changes: Changes): Promise<void> {
+/** The cursor is written last, so an interrupted page is requested again. Requires both locks. */
+export async function storeChanges(context: AccountContext, changes: Changes): Promise<void> {
   const serverChanges = COLLECTION_NAMES.flatMap((collection) =>
     changes[collection].map((resource) => convertResource(collection, resource)),
   );
