@@ -25,6 +25,13 @@ test('Home reopens on the last month used', async ({ page, server }) => {
   await expect(getButton(page, 'Período: Noviembre 2026')).toBeVisible();
 });
 
+test('reloading Sign-in reports no failed sign-in', async ({ page, server }) => {
+  await page.goto(`${server.url}/sesion`);
+  await getButton(page, 'Entrar con tu correo').waitFor();
+
+  await expect(getText(page, 'No pudimos iniciar tu sesión')).toBeHidden();
+});
+
 test('the theme reaches the page', async ({ page, server }) => {
   await page.goto(server.url);
   await expect(getButton(page, 'Entrar con tu correo')).toHaveCSS(

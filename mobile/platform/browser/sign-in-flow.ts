@@ -8,8 +8,9 @@ import {
 
 /** Removes the code from the address and the history, before the navigator reads them. */
 function takeRedirectUrl(): string | null {
-  const { href, pathname } = window.location;
-  if (pathname !== BROWSER_REDIRECT_PATH) return null;
+  const { href, pathname, search } = window.location;
+  // Without a query, this is the address of the Sign-in screen itself.
+  if (pathname !== BROWSER_REDIRECT_PATH || search === '') return null;
   window.history.replaceState(null, '', '/');
   return href;
 }
