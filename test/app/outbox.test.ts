@@ -37,6 +37,19 @@ describe('the outbox', () => {
     expect(account.listRecords('receipts')).toMatchObject([{ id, tip: '3.00' }]);
   });
 
+  it('stays offline when the connection is lost just before a sync ends', async () => {
+    const { environment, device } = await createSignedInDevice();
+    const { interceptor, release } = holdNextAnswer('/changes');
+    device.interceptor = interceptor;
+    const sync = device.dispatch(syncNow());
+    await environment.advanceTime(0);
+    device.setOnline(false);
+    release();
+
+    expect(await sync).toBe(true);
+    expect(device.select(selectSyncStatus).isOnline).toBe(false);
+  });
+
   it('sends only the fields that changed', async () => {
     const { environment, device } = await createSignedInDevice();
     const id = await environment.captureInvoice(device);

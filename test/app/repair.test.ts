@@ -164,6 +164,10 @@ describe('a rebuilt file index', () => {
 
   async function createPhotosWithOneName() {
     const setup = await createSignedInDevice();
+    const { pickedFiles } = setup.device.services;
+    // As on a real device, the conversion changes a photo's hash.
+    pickedFiles.convertToJpeg = async (file) =>
+      Uint8Array.of(...(await pickedFiles.readBytes(file)), 0x20);
     await saveInvoice(setup);
     await saveInvoice(setup, { ...INVOICE, issueDate: '2026-12-16' });
     await setup.environment.waitForSync();

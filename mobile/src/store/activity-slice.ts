@@ -35,7 +35,6 @@ const activitySlice = createSlice({
     syncSucceeded(state) {
       state.isSyncing = false;
       state.syncErrorCode = null;
-      state.isOnline = true;
     },
     syncFailed(state, action: PayloadAction<AppErrorCode>) {
       state.isSyncing = false;

@@ -1,7 +1,7 @@
 import { getToday } from '@cuadre/core';
 import { AppError, getErrorCode } from '../../services/index.ts';
 import type { AccountContext } from '../account-context.ts';
-import { syncFailed, syncStarted, syncSucceeded } from '../activity-slice.ts';
+import { connectivityChanged, syncFailed, syncStarted, syncSucceeded } from '../activity-slice.ts';
 import { startQueuedAttempts } from '../capture/extraction-queue.ts';
 import { isSendable } from '../data/outbox-entry.ts';
 import { todayChanged } from '../session/session-slice.ts';
@@ -85,6 +85,7 @@ export async function runSync(context: AccountContext): Promise<boolean> {
   dispatch(todayChanged(getToday(services.clock.now())));
   dispatch(syncStarted());
   try {
+    const wasReportedOffline = !context.getState().activity.isOnline;
     const failedCount = await synchronize(context);
     startExtractions(context);
     if (failedCount > 0) {
@@ -93,6 +94,8 @@ export async function runSync(context: AccountContext): Promise<boolean> {
     const hasNewWrites = Object.values(context.getState().data.outbox).some(isSendable);
     runtime.syncFailureCount = 0;
     dispatch(syncSucceeded());
+    // A success disproves an earlier report of no connection, but not one made during the sync.
+    if (wasReportedOffline) dispatch(connectivityChanged(true));
     if (hasNewWrites) requestSync(context);
     else if (runtime.isVisible) scheduleSync(context, POLL_INTERVAL_MS);
     return true;
