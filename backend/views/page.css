@@ -125,6 +125,11 @@ ol {
   margin: 0 0 16px;
 }
 
+ul,
+ol {
+  padding-left: 20px;
+}
+
 li + li {
   margin-top: 8px;
 }
@@ -192,6 +197,10 @@ input[aria-invalid] {
   margin: 16px 0;
   background: var(--brand);
   color: var(--inverse);
+}
+
+.document .primary {
+  max-width: 20rem;
 }
 
 .primary:hover,

@@ -7,9 +7,15 @@ import { formatRateLimitMessage, SIGN_IN_TEXTS } from './sign-in-texts.ts';
 export const EMAIL_FORM_PATH = '/auth/authorize';
 export const CODE_FORM_PATH = '/auth/authorize/code';
 
-interface FormState {
+interface FormError {
+  errorMessage: string;
+  /** False when the failure has another cause than what the user typed. */
+  isInputInvalid: boolean;
+}
+
+interface FormState extends Partial<FormError> {
   email: string;
-  errorMessage?: string;
+  code?: string;
   isResent?: boolean;
 }
 
@@ -23,19 +29,22 @@ export function prepareFormError(
   reply: FastifyReply,
   language: Language,
   invalidInputMessage: string,
-): string {
+): FormError {
   const { code, retryAfterSeconds = 0 } = prepareErrorReply(error, reply);
   switch (code) {
     case 'invalid_request':
-      return invalidInputMessage;
+      return { errorMessage: invalidInputMessage, isInputInvalid: true };
     case 'invalid_code':
       // Browsers reserve 401 for HTTP authentication.
       reply.code(400);
-      return SIGN_IN_TEXTS[language].invalidCode;
+      return { errorMessage: SIGN_IN_TEXTS[language].invalidCode, isInputInvalid: true };
     case 'rate_limited':
-      return formatRateLimitMessage(retryAfterSeconds, language);
+      return {
+        errorMessage: formatRateLimitMessage(retryAfterSeconds, language),
+        isInputInvalid: false,
+      };
     default:
-      return SIGN_IN_TEXTS[language].unavailable;
+      return { errorMessage: SIGN_IN_TEXTS[language].unavailable, isInputInvalid: false };
   }
 }
 

@@ -56,9 +56,9 @@ export const registerSignInPageRoutes: RoutePlugin = async (app, { context }) =>
         return reply.redirect(buildUrl(CODE_FORM_PATH, parameters), 303);
       } catch (error) {
         const { invalidEmail } = SIGN_IN_TEXTS[language];
-        const errorMessage = prepareFormError(error, reply, language, invalidEmail);
+        const formError = prepareFormError(error, reply, language, invalidEmail);
         const sendForm = body.isResent ? sendCodeForm : sendEmailForm;
-        return sendForm(reply, query, { email: body.email, errorMessage });
+        return sendForm(reply, query, { email: body.email, ...formError });
       }
     },
   );
@@ -88,8 +88,8 @@ export const registerSignInPageRoutes: RoutePlugin = async (app, { context }) =>
         return reply.redirect(buildUrl(redirectUri, { code, state }), 303);
       } catch (error) {
         const { malformedCode } = SIGN_IN_TEXTS[language];
-        const errorMessage = prepareFormError(error, reply, language, malformedCode);
-        return sendCodeForm(reply, query, { email: body.email, errorMessage });
+        const formError = prepareFormError(error, reply, language, malformedCode);
+        return sendCodeForm(reply, query, { ...body, ...formError });
       }
     },
   );
