@@ -7,7 +7,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../navigation/routes.ts';
 import { SyncStrip } from './SyncStrip.tsx';
-import { Entrance, IconButton, Text } from './ui/index.ts';
+import { Entrance, IconButton, Text, useToastAnchor } from './ui/index.ts';
 
 /** Space under a focused field, so that its error shows above the keyboard too. */
 const FIELD_MESSAGE_HEIGHT = 56;
@@ -80,6 +80,7 @@ export function Screen({
   const widthClasses = WIDTH_CLASSES[width];
   const { title } = headerProps;
 
+  useToastAnchor(footer ? footerHeight : 0);
   // The navigator copies this title to the browser's tab.
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 

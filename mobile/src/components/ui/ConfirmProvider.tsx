@@ -1,12 +1,21 @@
-import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsWideLayout } from '../../theme/hooks.ts';
 import { Button } from './Button.tsx';
 import { AlertSheet } from './Sheet.tsx';
 import { Text } from './Text.tsx';
 
 interface ConfirmOptions {
   title: string;
-  message: string;
+  message: string | ReactElement;
   confirmLabel: string;
   isDestructive?: boolean;
 }
@@ -19,6 +28,7 @@ const ConfirmContext = createContext<Confirm | null>(null);
 /** Replaces `Alert.alert`, which does nothing in a browser. */
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
   const confirm = useCallback<Confirm>(
     (options) => new Promise((resolve) => setRequest({ ...options, resolve })),
@@ -38,21 +48,27 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
           title={request.title}
           onClose={() => settleRequest(false)}
           footer={
-            <>
+            <View className={isWide ? 'flex-row-reverse gap-2' : 'gap-2'}>
               <Button
                 label={request.confirmLabel}
+                className="min-w-32"
                 variant={request.isDestructive ? 'danger' : 'primary'}
                 onPress={() => settleRequest(true)}
               />
               <Button
                 label={t('common.cancel')}
+                className="min-w-32"
                 variant="secondary"
                 onPress={() => settleRequest(false)}
               />
-            </>
+            </View>
           }
         >
-          <Text tone="secondary">{request.message}</Text>
+          {typeof request.message === 'string' ? (
+            <Text tone="secondary">{request.message}</Text>
+          ) : (
+            request.message
+          )}
         </AlertSheet>
       )}
     </ConfirmContext>

@@ -19,7 +19,7 @@ interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
-  /** Fixed above the scrolling content. */
+  /** A filter, fixed above the scrolling content. The sheet then keeps its full height. */
   header?: ReactNode;
   /** Fixed below the scrolling content. */
   footer?: ReactNode;
@@ -43,26 +43,28 @@ function SheetContent({ title, onClose, children, header, footer }: SheetProps):
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <Entrance style={PANEL_STYLE}>
+        <Entrance style={{ ...PANEL_STYLE, flexGrow: header ? 1 : 0 }}>
           <View
-            className={clsx('shrink bg-card', isWide ? 'rounded-card' : 'rounded-t-card')}
+            className={clsx(
+              'shrink grow bg-card',
+              isWide ? 'rounded-card border border-hairline' : 'rounded-t-card',
+            )}
             style={[SHADOWS.raised, { paddingBottom: isWide ? 0 : insets.bottom }]}
           >
-            <View className="flex-row items-center gap-2 py-2 pl-5 pr-2">
-              <Text role="heading" aria-level={2} variant="subheading" className="flex-1 py-2">
+            <View className="flex-row items-start gap-2 py-2 pl-5 pr-2">
+              <Text role="heading" aria-level={2} variant="subheading" className="flex-1 py-2.5">
                 {title}
               </Text>
               <IconButton icon={X} label={t('common.close')} onPress={onClose} />
             </View>
             {header && <View className="px-5 pb-3">{header}</View>}
             <ScrollView
-              className="grow-0"
-              contentContainerClassName="gap-4 px-5 pb-5"
+              contentContainerClassName={clsx('gap-4 px-5', footer ? 'pb-2' : 'pb-5')}
               keyboardShouldPersistTaps="handled"
             >
               {children}
             </ScrollView>
-            {footer && <View className="gap-2 px-5 pb-5">{footer}</View>}
+            {footer && <View className="gap-2 px-5 pb-5 pt-3">{footer}</View>}
           </View>
         </Entrance>
       </View>

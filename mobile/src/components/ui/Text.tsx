@@ -25,6 +25,7 @@ const TONE_CLASSES = {
   secondary: 'text-secondary',
   muted: 'text-muted',
   link: 'text-link',
+  navy: 'text-navy',
   inverse: 'text-inverse',
   'inverse-muted': 'text-inverse-muted',
   valid: 'text-valid',

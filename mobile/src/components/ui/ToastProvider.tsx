@@ -1,5 +1,16 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, Pressable, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { AccessibilityInfo, Platform, Pressable, View, type ViewStyle } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTHS, SHADOWS } from '../../theme/tokens.ts';
 import type { Action } from './Button.tsx';
@@ -10,6 +21,14 @@ import { Text } from './Text.tsx';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
+const MARGIN = 8;
+
+const CONTAINER_STYLE: ViewStyle = {
+  position: 'absolute',
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: CONTENT_WIDTHS.dialog,
+};
 
 interface Toast {
   message: string;
@@ -19,17 +38,22 @@ interface Toast {
 
 type ShowToast = (toast: Toast) => void;
 
+type ToastAnchor = { bottomOffset: number } | null;
+
 const ToastContext = createContext<ShowToast | null>(null);
+const ToastAnchorContext = createContext<Dispatch<SetStateAction<ToastAnchor>> | null>(null);
 
 function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactNode {
   const { message, tone = 'valid', action } = toast;
   return (
     <View
       style={SHADOWS.raised}
-      className="min-h-11 flex-row items-center gap-2 rounded-row bg-navy px-3"
+      className="min-h-11 flex-row items-center gap-2 rounded-row border border-navy-raised bg-navy px-3"
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onDismiss}
     >
       <Icon icon={STATUS_STYLES[tone].icon} tone="inverse" />
-      <Text variant="label" tone="inverse" className="shrink py-2">
+      <Text variant="label" tone="inverse" className="flex-1 py-3">
         {message}
       </Text>
       {action && (
@@ -50,10 +74,14 @@ function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
   );
 }
 
-/** Toasts cover the screen's title, where they are clear of the keyboard and of every control. */
+/** A toast shows at the top of the window, unless the focused screen calls `useToastAnchor`. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [anchor, setAnchor] = useState<ToastAnchor>(null);
+  const position = anchor
+    ? { bottom: insets.bottom + anchor.bottomOffset + MARGIN }
+    : { top: insets.top + MARGIN };
 
   useEffect(() => {
     if (!toast) return;
@@ -67,20 +95,35 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      <View
-        role="status"
-        aria-live="polite"
-        className="absolute inset-x-12 items-center"
-        style={{ top: insets.top + 8 }}
+      <ToastAnchorContext value={setAnchor}>{children}</ToastAnchorContext>
+      <KeyboardStickyView
+        enabled={anchor !== null}
+        offset={{ opened: insets.bottom }}
+        style={[CONTAINER_STYLE, position]}
       >
-        {toast && (
-          <Entrance style={{ maxWidth: CONTENT_WIDTHS.dialog, width: '100%' }}>
-            <ToastCard toast={toast} onDismiss={() => setToast(null)} />
-          </Entrance>
-        )}
-      </View>
+        <View role="status" aria-live="polite" className="px-4">
+          {toast && (
+            <Entrance>
+              <ToastCard toast={toast} onDismiss={() => setToast(null)} />
+            </Entrance>
+          )}
+        </View>
+      </KeyboardStickyView>
     </ToastContext>
+  );
+}
+
+/** While the screen is focused, toasts show `bottomOffset` above its safe area or the keyboard. */
+export function useToastAnchor(bottomOffset: number): void {
+  const setAnchor = use(ToastAnchorContext);
+  if (!setAnchor) throw new Error('useToastAnchor requires a ToastProvider ancestor');
+  useFocusEffect(
+    useCallback(() => {
+      const anchor = { bottomOffset };
+      setAnchor(anchor);
+      // The next screen may gain the focus before this one loses it.
+      return () => setAnchor((current) => (current === anchor ? null : current));
+    }, [bottomOffset, setAnchor]),
   );
 }
 
