@@ -49,6 +49,7 @@ export function BusinessFields({ form }: { form: UseFormReturn<BusinessFormValue
   } = useController({ control, name: 'taxId' });
   const { field: period } = useController({ control, name: 'defaultPeriod' });
   const { field: sells } = useController({ control, name: 'sells' });
+  const taxIdMessages = getTaxIdMessages(taxId.value, taxIdState.invalid, t);
 
   return (
     <Card>
@@ -70,11 +71,11 @@ export function BusinessFields({ form }: { form: UseFormReturn<BusinessFormValue
       <TextField
         ref={taxIdRef}
         label={t('business.taxId')}
-        hint={t('business.taxIdHint')}
+        hint={taxIdMessages.length === 0 ? t('business.taxIdHint') : undefined}
         value={taxId.value}
         onChangeText={taxId.onChange}
         onBlur={taxId.onBlur}
-        messages={getTaxIdMessages(taxId.value, taxIdState.invalid, t)}
+        messages={taxIdMessages}
         inputMode="numeric"
       />
       <PeriodField

@@ -13,7 +13,7 @@ function CrashNotice({ onReturnHome }: { onReturnHome: () => void }): ReactNode 
         icon={TriangleAlert}
         title={t('crash.title')}
         message={t('crash.message')}
-        action={{ label: t('crash.action'), onPress: onReturnHome }}
+        action={{ label: t('common.backToHome'), variant: 'primary', onPress: onReturnHome }}
       />
     </View>
   );

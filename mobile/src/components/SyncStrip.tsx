@@ -25,7 +25,7 @@ interface SyncNotice {
 
 function getSyncNotice(
   status: ReturnType<typeof selectSyncStatus>,
-  isSendingSlow: boolean,
+  { isSendingSlow, canWorkOffline }: { isSendingSlow: boolean; canWorkOffline: boolean },
   t: TFunction,
 ): SyncNotice | null {
   const { isOnline, errorCode, pendingCount: count, refusedCount } = status;
@@ -37,7 +37,8 @@ function getSyncNotice(
     };
   }
   if (!isOnline || errorCode === 'network_error') {
-    const text = count > 0 ? t('syncStrip.offlinePending', { count }) : t('syncStrip.offline');
+    const idleText = t(canWorkOffline ? 'syncStrip.offline' : 'syncStrip.connectionRequired');
+    const text = count > 0 ? t('syncStrip.offlinePending', { count }) : idleText;
     return { tone: 'warning', icon: CloudOff, text };
   }
   if (errorCode !== null) return { tone: 'warning', icon: CloudAlert, text: t('syncStrip.failed') };
@@ -55,7 +56,8 @@ export function SyncStrip(): ReactNode {
   const status = useAppSelector(selectSyncStatus);
   const [isSendingSlow] = useDebounce(status.pendingCount > 0, SENDING_NOTICE_DELAY_MS);
 
-  const notice = getSyncNotice(status, isSendingSlow, t);
+  const canWorkOffline = route.name !== 'BusinessSetup';
+  const notice = getSyncNotice(status, { isSendingSlow, canWorkOffline }, t);
   if (!notice || route.name === 'SyncStatus') return null;
 
   const { fillClass, textTone } = STATUS_STYLES[notice.tone];

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../components/ui/index.ts';
 import { useAppNavigation } from '../navigation/routes.ts';
+import { useUnloadGuard } from './use-unload-guard.ts';
 
 /** Asks before the user leaves a dirty form. Returns a function that leaves without asking. */
 export function useCloseForm(isDirty: boolean): () => void {
@@ -11,6 +12,7 @@ export function useCloseForm(isDirty: boolean): () => void {
   const confirm = useConfirm();
   const isClosingRef = useRef(false);
 
+  useUnloadGuard(() => isDirty);
   usePreventRemove(isDirty, async ({ data }) => {
     const canLeave =
       isClosingRef.current ||

@@ -1,6 +1,8 @@
 import { describeIssue, type Language } from '@cuadre/core';
+import { createElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../components/ui/index.ts';
+import { WarningList } from '../components/WarningList.tsx';
 import { useLanguage } from '../i18n/hooks.ts';
 import type { BusinessReport, ConfirmWarnings } from '../store/index.ts';
 
@@ -9,7 +11,7 @@ function listWarningLines({ filings }: BusinessReport, language: Language): stri
   const countByLine = new Map<string, number>();
   for (const { form, warnings } of filings.filter(({ isBlocked }) => !isBlocked)) {
     for (const { issue } of warnings) {
-      const line = `• ${form}: ${describeIssue(issue, language)}`;
+      const line = `${form}: ${describeIssue(issue, language)}`;
       countByLine.set(line, (countByLine.get(line) ?? 0) + 1);
     }
   }
@@ -23,13 +25,12 @@ export function useConfirmWarnings(): ConfirmWarnings {
   const confirm = useConfirm();
   return async (reports) => {
     const sections = reports
-      .map((report) => [report.business.name, ...listWarningLines(report, language)])
-      .filter((lines) => lines.length > 1)
-      .map((lines) => lines.join('\n'));
+      .map((report) => ({ ...report.business, lines: listWarningLines(report, language) }))
+      .filter(({ lines }) => lines.length > 0);
     if (sections.length === 0) return true;
     return confirm({
       title: t('packages.warningsTitle'),
-      message: sections.join('\n\n'),
+      message: createElement(WarningList, { sections }),
       confirmLabel: t('packages.acceptWarnings'),
     });
   };

@@ -19,3 +19,6 @@ void i18n.use(initReactI18next).init({
   // React escapes text itself.
   interpolation: { escapeValue: false },
 });
+
+/** Each language is named in itself, so that anyone can find theirs. */
+export const LANGUAGE_NAMES = { es: 'Español', en: 'English' };

@@ -34,6 +34,7 @@ interface FormCellProps {
 
 function FormCell({ form, overview, className, onPress }: FormCellProps): ReactNode {
   const { t } = useTranslation();
+  const countKey = form === '608' ? 'board.ncfCount' : 'common.receiptCount';
   return (
     <Pressable
       role="button"
@@ -45,7 +46,7 @@ function FormCell({ form, overview, className, onPress }: FormCellProps): ReactN
     >
       <Text variant="small" tone="muted">
         <Text variant="label">{form}</Text>
-        {overview.count > 0 && ` · ${t('common.receiptCount', { count: overview.count })}`}
+        {overview.count > 0 && ` · ${t(countKey, { count: overview.count })}`}
       </Text>
       {overview.state === 'empty' ? (
         <Text variant="caption" tone="muted" className="py-1">
@@ -100,10 +101,10 @@ export const BoardCard = memo(function BoardCard({ business, period }: BoardCard
           <Text variant="strong" numberOfLines={2}>
             {business.name}
           </Text>
-          <Text
-            variant="caption"
-            tone="muted"
-          >{`${formatTaxId(business.taxId)} · ${t('board.quota', { count, limit })}`}</Text>
+          <Text variant="caption" tone="muted">
+            {formatTaxId(business.taxId)}
+            {limit > 0 && ` · ${t('board.quota', { count, limit })}`}
+          </Text>
         </View>
         <Icon icon={ChevronRight} tone="muted" />
       </Pressable>

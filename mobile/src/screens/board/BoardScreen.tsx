@@ -7,10 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AllBusinessesLoader } from '../../components/AllBusinessesLoader.tsx';
+import { DeadlineChip, isMonthFiled } from '../../components/DeadlineChip.tsx';
 import { PeriodPicker } from '../../components/PeriodPicker.tsx';
 import { Screen } from '../../components/Screen.tsx';
-import { Button, IconButton, NavyCard, Text } from '../../components/ui/index.ts';
-import { useDeadlineText } from '../../hooks/use-deadline-text.ts';
+import { Button, EmptyState, IconButton, NavyCard, Text } from '../../components/ui/index.ts';
+import { useClients } from '../../hooks/use-clients.ts';
 import { useExportReadyFilings } from '../../hooks/use-export-ready-filings.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
 import { SHORTCUTS, useShortcut } from '../../hooks/use-shortcut.ts';
@@ -22,12 +23,12 @@ import {
   useAppSelector,
 } from '../../store/index.ts';
 import { useIsWideLayout } from '../../theme/hooks.ts';
-import { countReadyForms, isMonthFiled, selectAllOverviews } from './board-overviews.ts';
+import { countReadyForms, selectAllOverviews } from './board-overviews.ts';
 import { BoardCard } from './BoardCard.tsx';
 
 function BoardProgress({ overviews }: { overviews: MonthOverview[] }): ReactNode {
   const { t } = useTranslation();
-  const deadlineText = useDeadlineText(useAppSelector(selectActivePeriod));
+  const period = useAppSelector(selectActivePeriod);
   return (
     <NavyCard className="flex-row flex-wrap items-center justify-between">
       <View className="gap-1">
@@ -41,9 +42,7 @@ function BoardProgress({ overviews }: { overviews: MonthOverview[] }): ReactNode
           })}
         </Text>
       </View>
-      <Text variant="label" tone="inverse" className="shrink">
-        {deadlineText}
-      </Text>
+      <DeadlineChip period={period} isFiled={overviews.every(isMonthFiled)} />
     </NavyCard>
   );
 }
@@ -57,6 +56,7 @@ export function BoardScreen({ navigation }: ScreenProps<'Board'>): ReactNode {
     (state) => (isLoaded ? selectAllOverviews(state) : []),
     shallowEqual,
   );
+  const { clients } = useClients();
   const businesses = useAppSelector(selectBusinesses);
   const period = useAppSelector(selectActivePeriod);
   const { exportAll, isExporting } = useExportReadyFilings(period);
@@ -69,11 +69,18 @@ export function BoardScreen({ navigation }: ScreenProps<'Board'>): ReactNode {
       width="wide"
       refreshControl={refreshControl}
       actions={
-        <IconButton
-          icon={Users}
-          label={t('home.manageClients')}
-          onPress={() => navigation.navigate('Clients')}
-        />
+        <>
+          {isWide && (
+            <View className="mr-2 w-80">
+              <PeriodPicker />
+            </View>
+          )}
+          <IconButton
+            icon={Users}
+            label={t('home.manageClients')}
+            onPress={() => navigation.navigate('Clients')}
+          />
+        </>
       }
       footer={
         <Button
@@ -88,7 +95,7 @@ export function BoardScreen({ navigation }: ScreenProps<'Board'>): ReactNode {
         />
       }
     >
-      <PeriodPicker />
+      {!isWide && <PeriodPicker />}
       <AllBusinessesLoader>
         <BoardProgress overviews={overviews} />
         <View className="gap-2">
@@ -96,6 +103,17 @@ export function BoardScreen({ navigation }: ScreenProps<'Board'>): ReactNode {
             <BoardCard key={business.id} business={business} period={period} />
           ))}
         </View>
+        {clients.length === 0 && (
+          <EmptyState
+            icon={Users}
+            title={t('clients.emptyTitle')}
+            message={t('clients.emptyMessage')}
+            action={{
+              label: t('clients.add'),
+              onPress: () => navigation.navigate('BusinessDetails'),
+            }}
+          />
+        )}
       </AllBusinessesLoader>
     </Screen>
   );

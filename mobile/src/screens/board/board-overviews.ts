@@ -19,8 +19,3 @@ function listStates({ forms }: MonthOverview): FilingState[] {
 export function countReadyForms(overviews: MonthOverview[]): number {
   return overviews.flatMap(listStates).filter((state) => state === 'ready').length;
 }
-
-export function isMonthFiled(overview: MonthOverview): boolean {
-  const states = listStates(overview).filter((state) => state !== 'empty');
-  return states.length > 0 && states.every((state) => state === 'filed');
-}

@@ -8,7 +8,10 @@ import { selectBusiness, useAppSelector } from '../../store/index.ts';
 import { AddClient } from './AddClient.tsx';
 import { EditBusiness } from './EditBusiness.tsx';
 
-export function BusinessDetailsScreen({ route }: ScreenProps<'BusinessDetails'>): ReactNode {
+export function BusinessDetailsScreen({
+  navigation,
+  route,
+}: ScreenProps<'BusinessDetails'>): ReactNode {
   const { t } = useTranslation();
   const businessId = route.params?.businessId;
   const business = useAppSelector((state) =>
@@ -19,7 +22,12 @@ export function BusinessDetailsScreen({ route }: ScreenProps<'BusinessDetails'>)
   if (business) return <EditBusiness key={businessId} business={business} />;
   return (
     <Screen title={t('businessDetails.clientTitle')}>
-      <EmptyState icon={SearchX} title={t('clients.deleted')} message={t('errors.not_found')} />
+      <EmptyState
+        icon={SearchX}
+        title={t('clients.deleted')}
+        message={t('errors.not_found')}
+        action={{ label: t('common.backToHome'), onPress: () => navigation.popTo('Home') }}
+      />
     </Screen>
   );
 }

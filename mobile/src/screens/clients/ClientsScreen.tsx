@@ -55,13 +55,17 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>): ReactNode
       title={t('clients.title')}
       refreshControl={refreshControl}
       footer={
-        <>
-          {(wasAddRefused || clientLimit === 0) && <ClientLimitBanner />}
-          {clientLimit > 0 && <Button icon={Plus} label={t('clients.add')} onPress={addClient} />}
-        </>
+        clientLimit > 0 && (
+          <>
+            {wasAddRefused && <ClientLimitBanner />}
+            <Button icon={Plus} label={t('clients.add')} onPress={addClient} />
+          </>
+        )
       }
     >
-      {clientLimit > 0 && (
+      {clientLimit === 0 ? (
+        <ClientLimitBanner />
+      ) : (
         <NavyCard>
           <View className="gap-1">
             <Text variant="overline" tone="inverse-muted">

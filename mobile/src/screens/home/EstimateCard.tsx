@@ -3,29 +3,27 @@ import {
   formatMoney,
   negateMoney,
   ZERO,
-  type ItbisEstimate,
+  type MonthOverview,
   type Period,
 } from '@cuadre/core';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, NavyCard, NavyValueRow, Text } from '../../components/ui/index.ts';
-import { useDeadlineText } from '../../hooks/use-deadline-text.ts';
+import { DeadlineChip, isMonthFiled } from '../../components/DeadlineChip.tsx';
+import { NavyCard, NavyValueRow, Text } from '../../components/ui/index.ts';
 
 /** A longer figure would wrap on a small phone. */
 const MAX_DISPLAY_LENGTH = 14;
 
 export function EstimateCard({
-  estimate,
+  overview,
   period,
 }: {
-  estimate: ItbisEstimate;
+  overview: MonthOverview;
   period: Period;
 }): ReactNode {
   const { t } = useTranslation();
-  const deadlineText = useDeadlineText(period);
-  const { balance, charged, deductible, withheldByCustomers } = estimate;
+  const { balance, charged, deductible, withheldByCustomers } = overview.estimate;
   const isCredit = compareMoney(balance, ZERO) < 0;
   const figure = formatMoney(isCredit ? negateMoney(balance) : balance);
 
@@ -52,11 +50,8 @@ export function EstimateCard({
           />
         )}
       </View>
-      <View className="max-w-full flex-row items-center gap-2 self-start rounded-full bg-navy-raised px-3 py-1.5">
-        <Icon icon={CalendarClock} tone="inverse" size={16} />
-        <Text variant="tag" tone="inverse" className="shrink">
-          {deadlineText}
-        </Text>
+      <View className="flex-row">
+        <DeadlineChip period={period} isFiled={isMonthFiled(overview)} />
       </View>
     </NavyCard>
   );

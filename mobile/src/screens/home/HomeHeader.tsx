@@ -22,9 +22,10 @@ import { useIsWideLayout } from '../../theme/hooks.ts';
 
 function BusinessName(): ReactNode {
   const { name, taxId } = useActiveBusiness();
+  const isWide = useIsWideLayout();
   return (
     <View className="shrink">
-      <Text role="heading" variant="subheading" numberOfLines={1}>
+      <Text role="heading" variant={isWide ? 'subheading' : 'strong'} numberOfLines={1}>
         {name}
       </Text>
       <Text variant="caption" tone="secondary" isNumeric>
@@ -99,8 +100,13 @@ export function HomeHeader(): ReactNode {
 
   return (
     <View className="min-h-[60px] flex-row items-center py-1 pl-4 pr-2">
-      <Mark size={36} />
-      <View className="flex-1 flex-row pl-3">
+      {/* On a phone, a client's name needs the mark's room. */}
+      {(isWide || !hasClients) && (
+        <View className="pr-3">
+          <Mark size={36} />
+        </View>
+      )}
+      <View className="flex-1 flex-row">
         {hasClients ? <BusinessSwitcher /> : <BusinessName />}
       </View>
       {hasClients &&

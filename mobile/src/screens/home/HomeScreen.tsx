@@ -28,7 +28,8 @@ export function HomeScreen(): ReactNode {
   const month = useActiveMonth();
   const openCapture = useOpenCapture();
   const refreshControl = useRefreshControl();
-  const { forms, estimate, consumerSummary } = useMonthOverview(month.period);
+  const overview = useMonthOverview(month.period);
+  const { forms, consumerSummary } = overview;
   const isEmpty =
     consumerSummary === null && receiptFormSchema.options.every((form) => forms[form].count === 0);
   const columnClasses = clsx('gap-4', isWide && 'flex-1');
@@ -51,6 +52,7 @@ export function HomeScreen(): ReactNode {
       <View className={isWide ? 'flex-row items-start gap-6' : 'gap-4'}>
         <View className={columnClasses}>
           <PeriodPicker />
+          {!isWide && <DueMonthBanner />}
           <ReviewQueueCard />
           {isEmpty ? (
             <Card>
@@ -61,7 +63,7 @@ export function HomeScreen(): ReactNode {
               />
             </Card>
           ) : (
-            <EstimateCard estimate={estimate} period={month.period} />
+            <EstimateCard overview={overview} period={month.period} />
           )}
           {!isWide && <QuotaMeter businessId={month.business.id} />}
           <View className="gap-2">
@@ -72,7 +74,7 @@ export function HomeScreen(): ReactNode {
           </View>
         </View>
         <View className={columnClasses}>
-          <DueMonthBanner />
+          {isWide && <DueMonthBanner />}
           {isWide && <QuotaMeter businessId={month.business.id} />}
           <QuickActions />
           <ItbisChart key={month.period} />

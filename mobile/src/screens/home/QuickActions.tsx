@@ -27,9 +27,9 @@ export function QuickActions(): ReactNode {
             key={route}
             role="button"
             onPress={() => navigation.navigate(route)}
-            className="min-h-14 grow basis-[40%] flex-row items-center gap-2 rounded-row border border-hairline bg-card py-2 pl-3 pr-1 hover:bg-subtle active:bg-subtle"
+            className="min-h-14 grow basis-[40%] flex-row items-center gap-1.5 rounded-row border border-hairline bg-card py-2 pl-3 pr-1 hover:bg-subtle active:bg-subtle"
           >
-            <Icon icon={icon} tone="link" />
+            <Icon icon={icon} tone="link" size={18} />
             <Text variant="label" className="flex-1">
               {t(labelKey)}
             </Text>

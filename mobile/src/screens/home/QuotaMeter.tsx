@@ -37,7 +37,7 @@ export function QuotaMeter({ businessId }: { businessId: string }): ReactNode {
       <Banner
         tone="warning"
         message={t('clients.planRequired')}
-        action={{ label: t('queue.viewPlans'), onPress: openPaywall }}
+        action={{ label: t('paywall.open'), onPress: openPaywall }}
       />
     );
   }

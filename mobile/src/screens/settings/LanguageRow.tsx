@@ -1,17 +1,17 @@
-import type { Language } from '@cuadre/core';
+import { languageSchema, type Language } from '@cuadre/core';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OptionSheet, Row, type Option } from '../../components/ui/index.ts';
+import { OptionSheet, Row } from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
 import { useLanguage } from '../../i18n/hooks.ts';
+import { LANGUAGE_NAMES } from '../../i18n/index.ts';
 import { updatePreferences, useAppDispatch } from '../../store/index.ts';
 
-// Each language is named in itself, so that anyone can find theirs.
-const LANGUAGE_OPTIONS: Option<Language>[] = [
-  { value: 'es', label: 'Español' },
-  { value: 'en', label: 'English' },
-];
+const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));
 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function LanguageRow(): ReactNode {
       <Row
         icon={Languages}
         title={t('settings.language')}
-        description={LANGUAGE_OPTIONS.find(({ value }) => value === currentLanguage)?.label}
+        description={LANGUAGE_NAMES[currentLanguage]}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -7,7 +7,7 @@ import { Icon, Text } from '../../components/ui/index.ts';
 import { SHADOWS } from '../../theme/tokens.ts';
 
 /** An invoice whose fields have been read, and the file that comes of it. */
-export function ReadingIllustration(): ReactNode {
+export function ReadingIllustration({ scale }: { scale: number }): ReactNode {
   const { t } = useTranslation();
   const fields = [
     { label: 'RNC', barWidth: 64 },
@@ -16,20 +16,20 @@ export function ReadingIllustration(): ReactNode {
     { label: 'ITBIS', barWidth: 40 },
   ];
   return (
-    <View aria-hidden className="self-center pb-4 pr-10">
+    <View aria-hidden className="self-center pb-4 pr-10" style={{ transform: [{ scale }] }}>
       <View
-        className="gap-2.5 rounded-row bg-card px-4 pb-8 pt-4"
+        className="gap-2.5 rounded-row bg-inverse px-4 pb-8 pt-4"
         style={{ transform: [{ rotate: '-4deg' }] }}
       >
         {fields.map(({ label, barWidth }) => (
           <View key={label} className="flex-row items-center gap-2">
-            <Text variant="overline" tone="muted" allowFontScaling={false} className="w-12">
+            <Text variant="overline" tone="navy" allowFontScaling={false} className="w-12">
               {label}
             </Text>
             <View className="w-24">
-              <View className="h-2.5 rounded-full bg-pending-fill" style={{ width: barWidth }} />
+              <View className="h-2.5 rounded-full bg-inverse-muted" style={{ width: barWidth }} />
             </View>
-            <Icon icon={CircleCheck} tone="valid" size={16} />
+            <Icon icon={CircleCheck} tone="navy" size={16} />
           </View>
         ))}
       </View>

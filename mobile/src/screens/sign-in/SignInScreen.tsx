@@ -16,6 +16,7 @@ import {
   useAppSelector,
 } from '../../store/index.ts';
 import { useIsWideLayout } from '../../theme/hooks.ts';
+import { LanguageButton } from './LanguageButton.tsx';
 import { ReadingIllustration } from './ReadingIllustration.tsx';
 
 export function SignInScreen(): ReactNode {
@@ -39,11 +40,14 @@ export function SignInScreen(): ReactNode {
         >
           <View className="flex-row items-center gap-3">
             <Mark size={40} />
-            <Text variant="title">Cuadre</Text>
+            <Text variant="title" className="flex-1">
+              Cuadre
+            </Text>
+            <LanguageButton />
           </View>
           <View className={isWide ? 'flex-row-reverse items-center gap-12' : 'grow gap-4'}>
             <NavyCard className={clsx('justify-center', isWide ? 'h-[420px] flex-1' : 'grow')}>
-              <ReadingIllustration />
+              <ReadingIllustration scale={isWide ? 1.4 : 1} />
             </NavyCard>
             <View className={clsx('gap-3', isWide && 'flex-1')}>
               <Text role="heading" variant={isWide ? 'display' : 'title'}>

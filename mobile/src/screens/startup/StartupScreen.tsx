@@ -3,6 +3,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Mark } from '../../components/Mark.tsx';
 import { RepairNotice } from '../../components/RepairNotice.tsx';
 import { Button, EmptyState, Spinner } from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
@@ -17,6 +18,15 @@ import {
   useAppSelector,
 } from '../../store/index.ts';
 
+function Progress({ label }: { label?: string }): ReactNode {
+  return (
+    <View className="items-center">
+      <Mark size={72} />
+      <Spinner label={label} />
+    </View>
+  );
+}
+
 function StorageError(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -30,7 +40,12 @@ function StorageError(): ReactNode {
       icon={HardDrive}
       title={t('startup.storageErrorTitle')}
       message={getErrorMessage(errorCode)}
-      action={{ label: t('common.retry'), onPress: retry.run }}
+      action={{
+        label: t('common.retry'),
+        variant: 'primary',
+        isLoading: retry.isRunning,
+        onPress: retry.run,
+      }}
     />
   );
 }
@@ -44,16 +59,26 @@ function FirstSync(): ReactNode {
   const leave = useAction(() => dispatch(signOut()));
 
   if (errorCode === 'storage_corrupt') return <RepairNotice />;
-  if (isOnline && errorCode === null) return <Spinner label={t('startup.firstSync')} />;
+  if (isOnline && errorCode === null) return <Progress label={t('startup.firstSync')} />;
   return (
     <>
       <EmptyState
         icon={CloudOff}
         title={t('startup.firstSyncFailedTitle')}
         message={getErrorMessage(errorCode ?? 'network_error')}
-        action={{ label: t('common.retry'), onPress: retry.run }}
+        action={{
+          label: t('common.retry'),
+          variant: 'primary',
+          isLoading: retry.isRunning,
+          onPress: retry.run,
+        }}
       />
-      <Button variant="ghost" label={t('startup.useAnotherAccount')} onPress={leave.run} />
+      <Button
+        variant="ghost"
+        className="-mt-6"
+        label={t('startup.useAnotherAccount')}
+        onPress={leave.run}
+      />
     </>
   );
 }
@@ -66,7 +91,7 @@ export function StartupScreen({
 }): ReactNode {
   return (
     <View role="main" className="flex-1 items-center justify-center bg-page p-4">
-      {phase === 'loading' && <Spinner />}
+      {phase === 'loading' && <Progress />}
       {phase === 'storageError' && <StorageError />}
       {phase === 'firstSync' && <FirstSync />}
     </View>

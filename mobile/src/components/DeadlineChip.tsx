@@ -1,0 +1,27 @@
+import type { MonthOverview, Period } from '@cuadre/core';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDeadlineText } from '../hooks/use-deadline-text.ts';
+import { Icon, Text } from './ui/index.ts';
+
+export function isMonthFiled({ forms }: MonthOverview): boolean {
+  const usedForms = Object.values(forms).filter(({ state }) => state !== 'empty');
+  return usedForms.length > 0 && usedForms.every(({ state }) => state === 'filed');
+}
+
+/** The deadline of `period` until it is filed, inside a `NavyCard`. */
+export function DeadlineChip({ period, isFiled }: { period: Period; isFiled: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const deadlineText = useDeadlineText(period);
+  return (
+    <View className="max-w-full flex-row items-center gap-2 rounded-full bg-navy-raised px-3 py-1.5">
+      <Icon icon={isFiled ? BadgeCheck : CalendarClock} tone="inverse" size={16} />
+      <Text variant="tag" tone="inverse" className="shrink">
+        {isFiled ? t('filingState.filed') : deadlineText}
+      </Text>
+    </View>
+  );
+}
