@@ -10,7 +10,8 @@ import { createPurchaseToken } from '../billing/purchase-token.ts';
 
 declare global {
   /** Set it in the JavaScript console to choose how purchases end. By default they succeed. */
-  var purchaseOutcome: 'canceled' | 'failed' | 'pending' | undefined;
+  var purchaseOutcome:
+    'canceled' | 'failed' | 'pending' | 'subscribedElsewhere' | 'unavailable' | undefined;
 }
 
 const OFFERS: PlanOffer[] = [
@@ -33,11 +34,14 @@ async function verifyToken(token: string, account: BillingAccount): Promise<Bill
 export function createLocalBilling(storage: KeyValueStorage): Billing {
   return {
     storeId: 'google',
-    getPlans: async () => OFFERS,
+    getPlans: async () => (globalThis.purchaseOutcome === 'unavailable' ? [] : OFFERS),
     async purchase(planId, account) {
       const outcome = globalThis.purchaseOutcome;
       if (outcome === 'canceled') return { status: 'canceled' };
       if (outcome === 'failed') return { status: 'failed', errorCode: 'store_error' };
+      if (outcome === 'subscribedElsewhere') {
+        return { status: 'failed', errorCode: 'subscribed_elsewhere' };
+      }
       const token = createPurchaseToken(planId, account.userId);
       await storage.writeKeys([[TOKEN_KEY, token]]);
       return outcome === 'pending' ? { status: 'pending' } : verifyToken(token, account);

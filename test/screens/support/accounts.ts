@@ -1,6 +1,7 @@
 import type { PlanId } from '@cuadre/core';
 import type { Page } from '@playwright/test';
 import { buildBusinessInput, createAccount, type ApiServer } from '../../api/support/api-client.ts';
+import { RECORD_EXAMPLES } from '../../api/support/records.ts';
 import { getButton, getTextbox, seedReceipts } from '../../browser/support/actions.ts';
 import { LONG_NAME } from '../../browser/support/layout.ts';
 import type { Translate } from './fixtures.ts';
@@ -39,4 +40,10 @@ export async function renameBusiness(page: Page, t: Translate) {
   await page.getByRole('button', { name: t('businessDetails.title') }).click();
   await getTextbox(page, t('business.name')).fill('Colmado Las Palmas SRL');
   await getButton(page, t('common.save')).click();
+}
+
+/** Marks the 606 of December 2026 as filed "en cero". */
+export async function fileZeroReturn({ client }, businessId) {
+  const { buildInput, patch } = RECORD_EXAMPLES.exportJobs;
+  await client.post('/export-jobs', { ...buildInput(businessId), ...patch, content: '' });
 }

@@ -24,3 +24,15 @@ export async function setLanguage(page: Page, language: Language) {
   await page.reload();
   await page.getByRole('button').first().waitFor();
 }
+
+/** Runs in the page. Single keys, such as the language, stay readable. */
+export function failRangeReads() {
+  IDBObjectStore.prototype.getAllKeys = () => {
+    throw new DOMException('Injected fault', 'UnknownError');
+  };
+}
+
+/** Runs in the page. Whatever loads from the storage then waits forever. */
+export function holdStorageLock() {
+  void navigator.locks.request('storage', () => new Promise(() => undefined));
+}
