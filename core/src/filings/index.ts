@@ -1,3 +1,4 @@
+export type { AnnexASourceBox } from '../regime/annex-a-map.ts';
 export { annexA, type AnnexA, type BoxAmounts } from './annex-a.ts';
 export { listOverlappingImports } from './consumer-imports.ts';
 export { findTypedConsumerTotal } from './consumer-summary.ts';

@@ -4,15 +4,31 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useAppNavigation } from '../navigation/routes.ts';
-import { Icon, Text, type Tone } from './ui/index.ts';
+import { Icon, STATUS_STYLES, Text, type StatusTone } from './ui/index.ts';
 
 interface FilingRecordRowProps {
   record: FilingRecord;
   amount?: Money;
   note?: string;
-  noteTone?: Tone;
+  noteTone?: StatusTone;
   /** When the row stands for several records: its title, and where it leads. */
   group?: { title: string; onPress: () => void };
+}
+
+function Note({ text, tone }: { text: string; tone?: StatusTone }): ReactNode {
+  const { icon, textTone } = STATUS_STYLES[tone ?? 'neutral'];
+  return (
+    <View className="flex-row gap-1.5">
+      {tone && (
+        <View className="pt-0.5">
+          <Icon icon={icon} tone={textTone} size={16} />
+        </View>
+      )}
+      <Text variant="small" tone={textTone} className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
 }
 
 /** One line of a breakdown, which opens the record behind it. */
@@ -20,7 +36,7 @@ export function FilingRecordRow({
   record,
   amount,
   note,
-  noteTone = 'secondary',
+  noteTone,
   group,
 }: FilingRecordRowProps): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +44,7 @@ export function FilingRecordRow({
   const receipt = 'form' in record ? record : null;
   const openRecord = (): void => {
     if (receipt) navigation.navigate('Review', { receiptId: receipt.id });
-    else navigation.popTo('VoidedNcfs');
+    else navigation.navigate('VoidedNcf', { voidedNcfId: record.id });
   };
   return (
     <Pressable
@@ -52,11 +68,7 @@ export function FilingRecordRow({
             {receipt.counterpartyName}
           </Text>
         )}
-        {note !== undefined && (
-          <Text variant="small" tone={noteTone}>
-            {note}
-          </Text>
-        )}
+        {note !== undefined && <Note text={note} tone={noteTone} />}
       </View>
       <Icon icon={ChevronRight} tone="muted" />
     </Pressable>

@@ -1,16 +1,15 @@
 import {
   balanceWithCash,
   compareMoney,
-  describeIssue,
   formatMoney,
   getSummaryTotal,
   listTypedTotalWarnings,
   PAYMENT_COLUMN_LABELS,
-  PAYMENT_COLUMNS,
   ZERO,
   type ConsumerSummary,
   type Money,
 } from '@cuadre/core';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import {
   useController,
@@ -30,14 +29,15 @@ import {
   Text,
   TextField,
   ValueRow,
+  type Action,
   type FieldMessage,
 } from '../../components/ui/index.ts';
 import { useLanguage } from '../../i18n/hooks.ts';
 
 const MAX_COUNT_DIGITS = 8;
-const RARE_FIELDS = ['isc', 'otherTaxes', 'giftVoucher', 'barter', 'other'] as const;
-const OTHER_CHARGES = ['tip', 'isc', 'otherTaxes'] as const;
-const NON_CASH_COLUMNS = PAYMENT_COLUMNS.filter((column) => column !== 'cash');
+const RARE_TAXES = ['isc', 'otherTaxes'] as const;
+const COMMON_PAYMENTS = ['transfer', 'card', 'credit'] as const;
+const RARE_PAYMENTS = ['giftVoucher', 'barter', 'other'] as const;
 
 const GRID_CLASSES = 'flex-row flex-wrap gap-4';
 const CELL_CLASSES = 'shrink grow basis-64';
@@ -98,86 +98,119 @@ function InvoiceCountField({ control }: Pick<FieldsProps, 'control'>): ReactNode
   );
 }
 
-export function ConsumerTotalFields(props: FieldsProps): ReactNode {
+function ExpandButton(action: Action): ReactNode {
+  return (
+    <Button {...action} variant="ghost" isCompact icon={Plus} className="-my-2 -ml-3 self-start" />
+  );
+}
+
+interface CardProps extends FieldsProps {
+  summary: ConsumerSummary;
+}
+
+function SalesCard({ summary, ...props }: CardProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { control } = props;
   const { errors } = useFormState({ control });
-  const summary = useWatch({ control, compute: balanceWithCash });
-  const { cash } = summary.payments;
-  const amounts = { ...summary, ...summary.payments };
-  const [isExpanded, setIsExpanded] = useState(RARE_FIELDS.some((name) => amounts[name] !== ZERO));
-  const isVisible = (name: string): boolean =>
-    isExpanded || !RARE_FIELDS.some((rareName) => rareName === name);
-  const itbisMessages = listTypedTotalWarnings(summary).map((issue) => ({
-    severity: issue.severity,
-    text: describeIssue(issue, language),
+  const [isExpanded, setIsExpanded] = useState(RARE_TAXES.some((name) => summary[name] !== ZERO));
+  const otherCharges = ['tip', ...(isExpanded ? RARE_TAXES : [])] as const;
+  const itbisMessages = listTypedTotalWarnings(summary).map(({ severity, params }) => ({
+    severity,
+    text: t('consumerTotal.itbisAboveRate', { maxItbis: params?.maxItbis }),
   }));
 
   return (
-    <>
-      <Card title={t('consumerTotal.sales')}>
-        <View className={GRID_CLASSES}>
-          <InvoiceCountField control={control} />
-          <AmountField
-            {...props}
-            name="amount"
-            label={t('consumerTotal.fields.amount')}
-            hint={t('consumerTotal.amountHint')}
-            messages={
-              errors.amount ? [{ severity: 'error', text: t('consumerTotal.amountRequired') }] : []
-            }
-          />
-          <AmountField
-            {...props}
-            name="itbis"
-            label={t('consumerTotal.fields.itbis')}
-            messages={itbisMessages}
-          />
-          {OTHER_CHARGES.filter(isVisible).map((name) => (
-            <AmountField
-              {...props}
-              key={name}
-              name={name}
-              label={t(`consumerTotal.fields.${name}`)}
-            />
-          ))}
-        </View>
-        <Divider />
-        <ValueRow
-          isTotal
-          label={t('consumerTotal.total')}
-          value={formatMoney(getSummaryTotal(summary))}
+    <Card title={t('consumerTotal.sales')}>
+      <View className={GRID_CLASSES}>
+        <InvoiceCountField control={control} />
+        <AmountField
+          {...props}
+          name="amount"
+          label={t('consumerTotal.fields.amount')}
+          hint={t('consumerTotal.amountHint')}
+          messages={
+            errors.amount ? [{ severity: 'error', text: t('consumerTotal.amountRequired') }] : []
+          }
         />
-      </Card>
-      <Card title={t('consumerTotal.payments')}>
-        <Text variant="small" tone="secondary">
-          {t('consumerTotal.paymentsHint')}
-        </Text>
-        <ValueRow isTotal label={PAYMENT_COLUMN_LABELS.cash[language]} value={formatMoney(cash)} />
-        {compareMoney(cash, ZERO) < 0 && (
-          <FieldMessageLine severity="error" text={t('consumerTotal.paymentsExceedTotal')} />
-        )}
-        <Divider />
-        <View className={GRID_CLASSES}>
-          {NON_CASH_COLUMNS.filter(isVisible).map((column) => (
-            <AmountField
-              {...props}
-              key={column}
-              name={`payments.${column}`}
-              label={PAYMENT_COLUMN_LABELS[column][language]}
-            />
-          ))}
-        </View>
-      </Card>
+        <AmountField
+          {...props}
+          name="itbis"
+          label={t('consumerTotal.fields.itbis')}
+          messages={itbisMessages}
+        />
+        {otherCharges.map((name) => (
+          <AmountField
+            {...props}
+            key={name}
+            name={name}
+            label={t(`consumerTotal.fields.${name}`)}
+          />
+        ))}
+      </View>
       {!isExpanded && (
-        <Button
-          variant="ghost"
-          isCompact
-          label={t('consumerTotal.showRareFields')}
+        <ExpandButton
+          label={t('consumerTotal.showRareTaxes')}
           onPress={() => setIsExpanded(true)}
         />
       )}
+      <Divider />
+      <ValueRow
+        isTotal
+        label={t('consumerTotal.total')}
+        value={formatMoney(getSummaryTotal(summary))}
+      />
+    </Card>
+  );
+}
+
+function PaymentsCard({ summary: { payments }, ...props }: CardProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [isExpanded, setIsExpanded] = useState(
+    RARE_PAYMENTS.some((column) => payments[column] !== ZERO),
+  );
+  const columns = [...COMMON_PAYMENTS, ...(isExpanded ? RARE_PAYMENTS : [])];
+
+  return (
+    <Card title={t('consumerTotal.payments')}>
+      <Text variant="small" tone="secondary">
+        {t('consumerTotal.paymentsHint')}
+      </Text>
+      <View className={GRID_CLASSES}>
+        {columns.map((column) => (
+          <AmountField
+            {...props}
+            key={column}
+            name={`payments.${column}`}
+            label={PAYMENT_COLUMN_LABELS[column][language]}
+          />
+        ))}
+      </View>
+      {!isExpanded && (
+        <ExpandButton
+          label={t('consumerTotal.showRarePayments')}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      <Divider />
+      <ValueRow
+        isTotal
+        label={PAYMENT_COLUMN_LABELS.cash[language]}
+        value={formatMoney(payments.cash)}
+      />
+      {compareMoney(payments.cash, ZERO) < 0 && (
+        <FieldMessageLine severity="error" text={t('consumerTotal.paymentsExceedTotal')} />
+      )}
+    </Card>
+  );
+}
+
+export function ConsumerTotalFields(props: FieldsProps): ReactNode {
+  const summary = useWatch({ control: props.control, compute: balanceWithCash });
+  return (
+    <>
+      <SalesCard {...props} summary={summary} />
+      <PaymentsCard {...props} summary={summary} />
     </>
   );
 }

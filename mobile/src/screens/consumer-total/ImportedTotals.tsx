@@ -1,10 +1,10 @@
 import { formatMoney, formatTimestamp, getSummaryTotal, type ConsumerTotal } from '@cuadre/core';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { PagedRows } from '../../components/PagedRows.tsx';
-import { Banner, IconButton, Row } from '../../components/ui/index.ts';
+import { Badge, Banner, IconButton, Text } from '../../components/ui/index.ts';
 
 interface ImportedTotalsProps {
   totals: readonly ConsumerTotal[];
@@ -20,26 +20,29 @@ interface ImportedTotalRowProps extends Pick<ImportedTotalsProps, 'onDelete'> {
 function ImportedTotalRow({ total, isOverlapping, onDelete }: ImportedTotalRowProps): ReactNode {
   const { t } = useTranslation();
   const { id, createdAt, invoiceCount, ncfRanges } = total;
-  const amount = formatMoney(getSummaryTotal(total));
   const outerNcfs = new Set([ncfRanges[0]?.first, ncfRanges.at(-1)?.last]);
-  const descriptionLines = [
-    `${t('common.receiptCount', { count: invoiceCount })} · ${formatTimestamp(createdAt)}`,
-    [...outerNcfs].join(' – '),
-  ];
   return (
-    <Row
-      icon={FileSpreadsheet}
-      title={isOverlapping ? t('consumerTotal.overlap.row', { amount }) : amount}
-      description={descriptionLines.join('\n')}
-      isDestructive={isOverlapping}
-      trailing={
-        <IconButton
-          icon={Trash}
-          label={t('consumerTotal.deleteImport')}
-          onPress={() => onDelete(id)}
-        />
-      }
-    />
+    <View className="flex-row items-center py-3 pl-4 pr-2">
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="strong" isNumeric>
+            {formatMoney(getSummaryTotal(total))}
+          </Text>
+          {isOverlapping && <Badge tone="error" label={t('consumerTotal.overlap.badge')} />}
+        </View>
+        <Text variant="small" tone="secondary">
+          {`${t('common.receiptCount', { count: invoiceCount })} · ${formatTimestamp(createdAt)}`}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {[...outerNcfs].join(' – ')}
+        </Text>
+      </View>
+      <IconButton
+        icon={Trash}
+        label={t('consumerTotal.deleteImport')}
+        onPress={() => onDelete(id)}
+      />
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import {
   formatMoney,
   PAYMENT_COLUMN_LABELS,
   PAYMENT_COLUMNS,
+  ZERO,
   type ConsumerSummary,
 } from '@cuadre/core';
 import Store from 'lucide-react-native/icons/store';
@@ -9,8 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CopyButton } from '../../components/CopyButton.tsx';
-import { TwoColumns } from '../../components/TwoColumns.tsx';
-import { Button, Card, Text, ValueRow } from '../../components/ui/index.ts';
+import { Button, Card, Divider, Text, ValueRow } from '../../components/ui/index.ts';
 import { useLanguage } from '../../i18n/hooks.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 
@@ -27,45 +27,37 @@ function CopyableRow({ label, value }: { label: string; value: string | number }
   );
 }
 
-export function ConsumerSummaryCard({ summary }: { summary: ConsumerSummary | null }): ReactNode {
+function SummaryFigures({ summary }: { summary: ConsumerSummary }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { invoiceCount, payments } = summary;
+  return (
+    <View className="gap-1">
+      <CopyableRow label={t('consumerTotal.fields.invoiceCount')} value={invoiceCount} />
+      {AMOUNT_NAMES.filter((name) => summary[name] !== ZERO).map((name) => (
+        <CopyableRow key={name} label={t(`consumerTotal.fields.${name}`)} value={summary[name]} />
+      ))}
+      <Divider />
+      {PAYMENT_COLUMNS.filter((column) => payments[column] !== ZERO).map((column) => (
+        <CopyableRow
+          key={column}
+          label={PAYMENT_COLUMN_LABELS[column][language]}
+          value={payments[column]}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function ConsumerSummaryCard({ summary }: { summary: ConsumerSummary | null }): ReactNode {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <Card title={t('export.summary.title')}>
       <Text variant="small" tone="secondary">
         {summary ? t('export.summary.message') : t('export.summary.empty')}
       </Text>
-      {summary && (
-        <TwoColumns
-          first={
-            <View className="gap-1">
-              <CopyableRow
-                label={t('consumerTotal.fields.invoiceCount')}
-                value={summary.invoiceCount}
-              />
-              {AMOUNT_NAMES.map((name) => (
-                <CopyableRow
-                  key={name}
-                  label={t(`consumerTotal.fields.${name}`)}
-                  value={summary[name]}
-                />
-              ))}
-            </View>
-          }
-          second={
-            <View className="gap-1">
-              {PAYMENT_COLUMNS.map((column) => (
-                <CopyableRow
-                  key={column}
-                  label={PAYMENT_COLUMN_LABELS[column][language]}
-                  value={summary.payments[column]}
-                />
-              ))}
-            </View>
-          }
-        />
-      )}
+      {summary && <SummaryFigures summary={summary} />}
       <Button
         variant="secondary"
         isCompact

@@ -57,12 +57,12 @@ function MarkFiledButton({
 
 export function ExportFooter({ filing, currentJob, exportAction }: ExportFooterProps): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWideLayout();
+  const hasTwoColumns = useIsWideLayout() && !filing.isBlocked;
   const warningCount = filing.isBlocked ? 0 : filing.warnings.length;
   const firstExportLabel =
     warningCount > 0 ? t('export.confirmAndExport', { count: warningCount }) : t('export.action');
   return (
-    <View className={isWide ? 'w-1/2 flex-row gap-2 self-end pl-3' : 'flex-row gap-2'}>
+    <View className={hasTwoColumns ? 'w-1/2 flex-row gap-2 self-end pl-3' : 'flex-row gap-2'}>
       {!filing.isZero && (
         <Button
           variant={currentJob ? 'secondary' : 'primary'}

@@ -1,15 +1,16 @@
-import { formatTimestamp, type ExportJob } from '@cuadre/core';
+import { formatTimestamp, isExportCurrent, type ExportJob, type Filing } from '@cuadre/core';
+import FileClock from 'lucide-react-native/icons/file-clock';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PagedRows } from '../../components/PagedRows.tsx';
-import { Checkbox, IconButton, Text } from '../../components/ui/index.ts';
+import { Badge, Checkbox, IconButton, Text } from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
 import { MIME_TYPES, useServices } from '../../services/index.ts';
 import { setExportFiled, useAppDispatch } from '../../store/index.ts';
 
-function ExportJobRow({ job }: { job: ExportJob }): ReactNode {
+function ExportJobRow({ job, isCurrent }: { job: ExportJob; isCurrent: boolean }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { sharing } = useServices();
@@ -23,9 +24,14 @@ function ExportJobRow({ job }: { job: ExportJob }): ReactNode {
     <View className="pb-1 pl-4 pr-2 pt-3">
       <View className="flex-row items-center gap-2">
         <View className="flex-1 gap-0.5">
-          <Text variant="label" isNumeric>
-            {date}
-          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="label" isNumeric>
+              {date}
+            </Text>
+            {!isCurrent && (
+              <Badge tone="neutral" icon={FileClock} label={t('export.history.outdated')} />
+            )}
+          </View>
           <Text variant="caption" tone="muted">
             {hasFile
               ? `${t('export.recordCount', { count: job.recordCount })} · ${t('export.history.layout', { version: job.layoutVersion })}`
@@ -50,14 +56,22 @@ function ExportJobRow({ job }: { job: ExportJob }): ReactNode {
   );
 }
 
-export function ExportHistory({ jobs }: { jobs: readonly ExportJob[] }): ReactNode {
+export function ExportHistory({
+  filing,
+  jobs,
+}: {
+  filing: Filing;
+  jobs: readonly ExportJob[];
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <PagedRows
       title={t('export.history.title')}
       items={jobs}
       initialCount={3}
-      renderRow={(job) => <ExportJobRow key={job.id} job={job} />}
+      renderRow={(job) => (
+        <ExportJobRow key={job.id} job={job} isCurrent={isExportCurrent(job, filing)} />
+      )}
     />
   );
 }

@@ -1,4 +1,11 @@
-import { getExportState, isExportCurrent, listFilingExports, prepareFiling } from '@cuadre/core';
+import {
+  getExportState,
+  isExportCurrent,
+  listFilingExports,
+  prepareFiling,
+  type ExportJob,
+  type Filing,
+} from '@cuadre/core';
 import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen.tsx';
@@ -6,7 +13,6 @@ import { TwoColumns } from '../../components/TwoColumns.tsx';
 import { Banner } from '../../components/ui/index.ts';
 import { useActiveMonth } from '../../hooks/use-active-month.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { useIsWideLayout } from '../../theme/hooks.ts';
 import { ConsumerSummaryCard } from './ConsumerSummaryCard.tsx';
 import { ExportFooter } from './ExportFooter.tsx';
 import { ExportHistory } from './ExportHistory.tsx';
@@ -16,13 +22,73 @@ import { FilingPreview } from './FilingPreview.tsx';
 import { PortalSteps } from './PortalSteps.tsx';
 import { useExportFiling } from './use-export-filing.ts';
 
-const STATE_TONES = { exported: 'info', filed: 'valid', needsCorrection: 'warning' } as const;
+const STATE_TONES = {
+  exported: 'info',
+  filed: 'valid',
+  needsCorrection: 'warning',
+  outdated: 'warning',
+} as const;
+
+interface FilingProps {
+  filing: Filing;
+  /** The filing's exports, newest first. */
+  jobs: readonly ExportJob[];
+}
+
+function ExportStateBanner({ filing, jobs }: FilingProps): ReactNode {
+  const { t } = useTranslation();
+  const [latestJob] = jobs;
+  const isOutdated = latestJob && latestJob.recordCount > 0 && latestJob.content !== filing.content;
+  const state = getExportState(filing, jobs) ?? (isOutdated ? 'outdated' : null);
+  return (
+    state && (
+      <Banner
+        tone={STATE_TONES[state]}
+        title={t(`export.state.${state}.title`)}
+        message={t(`export.state.${state}.message`)}
+      />
+    )
+  );
+}
+
+function CompleteFiling({ filing, jobs }: FilingProps): ReactNode {
+  const { t } = useTranslation();
+  const isFiled = getExportState(filing, jobs) === 'filed';
+  return (
+    <>
+      <TwoColumns
+        first={
+          <>
+            <ExportStateBanner filing={filing} jobs={jobs} />
+            <FilingCard filing={filing} />
+            {filing.isAllElectronic && (
+              <Banner
+                tone="info"
+                title={t('export.electronic.title')}
+                message={t('export.electronic.message')}
+              />
+            )}
+            <Warnings filing={filing} />
+            {filing.form === '607' && <ConsumerSummaryCard summary={filing.consumerSummary} />}
+          </>
+        }
+        second={
+          <>
+            {!isFiled && <PortalSteps filing={filing} />}
+            <ExportHistory filing={filing} jobs={jobs} />
+            <LeftOutReceipts filing={filing} />
+          </>
+        }
+      />
+      {!filing.isZero && <FilingPreview filing={filing} />}
+    </>
+  );
+}
 
 export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): ReactNode {
   const { t } = useTranslation();
   const { form, start } = route.params;
   const month = useActiveMonth();
-  const isWide = useIsWideLayout();
   const filing = useMemo(() => prepareFiling({ ...month, form }), [month, form]);
   const exportAction = useExportFiling(month.business.id, filing);
 
@@ -37,52 +103,23 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
 
   const jobs = listFilingExports(month.exportJobs, filing);
   const currentJob = jobs[0] && isExportCurrent(jobs[0], filing) ? jobs[0] : null;
-  const exportState = getExportState(filing, jobs);
-  const hasRows = filing.recordCount > 0;
-  const leftOutReceipts = <LeftOutReceipts filing={filing} />;
 
   return (
     <Screen
       title={t('export.title', { form })}
       subtitle={month.subtitle}
-      width="wide"
+      width={filing.isBlocked ? 'narrow' : 'wide'}
       footer={<ExportFooter filing={filing} currentJob={currentJob} exportAction={exportAction} />}
     >
-      {exportState && (
-        <Banner
-          tone={STATE_TONES[exportState]}
-          title={t(`export.state.${exportState}.title`)}
-          message={t(`export.state.${exportState}.message`)}
-        />
+      {filing.isBlocked ? (
+        <>
+          <ExportStateBanner filing={filing} jobs={jobs} />
+          <Blockers filing={filing} />
+          <ExportHistory filing={filing} jobs={jobs} />
+        </>
+      ) : (
+        <CompleteFiling filing={filing} jobs={jobs} />
       )}
-      <TwoColumns
-        first={
-          <>
-            <Blockers filing={filing} />
-            {(hasRows || filing.isZero) && <FilingCard filing={filing} />}
-            {filing.isAllElectronic && (
-              <Banner
-                tone="info"
-                title={t('export.electronic.title')}
-                message={t('export.electronic.message')}
-              />
-            )}
-            <Warnings filing={filing} />
-            {isWide && leftOutReceipts}
-          </>
-        }
-        second={
-          <>
-            <PortalSteps filing={filing} />
-            <ExportHistory jobs={jobs} />
-          </>
-        }
-      />
-      {form === '607' && !filing.isBlocked && (
-        <ConsumerSummaryCard summary={filing.consumerSummary} />
-      )}
-      {!isWide && leftOutReceipts}
-      {hasRows && <FilingPreview filing={filing} />}
     </Screen>
   );
 }

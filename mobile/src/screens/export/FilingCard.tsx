@@ -7,6 +7,14 @@ import { Icon, NavyCard, NavyValueRow, Text } from '../../components/ui/index.ts
 
 const TOTAL_NAMES = ['amount', 'itbis', 'itbisWithheld', 'isrWithheld'] as const;
 
+function getZeroMessageKey({
+  form,
+  consumerSummary,
+}: Filing): 'summaryOnly' | 'optional' | 'required' {
+  if (consumerSummary) return 'summaryOnly';
+  return form === '609' ? 'optional' : 'required';
+}
+
 export function FilingCard({ filing }: { filing: Filing }): ReactNode {
   const { t } = useTranslation();
   const { form, totals, isZero } = filing;
@@ -20,7 +28,7 @@ export function FilingCard({ filing }: { filing: Filing }): ReactNode {
         </Text>
         {isZero && (
           <Text variant="small" tone="inverse-muted">
-            {form === '609' ? t('export.zero.optional') : t('export.zero.required')}
+            {t(`export.zero.${getZeroMessageKey(filing)}`)}
           </Text>
         )}
         {totalNames.map((name) => (

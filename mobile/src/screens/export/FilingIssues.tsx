@@ -39,8 +39,11 @@ export function Blockers({ filing: { blockers } }: { filing: Filing }): ReactNod
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const records = blockers.flatMap((blocker) => ('record' in blocker ? [blocker.record] : []));
-  const errorCount = records.filter(({ status }) => status === 'error').length;
-  const draftCount = records.length - errorCount;
+  const invalidRecords = records.filter(({ status }) => status === 'error');
+  const drafts = records.filter(({ status }) => status === 'draft');
+  const renderRow = (record: FilingRecord): ReactNode => (
+    <BlockerRow key={record.id} record={record} />
+  );
   const rowLimit = blockers.find((blocker) => 'maxRowCount' in blocker);
   return (
     <>
@@ -58,20 +61,21 @@ export function Blockers({ filing: { blockers } }: { filing: Filing }): ReactNod
           }}
         />
       )}
-      {errorCount > 0 && (
-        <Banner tone="error" message={t('export.blockedByErrors', { count: errorCount })} />
+      {invalidRecords.length > 0 && (
+        <Banner
+          tone="error"
+          message={t('export.blockedByErrors', { count: invalidRecords.length })}
+        />
       )}
-      {draftCount > 0 && (
+      <PagedRows items={invalidRecords} renderRow={renderRow} />
+      {drafts.length > 0 && (
         <Banner
           tone="pending"
-          title={t('export.blockedByDrafts', { count: draftCount })}
+          title={t('export.blockedByDrafts', { count: drafts.length })}
           message={t('export.draftsMessage')}
         />
       )}
-      <PagedRows
-        items={records}
-        renderRow={(record) => <BlockerRow key={record.id} record={record} />}
-      />
+      <PagedRows items={drafts} renderRow={renderRow} />
     </>
   );
 }
@@ -96,6 +100,7 @@ export function Warnings({ filing: { form, warnings } }: { filing: Filing }): Re
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const groups = groupWarnings(warnings, useLanguage());
+  const countKey = form === '608' ? 'voidedNcfs.count' : 'common.receiptCount';
   const openList = (): void => {
     if (form === '608') navigation.popTo('VoidedNcfs');
     else navigation.popTo('FormList', { form, filter: 'warning' });
@@ -111,11 +116,7 @@ export function Warnings({ filing: { form, warnings } }: { filing: Filing }): Re
           record={firstRecord}
           note={message}
           noteTone="warning"
-          group={
-            count > 1
-              ? { title: t('common.receiptCount', { count }), onPress: openList }
-              : undefined
-          }
+          group={count > 1 ? { title: t(countKey, { count }), onPress: openList } : undefined}
         />
       )}
     />

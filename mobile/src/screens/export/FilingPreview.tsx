@@ -87,7 +87,8 @@ export function FilingPreview({ filing }: { filing: Filing }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const usedColumns = useMemo(() => listUsedColumns(filing, language), [filing, language]);
-  const columns = useIsWideLayout() ? usedColumns : moveKeyColumnsFirst(usedColumns);
+  const isWide = useIsWideLayout();
+  const columns = isWide ? usedColumns : moveKeyColumnsFirst(usedColumns);
   const { visibleItems, moreButton } = usePagination(filing.rows, INITIAL_ROW_COUNT);
   return (
     <Card title={t('export.preview.title')}>
@@ -123,12 +124,14 @@ export function FilingPreview({ filing }: { filing: Filing }): ReactNode {
         </View>
       </ScrollView>
       {moreButton && <View className="-my-3">{moreButton}</View>}
-      {columns.length < filing.columns.length && (
-        <Text variant="caption" tone="muted">
-          {t('export.preview.hiddenColumns', { total: filing.columns.length })}
-        </Text>
-      )}
-      {!filing.isBlocked && <WorkbookButton filing={filing} />}
+      <View className={clsx('gap-3', isWide && 'flex-row items-center justify-between')}>
+        {columns.length < filing.columns.length && (
+          <Text variant="caption" tone="muted">
+            {t('export.preview.hiddenColumns', { total: filing.columns.length })}
+          </Text>
+        )}
+        <WorkbookButton filing={filing} />
+      </View>
     </Card>
   );
 }
