@@ -1,7 +1,21 @@
 import type { ConsumerTotal } from '../records/consumer-total.ts';
+import { getNcfType } from '../values/ncf.ts';
 import { compareText } from '../values/text.ts';
 
 type NcfRange = ConsumerTotal['ncfRanges'][number];
+
+/** Returns null unless the ends are NCFs of one type, in order, that span at most `maxCount`. */
+export function expandNcfRange({ first, last }: NcfRange, maxCount: number): string[] | null {
+  const type = getNcfType(first);
+  if (type === null || getNcfType(last) !== type) return null;
+  const firstDigits = first.slice(type.length);
+  const count = Number(last.slice(type.length)) - Number(firstDigits) + 1;
+  if (count < 1 || count > maxCount) return null;
+  return Array.from(
+    { length: count },
+    (_, offset) => type + String(Number(firstDigits) + offset).padStart(firstDigits.length, '0'),
+  );
+}
 
 function mergeRanges(ranges: readonly NcfRange[]): NcfRange[] {
   const merged: NcfRange[] = [];

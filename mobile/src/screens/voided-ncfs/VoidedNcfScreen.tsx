@@ -1,4 +1,4 @@
-import { LIMITS, normalizeNcf, VOID_REASON_LABELS } from '@cuadre/core';
+import { LIMITS, normalizeNcf, VOID_REASON_LABELS, type VoidedNcf } from '@cuadre/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -14,6 +14,7 @@ import {
   SelectField,
   TextField,
   useConfirm,
+  useToast,
   type FieldMessage,
 } from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
@@ -24,41 +25,55 @@ import type { ScreenProps } from '../../navigation/routes.ts';
 import { addRecords, deleteRecord, updateRecord, useAppDispatch } from '../../store/index.ts';
 import { useVoidedNcfForm } from './use-voided-ncf-form.ts';
 
+const VALIDATED_FIELDS = ['ncf', 'lastNcf', 'issueDate'] as const;
+
 export function VoidedNcfScreen({ route }: ScreenProps<'VoidedNcf'>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const showToast = useToast();
   const month = useActiveMonth();
   const saved = month.voidedNcfs.find(({ id }) => id === route.params?.voidedNcfId);
-  const { form, getMessages } = useVoidedNcfForm(month, saved);
+  const { form, ncfs, getMessages } = useVoidedNcfForm(month, saved);
   const { control, formState } = form;
   const { field: ncf } = useController({ control, name: 'ncf' });
+  const { field: lastNcf } = useController({ control, name: 'lastNcf' });
   const { field: issueDate } = useController({ control, name: 'issueDate' });
   const { field: reason } = useController({ control, name: 'reason' });
   const [isDateParsable, setIsDateParsable] = useState(true);
   const closeForm = useCloseForm(formState.isDirty);
 
-  const getVisibleMessages = (field: 'ncf' | 'issueDate'): FieldMessage[] =>
+  const getVisibleMessages = (field: (typeof VALIDATED_FIELDS)[number]): FieldMessage[] =>
     saved || formState.touchedFields[field] || formState.isSubmitted ? getMessages(field) : [];
   const hasErrors =
     !isDateParsable ||
-    [...getMessages('ncf'), ...getMessages('issueDate')].some(
-      ({ severity }) => severity === 'error',
-    );
+    VALIDATED_FIELDS.flatMap(getMessages).some(({ severity }) => severity === 'error');
 
+  const undoAction = useAction((ids: string[]) =>
+    Promise.all(ids.map((id) => dispatch(deleteRecord('voidedNcfs', id)))),
+  );
+  const addNcfs = async (fields: Pick<VoidedNcf, 'issueDate' | 'reason'>): Promise<void> => {
+    const sharedFields = { ...fields, businessId: month.business.id, period: month.period };
+    const records = ncfs.map((rangeNcf) => ({ ...sharedFields, ncf: rangeNcf }));
+    const ids = await dispatch(addRecords('voidedNcfs', records));
+    showToast({
+      message: t('voidedNcfs.count', { count: ids.length }),
+      action: { label: t('common.undo'), onPress: () => undoAction.run(ids) },
+    });
+  };
   const saveAction = useAction(
     form.handleSubmit(async (values) => {
       // A date that does not parse shows its error when it loses focus.
       if (hasErrors) return Keyboard.dismiss();
-      const fields = { ...values, ncf: normalizeNcf(values.ncf) };
-      if (saved) await dispatch(updateRecord('voidedNcfs', saved.id, fields));
-      else
+      const fields = { issueDate: values.issueDate, reason: values.reason };
+      if (saved) {
         await dispatch(
-          addRecords('voidedNcfs', [
-            { ...fields, businessId: month.business.id, period: month.period },
-          ]),
+          updateRecord('voidedNcfs', saved.id, { ...fields, ncf: normalizeNcf(values.ncf) }),
         );
+      } else {
+        await addNcfs(fields);
+      }
       closeForm();
     }),
   );
@@ -66,7 +81,7 @@ export function VoidedNcfScreen({ route }: ScreenProps<'VoidedNcf'>): ReactNode 
     const isConfirmed = await confirm({
       title: t('voidedNcfs.deleteTitle'),
       message: t('voidedNcfs.deleteMessage'),
-      confirmLabel: t('common.delete'),
+      confirmLabel: t('voidedNcfs.delete'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -89,7 +104,9 @@ export function VoidedNcfScreen({ route }: ScreenProps<'VoidedNcf'>): ReactNode 
       }
       footer={
         <Button
-          label={t('common.save')}
+          label={
+            ncfs.length > 1 ? t('voidedNcfs.saveRange', { count: ncfs.length }) : t('common.save')
+          }
           isLoading={saveAction.isRunning}
           onPress={saveAction.run}
         />
@@ -107,6 +124,18 @@ export function VoidedNcfScreen({ route }: ScreenProps<'VoidedNcf'>): ReactNode 
           autoCapitalize="characters"
           autoFocus={!saved}
         />
+        {!saved && (
+          <TextField
+            label={t('voidedNcfs.lastNcf')}
+            hint={t('voidedNcfs.lastNcfHint')}
+            value={lastNcf.value}
+            onChangeText={lastNcf.onChange}
+            onBlur={lastNcf.onBlur}
+            messages={getVisibleMessages('lastNcf')}
+            maxLength={LIMITS.identifierLength}
+            autoCapitalize="characters"
+          />
+        )}
         <DayField
           label={t('voidedNcfs.issueDate')}
           value={issueDate.value || null}

@@ -47,7 +47,9 @@ export function VoidedNcfsScreen({ navigation }: ScreenProps<'VoidedNcfs'>): Rea
     () =>
       validateVoidedNcfs(month)
         .filter(({ period }) => period === month.period)
-        .reverse(),
+        .reverse()
+        // A long list shows only its first rows, so those that block the export come first.
+        .sort((left, right) => Number(right.status === 'error') - Number(left.status === 'error')),
     [month],
   );
   const errorCount = records.filter(({ status }) => status === 'error').length;
