@@ -7,7 +7,12 @@ export { createFilingsPackage, createMonthPackage } from './export/packages.ts';
 export { createImportTemplate, createWorkbook } from './export/workbooks.ts';
 export type { ImportInput, ImportRow } from './import/import-row.ts';
 export type { ImportAnswers, ImportNotice } from './import/notices.ts';
-export { previewImport, type ImportChanges, type ImportPreview } from './import/preview-import.ts';
+export {
+  countRowsByPeriod,
+  previewImport,
+  type ImportChanges,
+  type ImportPreview,
+} from './import/preview-import.ts';
 export { readSpreadsheet, type SpreadsheetResult } from './tables/read-spreadsheet.ts';
 
 export { getColumnName, type ImportForm, type Table } from './tables/table.ts';

@@ -82,9 +82,14 @@ function validateRows(rows: readonly ImportRow[], input: ImportInput): ImportRow
   return rows.map((row) => validateRow(row, context));
 }
 
-function countRowsByPeriod(rows: readonly ImportRow[]): ImportPreview['periods'] {
-  const rowCounts = new Map<Period, number>();
-  for (const { period } of listReceipts(rows, 'new', 'consumer')) {
+export function countRowsByPeriod({
+  receipts,
+  consumerTotals,
+}: ImportChanges): ImportPreview['periods'] {
+  const rowCounts = new Map(
+    consumerTotals.map(({ period, invoiceCount }) => [period, invoiceCount]),
+  );
+  for (const { period } of receipts) {
     rowCounts.set(period, (rowCounts.get(period) ?? 0) + 1);
   }
   return [...rowCounts]
@@ -116,5 +121,5 @@ export function previewImport(input: ImportInput): ImportPreview {
   const changes = collectChanges(rows, input.business.id);
   const consumerPeriods = changes.consumerTotals.map(({ period }) => period);
   const warnings = blockers.length > 0 ? [] : listWarnings(input, consumerPeriods);
-  return { blockers, warnings, questions, rows, periods: countRowsByPeriod(rows), changes };
+  return { blockers, warnings, questions, rows, periods: countRowsByPeriod(changes), changes };
 }

@@ -10,26 +10,38 @@ import type { ImportPlan } from './use-table-import.ts';
 interface ImportFooterProps {
   /** Null while the user has a choice to make. */
   plan: ImportPlan | null;
-  isRunning: boolean;
+  openQuestionCount: number;
+  isBusy: boolean;
   onConfirm: (plan: ImportPlan) => void;
 }
 
-export function ImportFooter({ plan, isRunning, onConfirm }: ImportFooterProps): ReactNode {
+export function ImportFooter({
+  plan,
+  openQuestionCount,
+  isBusy,
+  onConfirm,
+}: ImportFooterProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const canImport = plan !== null && plan.rowCount > 0;
+  const disabledLabel =
+    openQuestionCount > 0
+      ? t('import.openQuestions', { count: openQuestionCount })
+      : t('import.action');
   const confirmImport = (): void => {
-    if (canImport) onConfirm(plan);
+    if (canImport && !isBusy) onConfirm(plan);
   };
   useShortcut(SHORTCUTS.mainAction, confirmImport);
 
   return (
     <View className="flex-row items-center justify-end gap-4">
-      <ShortcutHints hints={[{ ...SHORTCUTS.mainAction, label: t('import.action') }]} />
+      {canImport && (
+        <ShortcutHints hints={[{ ...SHORTCUTS.mainAction, label: t('import.action') }]} />
+      )}
       <Button
-        label={canImport ? t('import.confirm', { count: plan.rowCount }) : t('import.action')}
+        label={canImport ? t('import.confirm', { count: plan.rowCount }) : disabledLabel}
         isDisabled={!canImport}
-        isLoading={isRunning}
+        isLoading={isBusy}
         className={isWide ? 'min-w-72' : 'flex-1'}
         onPress={confirmImport}
       />

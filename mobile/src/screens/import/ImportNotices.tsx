@@ -31,9 +31,11 @@ function useSwitchToFiler(taxId: string | null): Action | undefined {
 export function ImportNotices({
   plan,
   filerTaxId,
+  onOpenColumns,
 }: {
   plan: ImportPlan;
   filerTaxId: string | null;
+  onOpenColumns: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -41,6 +43,16 @@ export function ImportNotices({
   const { formatPeriod } = usePeriodFormatters();
   const switchToFiler = useSwitchToFiler(filerTaxId);
   const rejectedCount = plan.rows.filter(({ outcome }) => outcome === 'rejected').length;
+  const openColumns = { label: t('import.chooseColumns'), onPress: onOpenColumns };
+  const actionByCode: Partial<Record<ImportNotice['code'], Action>> = {
+    otherFiler: switchToFiler,
+    ncfColumnMissing: openColumns,
+    dateColumnMissing: openColumns,
+    amountColumnMissing: openColumns,
+    itbisColumnMissing: openColumns,
+    duplicateColumn: openColumns,
+    ignoredAmounts: openColumns,
+  };
 
   const renderNotice = (
     notice: ImportNotice,
@@ -51,7 +63,7 @@ export function ImportNotices({
       key={index}
       tone={tone}
       message={describeNotice(notice)}
-      action={notice.code === 'otherFiler' ? switchToFiler : undefined}
+      action={actionByCode[notice.code]}
     />
   );
 

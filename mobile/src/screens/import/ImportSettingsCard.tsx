@@ -2,16 +2,10 @@ import { addMonths, getPeriod } from '@cuadre/core';
 import type { Table } from '@cuadre/core/spreadsheets';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  Field,
-  PickerField,
-  SegmentedControl,
-  SelectField,
-} from '../../components/ui/index.ts';
+import { View } from 'react-native';
+import { Card, Field, Row, SegmentedControl, SelectField } from '../../components/ui/index.ts';
 import { useActiveMonth } from '../../hooks/use-active-month.ts';
 import { usePeriodFormatters } from '../../i18n/hooks.ts';
-import { ColumnsSheet } from './ColumnsSheet.tsx';
 import type { TableImport } from './use-table-import.ts';
 
 const RECENT_MONTH_COUNT = 6;
@@ -68,7 +62,8 @@ function MonthField({ tableImport: { table, settings, updateSettings } }: FieldP
 export function ImportSettingsCard({
   tables,
   tableImport,
-}: FieldProps & { tables: readonly Table[] }): ReactNode {
+  onOpenColumns,
+}: FieldProps & { tables: readonly Table[]; onOpenColumns: () => void }): ReactNode {
   const { t } = useTranslation();
   const {
     table,
@@ -91,16 +86,16 @@ export function ImportSettingsCard({
       {!table.isDgiiFile && <FormField tableImport={tableImport} />}
       <MonthField tableImport={tableImport} />
       {!table.isDgiiFile && form && (
-        <PickerField
-          label={t('import.settings.columns')}
-          valueText={t('import.settings.columnCount', {
-            used: mapping.filter(Boolean).length,
-            total: mapping.length,
-          })}
-          renderSheet={(close) => (
-            <ColumnsSheet form={form} tableImport={tableImport} onClose={close} />
-          )}
-        />
+        <View className="-mx-4 -mb-4 overflow-hidden rounded-b-card border-t border-hairline">
+          <Row
+            title={t('import.settings.columns')}
+            description={t('import.settings.columnCount', {
+              used: mapping.filter(Boolean).length,
+              total: mapping.length,
+            })}
+            onPress={onOpenColumns}
+          />
+        </View>
       )}
     </Card>
   );

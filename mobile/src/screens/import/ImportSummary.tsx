@@ -24,25 +24,37 @@ export function ImportSummary({ plan }: { plan: ImportPlan }): ReactNode {
     periods.length > 1
       ? [t('import.summary.monthCount', { count: periods.length })]
       : periods.map(({ period }) => formatPeriod(period));
+  const outcomes = new Set(plan.rows.map(({ outcome }) => outcome));
+  const isFullyRecorded =
+    outcomes.has('recorded') && !outcomes.has('new') && !outcomes.has('rejected');
 
   return (
     <NavyCard>
       <View className="gap-1">
         <Text variant="overline" tone="inverse-muted">
-          {[`${form} ${t(`forms.${form}`)}`, ...months].join(' · ')}
+          {[form, t(`forms.${form}`), ...months].join(' · ')}
         </Text>
         <Text variant="title" tone="inverse" isNumeric>
           {t('import.summary.rowCount', { count: plan.rowCount })}
         </Text>
       </View>
-      <View className="gap-2">
-        <NavyValueRow label={t('import.summary.amount')} value={formatMoney(amount)} />
-        <NavyValueRow label={t('import.summary.itbis')} value={formatMoney(itbis)} />
-        <NavyValueRow
-          label={t('import.summary.quota')}
-          value={t('import.summary.quotaValue', { used: receipts.length, count: usage.remaining })}
-        />
-      </View>
+      {plan.rowCount === 0 ? (
+        <Text variant="small" tone="inverse-muted">
+          {t(isFullyRecorded ? 'import.summary.allRecorded' : 'import.summary.noneImportable')}
+        </Text>
+      ) : (
+        <View className="gap-2">
+          <NavyValueRow label={t('import.summary.amount')} value={formatMoney(amount)} />
+          <NavyValueRow label={t('import.summary.itbis')} value={formatMoney(itbis)} />
+          <NavyValueRow
+            label={t('import.summary.quota')}
+            value={t('import.summary.quotaValue', {
+              used: receipts.length,
+              count: usage.remaining,
+            })}
+          />
+        </View>
+      )}
     </NavyCard>
   );
 }

@@ -9,6 +9,7 @@ import type {
 } from '@cuadre/core/spreadsheets';
 import { useMemo, useState } from 'react';
 import { useActiveMonth } from '../../hooks/use-active-month.ts';
+import { useValueAfterPaint } from '../../hooks/use-long-task.ts';
 import { selectUsage, useAppSelector, type Spreadsheets, type Usage } from '../../store/index.ts';
 
 interface ImportSettings {
@@ -34,7 +35,9 @@ export interface TableImport {
   table: Table;
   settings: ImportSettings;
   plan: ImportPlan | null;
-  hasOpenQuestions: boolean;
+  /** Whether `plan` has yet to be computed from the current settings and records. */
+  isPlanStale: boolean;
+  openQuestionCount: number;
   selectTable: (table: Table) => void;
   selectForm: (form: ImportForm) => void;
   updateSettings: (patch: Partial<Omit<ImportSettings, 'form'>>) => void;
@@ -45,19 +48,33 @@ function countRows({ receipts, consumerTotals, payments }: ImportChanges): numbe
   return receipts.length + saleCount + payments.length;
 }
 
-function limitToQuota(preview: ImportPreview, form: ImportForm, usage: Usage): ImportPlan {
+function limitToQuota(
+  spreadsheets: Spreadsheets,
+  preview: ImportPreview,
+  form: ImportForm,
+  usage: Usage,
+): ImportPlan {
   const changes = {
     ...preview.changes,
     receipts: preview.changes.receipts.slice(0, usage.remaining),
   };
   const overQuotaCount = preview.changes.receipts.length - changes.receipts.length;
-  return { ...preview, form, usage, changes, rowCount: countRows(changes), overQuotaCount };
+  const periods = spreadsheets.countRowsByPeriod(changes);
+  return {
+    ...preview,
+    form,
+    usage,
+    changes,
+    periods,
+    rowCount: countRows(changes),
+    overQuotaCount,
+  };
 }
 
 export function useTableImport(
   spreadsheets: Spreadsheets,
   firstTable: Table,
-  requestedForm?: ImportForm,
+  { requestedForm, isImporting }: { requestedForm?: ImportForm; isImporting: boolean },
 ): TableImport {
   const { business, period: activePeriod, receipts, consumerTotals, today } = useActiveMonth();
   const usage = useAppSelector((state) => selectUsage(state, business.id));
@@ -70,18 +87,25 @@ export function useTableImport(
   const [table, setTable] = useState(firstTable);
   const [settings, setSettings] = useState(() => createSettings(firstTable));
 
-  const preview = useMemo(() => {
-    const { form } = settings;
-    const records = { business, activePeriod, receipts, consumerTotals, today };
-    return form && spreadsheets.previewImport({ ...settings, ...records, form, table });
-  }, [spreadsheets, table, settings, business, activePeriod, receipts, consumerTotals, today]);
+  const input = useMemo(
+    () => ({ ...settings, table, business, activePeriod, receipts, consumerTotals, today }),
+    [settings, table, business, activePeriod, receipts, consumerTotals, today],
+  );
+  // Each step of an import changes the records, which would compute the preview again.
+  const previewedInput = useValueAfterPaint(input, isImporting);
+  const { form: previewedForm, answers } = previewedInput;
+  const preview = useMemo(
+    () => previewedForm && spreadsheets.previewImport({ ...previewedInput, form: previewedForm }),
+    [spreadsheets, previewedInput, previewedForm],
+  );
 
   return {
     spreadsheets,
     table,
     settings,
-    plan: preview && settings.form && limitToQuota(preview, settings.form, usage),
-    hasOpenQuestions: preview?.questions.some(({ id }) => !(id in settings.answers)) ?? false,
+    plan: preview && previewedForm && limitToQuota(spreadsheets, preview, previewedForm, usage),
+    isPlanStale: previewedInput !== input,
+    openQuestionCount: preview?.questions.filter(({ id }) => !(id in answers)).length ?? 0,
     selectTable: (selectedTable) => {
       setTable(selectedTable);
       setSettings(createSettings(selectedTable));

@@ -4,35 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Row } from '../../components/ui/index.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 
-/** Says whether the package holds a form's file. A blocked form leads to what blocks it. */
+function InclusionBadge({ filing }: { filing: Filing }): ReactNode {
+  const { t } = useTranslation();
+  if (filing.isBlocked) return <Badge tone="error" label={t('monthPackage.leftOut')} />;
+  const isIncluded = filing.recordCount > 0 || filing.consumerSummary !== null;
+  return isIncluded && <Badge tone="valid" label={t('monthPackage.included')} />;
+}
+
+/** Says whether the package holds a form's file, and leads to its rows or to what blocks it. */
 export function FilingRow({ filing }: { filing: Filing }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { form, recordCount, consumerSummary } = filing;
-  const title = `${form} · ${t(`forms.${form}`)}`;
-
-  if (filing.isBlocked) {
-    return (
-      <Row
-        title={title}
-        description={t('monthPackage.blockerCount', { count: filing.blockers.length })}
-        trailing={<Badge tone="error" label={t('monthPackage.leftOut')} />}
-        onPress={() => navigation.navigate('Export', { form })}
-      />
-    );
-  }
-  const rowCountText = t('monthPackage.rowCount', { count: recordCount });
+  const { form, recordCount, consumerSummary, isBlocked, blockers } = filing;
+  const contentsKey = consumerSummary ? 'monthPackage.withSummary' : 'monthPackage.rowCount';
   return (
     <Row
-      title={title}
+      title={`${form} · ${t(`forms.${form}`)}`}
       description={
-        consumerSummary ? t('monthPackage.withSummary', { rows: rowCountText }) : rowCountText
+        isBlocked
+          ? t('monthPackage.blockerCount', { count: blockers.length })
+          : t(contentsKey, { count: recordCount })
       }
-      trailing={
-        (recordCount > 0 || consumerSummary !== null) && (
-          <Badge tone="valid" label={t('monthPackage.included')} />
-        )
-      }
+      trailing={<InclusionBadge filing={filing} />}
+      onPress={() => navigation.navigate('Export', { form })}
     />
   );
 }

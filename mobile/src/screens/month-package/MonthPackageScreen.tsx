@@ -1,4 +1,5 @@
 import { filingFormSchema, prepareFiling } from '@cuadre/core';
+import Camera from 'lucide-react-native/icons/camera';
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Images from 'lucide-react-native/icons/images';
@@ -19,9 +20,10 @@ import {
   Text,
   useToast,
 } from '../../components/ui/index.ts';
-import { useAction } from '../../hooks/use-action.ts';
 import { useActiveMonth, type ActiveMonth } from '../../hooks/use-active-month.ts';
 import { useConfirmWarnings } from '../../hooks/use-confirm-warnings.ts';
+import { useLongAction } from '../../hooks/use-long-task.ts';
+import { useOpenCapture } from '../../hooks/use-open-capture.ts';
 import { usePeriodFormatters } from '../../i18n/hooks.ts';
 import {
   findMonthInvoices,
@@ -46,6 +48,7 @@ export function MonthPackageScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const confirmWarnings = useConfirmWarnings();
+  const openCapture = useOpenCapture();
   const { formatPeriod } = usePeriodFormatters();
   const month = useActiveMonth();
   const { business, period, subtitle } = month;
@@ -56,7 +59,7 @@ export function MonthPackageScreen(): ReactNode {
     [month],
   );
 
-  const download = useAction(async () => {
+  const download = useLongAction(async () => {
     const isShared = await dispatch(
       shareMonthPackage({ business, period, includesInvoices, confirmWarnings }),
     );
@@ -76,6 +79,7 @@ export function MonthPackageScreen(): ReactNode {
           icon={PackageOpen}
           title={t('monthPackage.emptyTitle')}
           message={t('monthPackage.emptyMessage')}
+          action={{ icon: Camera, label: t('home.capture'), onPress: () => openCapture() }}
         />
       </Screen>
     );
@@ -105,6 +109,13 @@ export function MonthPackageScreen(): ReactNode {
           </Text>
         </View>
       </NavyCard>
+      {missingCount > 0 && (
+        <Banner
+          tone="warning"
+          title={t('monthPackage.missingTitle', { count: missingCount })}
+          message={t('monthPackage.missingMessage')}
+        />
+      )}
       <RowGroup title={t('monthPackage.filings')}>
         {filings.map((filing) => (
           <FilingRow key={filing.form} filing={filing} />
@@ -135,13 +146,6 @@ export function MonthPackageScreen(): ReactNode {
           )}
         </View>
       </RowGroup>
-      {missingCount > 0 && (
-        <Banner
-          tone="warning"
-          title={t('monthPackage.missingTitle', { count: missingCount })}
-          message={t('monthPackage.missingMessage')}
-        />
-      )}
     </Screen>
   );
 }
