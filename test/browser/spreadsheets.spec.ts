@@ -58,7 +58,7 @@ test('an unclear file is imported after the user names its form, a column and th
   await selectOption(page, 'Cobrado', /^Monto sin impuestos/);
   await getButton(page, 'Listo').click();
   await expect(getText(page, /En la fila 2, «Fecha» dice 11\/03\/2026/)).toBeVisible();
-  await expect(getButton(page, 'Importar')).toBeDisabled();
+  await expect(getButton(page, 'Falta 1 respuesta')).toBeDisabled();
   await page.getByRole('radio', { name: 'El mes' }).click();
   await getButton(page, 'Importar 1 fila').click();
 
