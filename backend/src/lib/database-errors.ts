@@ -1,8 +1,18 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-/** Connection exception, transaction rollback, insufficient resources, operator intervention. */
-const TRANSIENT_SQLSTATE = /^(08|25P03|40|53|57)/;
+const TRANSIENT_SQLSTATE_PREFIXES = [
+  '08', // Connection exception
+  '25006', // Read-only transaction, as on a primary that a failover demoted
+  '25P03', // Idle-in-transaction timeout
+  '28', // Credentials refused
+  '3D000', // Database absent, as during a restore
+  '40', // Transaction rollback
+  '53', // Insufficient resources
+  '55', // Connections not allowed, or lock timeout
+  '57', // Operator intervention
+  '58', // I/O error
+];
 
 export class ConnectionError extends Error {
   override readonly name = 'ConnectionError';
@@ -13,5 +23,6 @@ export function isTransientDatabaseError(error: unknown): boolean {
   if (error instanceof ConnectionError) return true;
   if (!(error instanceof DrizzleQueryError)) return false;
   const { cause } = error;
-  return cause instanceof pg.DatabaseError ? TRANSIENT_SQLSTATE.test(cause.code ?? '') : true;
+  if (!(cause instanceof pg.DatabaseError)) return true;
+  return TRANSIENT_SQLSTATE_PREFIXES.some((prefix) => cause.code?.startsWith(prefix));
 }
