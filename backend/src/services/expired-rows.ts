@@ -22,6 +22,8 @@ const EXPIRING_TABLES = [
 export async function deleteExpiredRows(context: Context): Promise<void> {
   const now = context.getNow();
   for (const table of EXPIRING_TABLES) {
-    await context.database.delete(table).where(lte(table.expiresAt, now));
+    // A literal, because the generic plan of a parameter expects a third of the rows to match,
+    // and so scans all of a large table.
+    await context.database.delete(table).where(lte(table.expiresAt, now).inlineParams());
   }
 }
