@@ -41,6 +41,12 @@ describe('DELETE /me', () => {
     expect([user.id, user.email, businessId].filter((text) => dump.includes(text))).toEqual([]);
   });
 
+  it('answers with the account that it deleted', async () => {
+    const { client } = await createAccount(server);
+    const { body: account } = await client.get('/me');
+    expect((await client.delete('/me')).body).toEqual(account);
+  });
+
   it('ends every session', async () => {
     const phone = await signIn(server);
     const computer = await signIn(server, phone.email);

@@ -1,19 +1,23 @@
-import { accountSchema, getToday } from '@cuadre/core';
-import * as z from 'zod';
+import { accountSchema, getToday, type User } from '@cuadre/core';
+import type * as z from 'zod';
+import type { Context } from '../context.ts';
 import { runWithAccount } from '../services/account-scope.ts';
 import { exportUserData } from '../services/data-export.ts';
 import { listBusinesses } from '../services/records/reads.ts';
 import { deleteUser } from '../services/users.ts';
 import type { RoutePlugin } from './route-plugin.ts';
 
+const response = { 200: accountSchema };
+
+async function getAccount(context: Context, user: User): Promise<z.infer<typeof accountSchema>> {
+  return { user, businesses: await runWithAccount(context, user, listBusinesses) };
+}
+
 export const registerAccountRoutes: RoutePlugin = async (app, { context }) => {
   app.get(
     '/me',
-    { schema: { summary: 'Get the user and their businesses', response: { 200: accountSchema } } },
-    async ({ principal: { user } }) => ({
-      user,
-      businesses: await runWithAccount(context, user, listBusinesses),
-    }),
+    { schema: { summary: 'Get the user and their businesses', response } },
+    ({ principal }) => getAccount(context, principal.user),
   );
 
   app.get(
@@ -31,10 +35,11 @@ export const registerAccountRoutes: RoutePlugin = async (app, { context }) => {
 
   app.delete(
     '/me',
-    { schema: { summary: 'Delete the account and its data', response: { 204: z.undefined() } } },
-    async (request, reply) => {
-      await deleteUser(context, request.principal.user.id);
-      return reply.code(204).send();
+    { schema: { summary: 'Delete the account and its data', response } },
+    async ({ principal }) => {
+      const account = await getAccount(context, principal.user);
+      await deleteUser(context, principal.user.id);
+      return account;
     },
   );
 };
