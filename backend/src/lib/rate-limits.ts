@@ -11,8 +11,9 @@ export const DEFAULT_RATE_LIMITS = {
   // An office or a carrier NAT puts many people behind one address.
   codesPerCaller: { maxRequests: 300, windowMinutes: 60 },
   uploadsPerUser: { maxRequests: 5_000, windowMinutes: 60 },
-  // They use no quota, and each can be as large as the JSON body limit.
-  exportJobsPerUser: { maxRequests: 300, windowMinutes: 60 },
+  // Bounds the records that use no quota. Each kilobyte counts as one request, so that ordinary
+  // use stays far below the limit: a 429 pauses all of a device's synchronization.
+  unmeteredKilobytesPerUser: { maxRequests: 100_000, windowMinutes: 60 },
   purchasesPerUser: { maxRequests: 60, windowMinutes: 60 },
   dataExportsPerUser: { maxRequests: 10, windowMinutes: 60 },
 };

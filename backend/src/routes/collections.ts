@@ -10,7 +10,6 @@ import {
 import * as z from 'zod';
 import { runWithAccount } from '../services/account-scope.ts';
 import type { Principal } from '../services/auth/sessions.ts';
-import { consumeRateLimits } from '../services/rate-limiter.ts';
 import {
   defineRecordList,
   getRecord,
@@ -37,7 +36,10 @@ function createPageSchema(name: CollectionName): z.ZodType {
   return z.object({ [name]: z.array(COLLECTIONS[name].resource), nextCursor: idSchema.nullable() });
 }
 
-const recordRoutes: RoutePlugin<{ name: CollectionName }> = async (app, { context, name }) => {
+const registerRecordRoutes: RoutePlugin<{ name: CollectionName }> = async (
+  app,
+  { context, name },
+) => {
   const { path, input, patch, resource } = COLLECTIONS[name];
   const response = { 200: resource };
 
@@ -51,8 +53,6 @@ const recordRoutes: RoutePlugin<{ name: CollectionName }> = async (app, { contex
     { schema: { summary: 'Create a record', headers, body: input, response: { 201: resource } } },
     async (request, reply) => {
       const target = getTarget(request, request.body.id);
-      if (name === 'exportJobs')
-        await consumeRateLimits(context, [['exportJobsPerUser', target.userId]]);
       return reply.code(201).send(await createRecord(context, target, request.body));
     },
   );
@@ -122,7 +122,7 @@ export const registerCollectionRoutes: RoutePlugin = async (app, { context }) =>
   );
 
   for (const name of COLLECTION_NAMES) {
-    await app.register(recordRoutes, { context, name });
+    await app.register(registerRecordRoutes, { context, name });
     if (name !== 'businesses') await app.register(registerPeriodListRoute, { context, name });
   }
 };

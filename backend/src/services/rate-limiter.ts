@@ -17,6 +17,7 @@ async function incrementCounter(
   context: Context,
   transaction: Executor,
   key: RateLimitKey,
+  weight: number,
 ): Promise<void> {
   const [name] = key;
   const { maxRequests, windowMinutes } = context.config.rateLimits[name];
@@ -26,13 +27,13 @@ async function incrementCounter(
     .insert(rateLimitCounters)
     .values({
       keyHash: computeHmac(context.config.jwtSecret, key),
-      requestCount: 1,
+      requestCount: weight,
       expiresAt: addMinutes(now, windowMinutes),
     })
     .onConflictDoUpdate({
       target: keyHash,
       set: {
-        requestCount: sql`case when ${isExpired} then 1 else ${requestCount} + 1 end`,
+        requestCount: sql`case when ${isExpired} then 0 else ${requestCount} end + ${weight}`,
         expiresAt: sql`case when ${isExpired} then excluded.expires_at else ${expiresAt} end`,
       },
     })
@@ -46,14 +47,18 @@ async function incrementCounter(
   }
 }
 
-/** Counts one request under every key or, throwing `rate_limited`, under none. */
-export async function consumeRateLimits(context: Context, keys: RateLimitKey[]): Promise<void> {
+/** Counts `weight` requests under every key or, throwing `rate_limited`, under none. */
+export async function consumeRateLimits(
+  context: Context,
+  keys: RateLimitKey[],
+  weight = 1,
+): Promise<void> {
   await runTransaction(context.database, async (transaction) => {
-    for (const key of keys) await incrementCounter(context, transaction, key);
+    for (const key of keys) await incrementCounter(context, transaction, key, weight);
   });
 }
 
-/** Reverts `consumeRateLimits` for a request that the server failed to serve. */
+/** Takes back the count of one request that the server failed to serve. */
 export async function refundRateLimits(context: Context, keys: RateLimitKey[]): Promise<void> {
   for (const key of keys) {
     await context.database

@@ -30,3 +30,7 @@ export const SERVER_COLLECTIONS: { [Name in CollectionName]: Collection<Name> } 
   consumerTotals: unmeteredCollection,
   exportJobs: unmeteredCollection,
 };
+
+export function isUnmeteredCollection(name: CollectionName): boolean {
+  return SERVER_COLLECTIONS[name] === unmeteredCollection;
+}

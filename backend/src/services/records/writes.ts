@@ -5,7 +5,8 @@ import { createColumnPlaceholders, definePreparedQuery } from '../../db/prepared
 import { findRecord, upsertRecord, type RecordRow } from '../../db/records.ts';
 import { idempotencyKeys } from '../../db/schema/idempotency-keys.ts';
 import { runWithAccountLock, type AccountScope } from '../account-scope.ts';
-import { SERVER_COLLECTIONS } from './collections.ts';
+import { consumeRateLimits } from '../rate-limiter.ts';
+import { isUnmeteredCollection, SERVER_COLLECTIONS } from './collections.ts';
 import { buildResource, createNotFoundError } from './reads.ts';
 
 // Long enough for a device that retries after months offline.
@@ -67,12 +68,23 @@ function writeRecord<Name extends CollectionName>(
   });
 }
 
+async function consumeUnmeteredLimit(
+  context: Context,
+  { name, userId }: WriteTarget<CollectionName>,
+  body: object,
+): Promise<void> {
+  if (!isUnmeteredCollection(name)) return;
+  const kilobyteCount = Math.ceil(Buffer.byteLength(JSON.stringify(body)) / 1000);
+  await consumeRateLimits(context, [['unmeteredKilobytesPerUser', userId]], kilobyteCount);
+}
+
 /** Leaves a record that already exists unchanged, even a deleted one. */
-export function createRecord<Name extends CollectionName>(
+export async function createRecord<Name extends CollectionName>(
   context: Context,
   target: WriteTarget<Name>,
   input: ResourceInput<Name>,
 ): Promise<Resource<Name>> {
+  await consumeUnmeteredLimit(context, target, input);
   const { buildFields } = SERVER_COLLECTIONS[target.name];
   return writeRecord(context, target, (previous, now) =>
     previous ? null : { fields: buildFields(input, now), deletedAt: null },
@@ -80,11 +92,12 @@ export function createRecord<Name extends CollectionName>(
 }
 
 /** Restores a deleted record. */
-export function updateRecord<Name extends CollectionName>(
+export async function updateRecord<Name extends CollectionName>(
   context: Context,
   target: WriteTarget<Name>,
   patch: ResourcePatch<Name>,
 ): Promise<Resource<Name>> {
+  await consumeUnmeteredLimit(context, target, patch);
   const { applyPatch } = SERVER_COLLECTIONS[target.name];
   return writeRecord(context, target, (previous) =>
     previous ? { fields: applyPatch(previous.fields, patch), deletedAt: null } : null,
