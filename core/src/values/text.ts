@@ -30,12 +30,20 @@ export function keepAlphanumeric(text: string): string {
   return text.normalize('NFD').replace(/[^A-Za-z0-9]/g, '');
 }
 
+/** The Latin letters and punctuation that Unicode normalization does not reduce to ASCII. */
+// prettier-ignore
+const ASCII_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss', ẞ: 'SS', æ: 'ae', Æ: 'AE', œ: 'oe', Œ: 'OE', ø: 'o', Ø: 'O', ł: 'l', Ł: 'L',
+  đ: 'd', Đ: 'D', ð: 'd', Ð: 'D', þ: 'th', Þ: 'TH', ħ: 'h', Ħ: 'H', ı: 'i',
+  '‘': "'", '’': "'", '‐': '-', '–': '-', '—': '-',
+};
+
 /** Reduces text to printable ASCII on one line, without the field separator of DGII's files. */
 export function foldToFileText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\s|]/g, ' ')
-    .replace(/[^ -~]/g, '')
+    .replace(/[^ -~]/g, (character) => ASCII_REPLACEMENTS[character] ?? '')
     .replace(/ +/g, ' ')
     .trim();
 }
