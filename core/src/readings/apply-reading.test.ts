@@ -96,6 +96,10 @@ describe('applyReading', () => {
     ).toBe('1000.00');
   });
 
+  it('takes the ITBIS of an invoice that gives no tax credit to cost', () => {
+    expect(prefillReceipt({ ...INVOICE, itbisUse: 'cost' }).itbisUse).toBe('cost');
+  });
+
   it('keeps the split between goods and services', () => {
     expect(prefillReceipt({ ...INVOICE, amountServices: '400.00' })).toMatchObject({
       amountGoods: '600.00',

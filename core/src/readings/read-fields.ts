@@ -80,10 +80,10 @@ function collectAmounts(mapped: ReadReceiptFields): ReadField<InvoiceAmounts> {
 }
 
 function mapDomesticFields(fields: ReadingFields, receipt: Receipt): ReadReceiptFields {
-  const { itbis, isc, otherTaxes, tip, total, incomeType, paymentSplit } = fields;
+  const { itbis, isc, otherTaxes, tip, total, itbisUse, incomeType, paymentSplit } = fields;
   const mapped: ReadReceiptFields = {
     ...splitNetAmount(fields),
-    ...{ itbis, isc, otherTaxes, tip, printedTotal: total },
+    ...{ itbis, isc, otherTaxes, tip, printedTotal: total, itbisUse },
     // Only a sale uses these, but a purchase may yet be moved to the 607.
     ...{ incomeType, paymentSplit },
   };

@@ -66,6 +66,8 @@ const readingFieldsSchema = z.object({
   paymentMethod: createFieldSchema(paymentMethodSchema),
   paymentSplit: createFieldSchema(paymentSplitSchema),
   incomeType: createFieldSchema(incomeTypeSchema),
+  /** Present when the invoice states that it gives no tax credit. */
+  itbisUse: createFieldSchema(z.literal('cost')),
   /** A foreign supplier's invoice number and country. */
   documentNumber: identifierField,
   country: createFieldSchema(countryCodeSchema),
