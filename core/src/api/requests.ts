@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.ts';
+import { storeIdSchema } from '../plans/subscriptions.ts';
 import { userSchema } from '../records/user.ts';
 import { receiptFormSchema } from '../regime/forms.ts';
 import { daySchema } from '../values/day.ts';
@@ -29,7 +30,7 @@ export type ExtractRequest = z.infer<typeof extractRequestSchema>;
 
 /** `POST /purchases`. It names no plan: only the store's answer decides that. */
 export const purchaseRequestSchema = z.object({
-  store: z.enum(['apple', 'google']),
+  store: storeIdSchema,
   /** Apple's transaction id or Google's purchase token. */
   token: z.string().regex(/^\w[\w.:-]{0,2047}$/),
 });

@@ -2,7 +2,7 @@ import { buildReceipt } from '../receipts/build-receipt.ts';
 import { getExchangeRateDay, needsExchangeRate } from '../receipts/payment.ts';
 import type { Receipt, ReceiptPatch } from '../receipts/receipt.ts';
 import type { ExchangeRate } from '../records/exchange-rate.ts';
-import type { ExportJob } from '../records/export-job.ts';
+import { isFilingExported, type ExportedFiling } from '../records/export-job.ts';
 import type { Day } from '../values/day.ts';
 
 export interface RateRequest {
@@ -10,15 +10,11 @@ export interface RateRequest {
   date: Day;
 }
 
-type ExportedFiling = Pick<ExportJob, 'businessId' | 'form' | 'period'>;
-
 function isExported(receipt: Receipt, exportJobs: readonly ExportedFiling[]): boolean {
   const hasPurchaseRow = receipt.form === '609' && receipt.ncf !== null;
-  return exportJobs.some(
-    ({ businessId, form, period }) =>
-      businessId === receipt.businessId &&
-      period === receipt.period &&
-      (form === receipt.form || (hasPurchaseRow && form === '606')),
+  return (
+    isFilingExported(receipt, exportJobs) ||
+    (hasPurchaseRow && isFilingExported({ ...receipt, form: '606' }, exportJobs))
   );
 }
 

@@ -2,7 +2,7 @@ import { INVOICE_FIELDS } from '../receipts/edit-receipt.ts';
 import type { ValidatedReceipt } from '../receipts/issue.ts';
 import type { InvoiceField } from '../receipts/receipt.ts';
 import { compareByCreation } from '../receipts/validation-context.ts';
-import type { ExportJob } from '../records/export-job.ts';
+import { isFilingExported, type ExportedFiling } from '../records/export-job.ts';
 import { addMonths, getPeriod, type Period } from '../values/period.ts';
 import { canAcceptWithoutReview } from './apply-reading.ts';
 import { listFlaggedFields } from './reading-flags.ts';
@@ -56,7 +56,7 @@ export function listUncertainFields(receipt: ValidatedReceipt): InvoiceField[] {
  */
 export function suggestReviewPeriod(
   receipt: ValidatedReceipt,
-  exportJobs: readonly Pick<ExportJob, 'businessId' | 'form' | 'period'>[],
+  exportJobs: readonly ExportedFiling[],
 ): Period | null {
   const { awaiting, businessId, form, issueDate } = receipt;
   const requiredPeriod = suggestPeriod(receipt);
@@ -65,8 +65,5 @@ export function suggestReviewPeriod(
   }
   const period = getPeriod(issueDate);
   if (period !== addMonths(receipt.period, -1)) return null;
-  const isExported = exportJobs.some(
-    (job) => job.businessId === businessId && job.form === form && job.period === period,
-  );
-  return isExported ? null : period;
+  return isFilingExported({ businessId, form, period }, exportJobs) ? null : period;
 }

@@ -23,3 +23,14 @@ export const exportJobSchema = periodRecordSchema.extend({
 export type ExportJob = z.infer<typeof exportJobSchema>;
 
 export const exportJobPatchSchema = exportJobSchema.pick({ filedAt: true }).partial();
+
+export type ExportedFiling = Pick<ExportJob, 'businessId' | 'form' | 'period'>;
+
+export function isFilingExported(
+  { businessId, form, period }: ExportedFiling,
+  exportJobs: readonly ExportedFiling[],
+): boolean {
+  return exportJobs.some(
+    (job) => job.businessId === businessId && job.form === form && job.period === period,
+  );
+}
