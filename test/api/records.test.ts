@@ -99,14 +99,18 @@ describe('receipt status', () => {
     expect((await client.get(secondUrl)).body.status).not.toBe('error');
   });
 
-  it('is an error on a foreign invoice whose number is repeated in another spelling', async () => {
-    const postPayment = (documentNumber) =>
+  it.each([
+    [{ documentNumber: '#INV 1042' }, { documentNumber: 'Inv-1042' }],
+    [{ documentNumber: 'B1700000001' }, { ncf: 'B1700000001' }],
+    [{ ncf: 'B1700000002' }, { documentNumber: 'B1700000002' }],
+  ])('is an error on a foreign invoice with %j after one with %j', async (second, first) => {
+    const postPayment = (fields) =>
       client.post(
         '/receipts',
-        buildReceiptInput(businessId, { form: '609', ncf: null, documentNumber }),
+        buildReceiptInput(businessId, { form: '609', ncf: null, ...fields }),
       );
-    await postPayment('Inv-1042');
-    const { body } = await postPayment('#INV 1042');
+    await postPayment(first);
+    const { body } = await postPayment(second);
     expect(body.issues.map(({ code }) => code)).toContain('duplicateDocument');
   });
 

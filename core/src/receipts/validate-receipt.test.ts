@@ -48,6 +48,7 @@ describe('a purchase', () => {
       'credited on the 30th day',
       { ncf: 'E340000000001', modifiedNcf: 'E310000000005', modifiedIssueDate: '2026-11-10' },
     ],
+    ['of type 11 with all its ITBIS withheld', { ...PAID, ...INFORMAL, itbisWithheld: '180.00' }],
   ])('is valid %s', (_, fields) => {
     expect(listIssues(createPurchase(fields))).toEqual([]);
   });
@@ -115,6 +116,10 @@ describe('a purchase', () => {
       'error itbisWithheld itbisWithholdingForEarlierServices',
       { ...SERVICES, paymentDate: '2027-01-05', isrWithheld: '50.00', isrWithholdingType: '03' },
     ],
+    [
+      'warning itbisWithheld itbisWithholdingForInformalPurchase',
+      { ...PAID, ...INFORMAL, itbisWithheld: '54.00' },
+    ],
     ['error isrWithholdingType isrTypeMissing', { ...PAID, isrWithheld: '150.00' }],
     ['error isrWithheld isrAmountMissing', { ...PAID, isrWithholdingType: '02' }],
     [
@@ -123,6 +128,27 @@ describe('a purchase', () => {
     ],
   ])('gets "%s" for %j', (expected, fields) => {
     expect(listIssues(createPurchase(fields))).toEqual([expected]);
+  });
+
+  it("needs no withholding on an individual's late credit note, which reports no ITBIS", () => {
+    const note = createPurchase({
+      ...PAID,
+      ...SERVICES,
+      counterpartyTaxId: CEDULA,
+      ncf: 'B0400000001',
+      modifiedNcf: 'B0100000001',
+      modifiedIssueDate: '2026-10-01',
+    });
+    expect(listIssues(note)).toEqual(['warning itbis lateCreditNote']);
+  });
+
+  it.each([
+    ['B0100000001', []],
+    ['B0200000001', ['error modifiedNcf modifiedNcfIsConsumerNote']],
+  ])('that credits a debit note on %s gets %j', (invoiceNcf, expected) => {
+    const debitNote = createPurchase({ ncf: 'B0300000001', modifiedNcf: invoiceNcf });
+    const creditNote = createPurchase({ ncf: 'B0400000001', modifiedNcf: debitNote.ncf });
+    expect(listIssues(debitNote, creditNote)).toEqual(expected);
   });
 });
 
@@ -248,6 +274,12 @@ describe('duplicates', () => {
       createPaymentAbroad({ documentNumber }),
     );
     expect(listIssues(...payments)).toEqual(['error documentNumber duplicateDocument']);
+  });
+
+  it("finds a foreign invoice whose number is the NCF that stands for another's", () => {
+    const first = createPaymentAbroad({ ncf: 'B1700000001', documentNumber: null });
+    const second = createPaymentAbroad({ documentNumber: 'B1700000001' });
+    expect(listIssues(first, second)).toEqual(['error documentNumber duplicateDocument']);
   });
 
   it('does not take the stored copy of an edited receipt for its duplicate', () => {

@@ -40,16 +40,17 @@ export const createNcfQuery: QueryFactory = (receipt, business) => {
   return { identifier: receipt.ncf, key: issuer && `${side}|${receipt.businessId}|${issuer}` };
 };
 
-/** The 609 writes "INV-1042" and "inv 1042" alike. The server's receipts table derives this key too. */
-export function getDocumentKey({ documentNumber }: Pick<Receipt, 'documentNumber'>): string | null {
-  return documentNumber?.replace(/[^A-Za-z0-9]/g, '').toUpperCase() || null;
+/** Identifies the number that a 609 row reports: "INV-1042" and "inv 1042" have one key. */
+export function getDocumentKey({ form, documentNumber, ncf }: Receipt): string | null {
+  if (form !== '609') return null;
+  return (documentNumber ?? ncf)?.replace(/[^A-Za-z0-9]/g, '').toUpperCase() || null;
 }
 
 /** Identifies a foreign invoice by its payee and number. */
 export const createDocumentQuery: QueryFactory = (receipt) => {
   const payee = receipt.counterpartyTaxId ?? receipt.counterpartyName;
   return {
-    identifier: receipt.form === '609' ? getDocumentKey(receipt) : null,
+    identifier: getDocumentKey(receipt),
     key: payee && `document|${receipt.businessId}|${keepAlphanumeric(payee).toUpperCase()}`,
   };
 };

@@ -8,7 +8,7 @@ export const receipts = pgTable(
   {
     ...periodRecordColumns,
     ncf: text('ncf').generatedAlwaysAs(sql`fields ->> 'ncf'`),
-    /** Equals `getDocumentKey(fields)`. */
+    /** Equals `getDocumentKey(fields)` on a 609 that has a `documentNumber`. */
     documentKey: text('document_key').generatedAlwaysAs(
       sql`upper(regexp_replace(fields ->> 'documentNumber', '[^A-Za-z0-9]', '', 'g'))`,
     ),

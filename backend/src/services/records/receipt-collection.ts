@@ -28,10 +28,12 @@ function findRelatedReceipts(
   businessId: string,
   subjects: Receipt[],
 ): Promise<Receipt[]> {
+  const documentKeys = subjects.flatMap((receipt) => getDocumentKey(receipt) ?? []);
   const ncfs = subjects
     .flatMap(({ ncf, modifiedNcf }) => [ncf, modifiedNcf])
-    .filter((ncf) => ncf !== null);
-  const documentKeys = subjects.flatMap((receipt) => getDocumentKey(receipt) ?? []);
+    .filter((ncf) => ncf !== null)
+    // A 609 without a `documentNumber` has its NCF as its key.
+    .concat(documentKeys);
   const excludedIds = subjects.map((receipt) => receipt.id);
   return findReceiptsByKeys(scope, { businessId, ncfs, documentKeys, excludedIds });
 }

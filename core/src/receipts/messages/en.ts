@@ -25,6 +25,8 @@ export const ENGLISH_MESSAGES: Record<IssueCode, string> = {
     'A payment abroad takes only a B17 or an E47. If you issued none, leave the NCF empty.',
   modifiedNcfMissing: 'Type the NCF of the invoice that this note modifies.',
   modifiedNcfIsOwn: "Enter the original invoice's NCF, not the note's.",
+  modifiedNcfIsConsumerNote:
+    "That NCF is another note's, which modifies a consumer invoice. Enter the invoice's ({ncf}).",
   consumerPurchase:
     'Consumer invoice: no tax credit. It is left out of the 606; ask for a tax credit invoice with your RNC.',
   consumerPurchaseNote: 'This note modifies a consumer invoice, so it is left out of the 606.',

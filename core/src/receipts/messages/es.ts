@@ -22,6 +22,8 @@ export const SPANISH_MESSAGES = {
     'Un pago al exterior solo lleva un B17 o un E47. Si no emitiste uno, deja el NCF vacío.',
   modifiedNcfMissing: 'Escribe el NCF de la factura que esta nota modifica.',
   modifiedNcfIsOwn: 'Aquí va el NCF de la factura original, no el de la nota.',
+  modifiedNcfIsConsumerNote:
+    'Ese NCF es de otra nota, que modifica una factura de consumo. Escribe el de la factura ({ncf}).',
   consumerPurchase:
     'Factura de consumo: no da crédito fiscal. Queda fuera del 606; pide una de crédito fiscal con tu RNC.',
   consumerPurchaseNote: 'Esta nota modifica una factura de consumo, así que queda fuera del 606.',

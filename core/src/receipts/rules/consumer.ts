@@ -1,8 +1,9 @@
 import { CONSUMER_ROW_THRESHOLD } from '../../regime/thresholds.ts';
 import { compareMoney } from '../../values/money.ts';
 import { getTotalAmount } from '../amounts.ts';
-import { isConsumerPurchase, isSmallConsumerSale } from '../classification.ts';
-import { createWarning } from '../describe-issue.ts';
+import { isConsumerPurchase, isNote, isSmallConsumerSale } from '../classification.ts';
+import { createError, createWarning } from '../describe-issue.ts';
+import { findModifiedReceipt } from '../validation-context.ts';
 import { getNetAmountField } from './amounts.ts';
 import type { Rule } from './rule.ts';
 
@@ -11,6 +12,14 @@ export const checkConsumerPurchase: Rule = (receipt) => {
   return receipt.isConsumer
     ? createWarning('consumerPurchase', 'ncf')
     : createWarning('consumerPurchaseNote', 'modifiedNcf');
+};
+
+/** A note is left out of the 606 and Annex A only when it names the consumer invoice itself. */
+export const checkNoteOnConsumerNote: Rule = (receipt, context) => {
+  const modified = findModifiedReceipt(receipt, context);
+  return modified?.modifiedNcf && isNote(modified) && isConsumerPurchase(modified)
+    ? createError('modifiedNcfIsConsumerNote', 'modifiedNcf', { ncf: modified.modifiedNcf })
+    : null;
 };
 
 export const checkConsumerSale: Rule = (receipt) =>

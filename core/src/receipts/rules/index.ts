@@ -8,7 +8,12 @@ import {
   checkPaymentSplit,
   checkPrintedTotal,
 } from './amounts.ts';
-import { checkConsumerPurchase, checkConsumerSale, checkConsumerThreshold } from './consumer.ts';
+import {
+  checkConsumerPurchase,
+  checkConsumerSale,
+  checkConsumerThreshold,
+  checkNoteOnConsumerNote,
+} from './consumer.ts';
 import { checkCounterpartyTaxId, checkPrintedFiler } from './counterparty.ts';
 import { checkInvoiceAge, checkIssueDate, checkPaymentDate, checkPaymentPeriod } from './dates.ts';
 import {
@@ -30,6 +35,7 @@ import {
   checkIsrWithheldLimit,
   checkIsrWithholdingType,
   checkItbisWithheldLimit,
+  checkPartialItbisWithholding,
   checkRequiredItbisWithholding,
 } from './withholdings.ts';
 
@@ -63,7 +69,9 @@ export const RULES_BY_FORM: Record<ReceiptForm, readonly Rule[]> = {
   606: [
     checkConsumerPurchase,
     ...DOMESTIC_RULES,
+    checkNoteOnConsumerNote,
     checkRequiredItbisWithholding,
+    checkPartialItbisWithholding,
     checkIsrWithholdingType,
   ],
   607: [checkConsumerSale, ...DOMESTIC_RULES, checkConsumerThreshold, checkPaymentSplit],
