@@ -39,6 +39,18 @@ describe('annexA', () => {
     });
   });
 
+  it("subtracts a credit note on a debit note from the box of that note's invoice", () => {
+    const receipts = [
+      createPurchase({ ncf: 'B0100000001', itbisUse: 'cost' }),
+      createPurchase({ ncf: 'B0300000001', modifiedNcf: 'B0100000001' }),
+      createPurchase({ ncf: 'B0400000001', modifiedNcf: 'B0300000001' }),
+    ];
+    expect(annexA({ ...MONTH, receipts }).boxes).toMatchObject({
+      47: { total: '180.00' },
+      50: { total: '0.00' },
+    });
+  });
+
   it('counts an invoice paid in a later month in its own month only', () => {
     const receipts = [createPurchase({ paymentDate: '2027-01-05', itbisWithheld: '54.00' })];
     const totals = ['202612', '202701'].map(

@@ -4,7 +4,10 @@ import { ANNEX_A_MAP, type BoxRoute } from '../regime/annex-a-map.ts';
 
 /** A note with no use of its own follows the invoice that it modifies. */
 export function getBoxRoute(purchase: Receipt, context: ValidationContext): BoxRoute {
-  const use = purchase.itbisUse ?? findModifiedReceipt(purchase, context)?.itbisUse;
+  const modified = findModifiedReceipt(purchase, context);
+  // A credit note can modify a debit note.
+  const original = modified && findModifiedReceipt(modified, context);
+  const use = purchase.itbisUse ?? modified?.itbisUse ?? original?.itbisUse;
   return use
     ? ANNEX_A_MAP.routeByUse[use]
     : ANNEX_A_MAP.routeByActivity[context.business.sells ?? 'both'];
