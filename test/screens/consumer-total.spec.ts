@@ -31,6 +31,7 @@ test('a consumer total is typed', async ({ page, language, t, openMonth, capture
   await getTextbox(page, PAYMENT_COLUMN_LABELS.card[language]).fill('30000');
   await getButton(page, t('common.save')).click();
   await expect(getText(page, t('consumerTotal.saved'))).toBeVisible();
+  await captureState('done');
 });
 
 test('a saved consumer total is deleted', async ({ page, t, openMonth, captureState }) => {

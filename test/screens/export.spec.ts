@@ -3,6 +3,7 @@ import { LARGE_AMOUNTS, LONG_NAME } from '../browser/support/layout.ts';
 import {
   createImportedTotal,
   expect,
+  failStorageWrites,
   LARGE_CONSUMER_TOTAL,
   pauseRequests,
   seedRecords,
@@ -123,6 +124,17 @@ test('an export while offline', async ({ page, context, t, openMonth, captureSta
 
   await expect(getText(page, t('syncStrip.offlinePending', { count: 1 }))).toBeVisible();
   await captureState('606-offline');
+});
+
+test('an export cannot be stored', async ({ page, t, openMonth, captureState }) => {
+  await openMonth(getExportPath('606'), { receipts: [{}] });
+  await expect(getButton(page, t('export.action'))).toBeEnabled();
+  await page.evaluate(failStorageWrites);
+
+  await getButton(page, t('export.action')).click();
+
+  await expect(getText(page, t('errors.storage_write_failed'))).toBeVisible();
+  await captureState('606-failed');
 });
 
 test('a workbook download fails', async ({ page, t, openMonth, captureState }) => {

@@ -4,7 +4,14 @@ import { getButton, getText } from '../browser/support/actions.ts';
 import { pickFiles } from '../browser/support/capture.ts';
 import { LONG_NAME } from '../browser/support/layout.ts';
 import { createCsv } from '../spreadsheets/support.ts';
-import { expect, pauseRequests, SPREADSHEETS_CHUNK, test as base } from './support/month.ts';
+import {
+  expect,
+  failStorageWrites,
+  pauseRequests,
+  SPREADSHEETS_CHUNK,
+  test as base,
+} from './support/month.ts';
+import { holdStorageLock } from './support/storage.ts';
 
 const LONG_FILE_NAME = 'Reporte de ventas por sucursal diciembre 2026 (versión final).csv';
 const LARGE_SALE = { Cliente: LONG_NAME, Subtotal: '98765432.10', ITBIS: '17777777.78' };
@@ -59,6 +66,32 @@ test('a clean file is imported', async ({ page, t, openMonth, selectFiles, captu
   await getButton(page, t('import.confirm', { count: 3 })).click();
   await expect(getText(page, t('import.done', { count: 3, form: '607' }))).toBeVisible();
   await captureState('done');
+});
+
+test.describe('a confirmed import', () => {
+  test.beforeEach(async ({ page, t, openMonth, selectFiles }) => {
+    await openMonth('/importar');
+    await selectFiles({ 'ventas.csv': createCsv([{}]) });
+    await expect(getButton(page, t('import.confirm', { count: 1 }))).toBeEnabled();
+  });
+
+  test('is being stored', async ({ page, t, captureState }) => {
+    await page.evaluate(holdStorageLock);
+
+    await getButton(page, t('import.confirm', { count: 1 })).click();
+
+    await expect(page.locator('[aria-busy="true"]')).toBeVisible();
+    await captureState('saving');
+  });
+
+  test('cannot be stored', async ({ page, t, captureState }) => {
+    await page.evaluate(failStorageWrites);
+
+    await getButton(page, t('import.confirm', { count: 1 })).click();
+
+    await expect(getText(page, t('errors.storage_write_failed'))).toBeVisible();
+    await captureState('save-failed');
+  });
 });
 
 test('unreadable files are refused', async ({ page, t, openMonth, selectFiles, captureState }) => {
