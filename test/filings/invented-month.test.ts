@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { annexA, prepareFiling } from '@cuadre/core';
+import { annexA, prepareFiling, prepareMonthFilings } from '@cuadre/core';
 import { describe, expect, it } from 'vitest';
 import { checkFile } from '../dgii-checker/check-file.ts';
 import { INVENTED_MONTH } from './invented-month.ts';
@@ -11,6 +11,10 @@ describe.each(['606', '607', '608', '609'])('the %s of the invented month', (for
 
   it('equals the stored file', () => {
     expect(filing.content).toBe(expectedBytes.toString('latin1'));
+  });
+
+  it('is the same when it is prepared with the other forms', () => {
+    expect(prepareMonthFilings({ ...MONTH, ...INVENTED_MONTH })).toContainEqual(filing);
   });
 
   it('passes the checker', () => {

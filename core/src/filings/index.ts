@@ -6,8 +6,14 @@ export { applySign, type FilingKey } from './entries.ts';
 export * from './export-jobs.ts';
 export { listFilingReceipts } from './filing-receipts.ts';
 export { estimateItbis, type ItbisEstimate } from './itbis-estimate.ts';
+export type { LedgerInput } from './ledger.ts';
 export * from './month-overview.ts';
 export * from './ncf-ranges.ts';
-export { prepareFiling, type Filing, type FilingRecord } from './prepare-filing.ts';
+export {
+  prepareFiling,
+  prepareMonthFilings,
+  type Filing,
+  type FilingRecord,
+} from './prepare-filing.ts';
 export * from './typed-total.ts';
 export * from './voided-ncfs.ts';

@@ -1,6 +1,6 @@
 import type { Issue, ValidatedReceipt } from '../receipts/issue.ts';
 import type { ConsumerSummary, ConsumerTotal } from '../records/consumer-total.ts';
-import type { ReceiptForm } from '../regime/forms.ts';
+import { filingFormSchema, type ReceiptForm } from '../regime/forms.ts';
 import { LAYOUTS, type LayoutColumn } from '../regime/layouts.ts';
 import { isElectronicNcf } from '../values/ncf.ts';
 import type { Period } from '../values/period.ts';
@@ -159,4 +159,13 @@ export function buildFiling(ledger: Ledger, { form, period }: FilingKey): Filing
 export function prepareFiling(input: LedgerInput & FilingKey): Filing {
   const ledger = validateLedger(input, (receipt) => isReceiptInFiling(receipt, input));
   return buildFiling(ledger, input);
+}
+
+/** Like `prepareFiling` for each form, but it indexes and validates the records once. */
+export function prepareMonthFilings(input: LedgerInput & { period: Period }): Filing[] {
+  const keys = filingFormSchema.options.map((form) => ({ form, period: input.period }));
+  const ledger = validateLedger(input, (receipt) =>
+    keys.some((key) => isReceiptInFiling(receipt, key)),
+  );
+  return keys.map((key) => buildFiling(ledger, key));
 }

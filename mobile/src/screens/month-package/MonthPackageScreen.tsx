@@ -1,4 +1,4 @@
-import { filingFormSchema, prepareFiling } from '@cuadre/core';
+import { prepareMonthFilings } from '@cuadre/core';
 import Camera from 'lucide-react-native/icons/camera';
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
@@ -54,10 +54,7 @@ export function MonthPackageScreen(): ReactNode {
   const { business, period, subtitle } = month;
   const invoices = useMonthInvoices(month);
   const [includesInvoices, setIncludesInvoices] = useState(true);
-  const filings = useMemo(
-    () => filingFormSchema.options.map((form) => prepareFiling({ ...month, form })),
-    [month],
-  );
+  const filings = useMemo(() => prepareMonthFilings(month), [month]);
 
   const download = useLongAction(async () => {
     const isShared = await dispatch(

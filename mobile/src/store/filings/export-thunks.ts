@@ -5,6 +5,7 @@ import {
   prepareFiling,
   type Filing,
   type FilingKey,
+  type LedgerInput,
 } from '@cuadre/core';
 import { AppError } from '../../services/index.ts';
 import { selectBusiness } from '../businesses/business-selectors.ts';
@@ -18,17 +19,23 @@ import { addRecords, updateRecord } from '../records/record-thunks.ts';
 import { selectToday } from '../session/session-selectors.ts';
 import type { AppThunk, RootState } from '../state.ts';
 
-export function prepareStoredFiling(state: RootState, businessId: string, key: FilingKey): Filing {
+export function getLedgerInput(state: RootState, businessId: string): LedgerInput {
   const business = selectBusiness(state, businessId);
   if (!business) throw new AppError('not_found', `No business has the id ${businessId}`);
-  return prepareFiling({
-    form: key.form,
-    period: key.period,
+  return {
     business,
     receipts: selectReceipts(state, businessId),
     voidedNcfs: selectVoidedNcfs(state, businessId),
     consumerTotals: selectConsumerTotals(state, businessId),
     today: selectToday(state),
+  };
+}
+
+export function prepareStoredFiling(state: RootState, businessId: string, key: FilingKey): Filing {
+  return prepareFiling({
+    ...getLedgerInput(state, businessId),
+    form: key.form,
+    period: key.period,
   });
 }
 

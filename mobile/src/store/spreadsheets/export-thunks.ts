@@ -1,6 +1,7 @@
 import {
   annexA,
   filingFormSchema,
+  prepareMonthFilings,
   type Business,
   type Filing,
   type Period,
@@ -11,10 +12,9 @@ import { getFileName, MIME_TYPES } from '../../services/index.ts';
 import { findArchivedFiles } from '../archive/receipt-files.ts';
 import { selectBusinesses } from '../businesses/business-selectors.ts';
 import { loadAllBusinesses } from '../businesses/business-thunks.ts';
-import { prepareStoredFiling, recordExport } from '../filings/export-thunks.ts';
+import { getLedgerInput, prepareStoredFiling, recordExport } from '../filings/export-thunks.ts';
 import { selectMonthOverview } from '../filings/overview-selectors.ts';
 import { selectReceipts } from '../receipts/receipt-selectors.ts';
-import { selectToday } from '../session/session-selectors.ts';
 import type { AppThunk, RootState } from '../state.ts';
 import { syncNow } from '../sync/sync-thunks.ts';
 import { loadSpreadsheets } from './load-spreadsheets.ts';
@@ -81,12 +81,9 @@ export function shareMonthPackage({
 }: MonthPackageOptions): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
     const [{ createMonthPackage }] = await Promise.all([loadSpreadsheets(), dispatch(syncNow())]);
-    const state = getState();
-    const receipts = selectReceipts(state, business.id);
-    const filings = filingFormSchema.options.map((form) =>
-      prepareStoredFiling(state, business.id, { form, period }),
-    );
-    const report = { business, period, filings };
+    const receipts = selectReceipts(getState(), business.id);
+    const month = { ...getLedgerInput(getState(), business.id), period };
+    const report = { business, period, filings: prepareMonthFilings(month) };
     if (!(await confirmWarnings([report]))) return false;
 
     const { paths, receiptsWithoutFile } = await dispatch(
@@ -96,7 +93,7 @@ export function shareMonthPackage({
       fileName: getFileName(path),
       readBytes: () => services.archive.readFile(path),
     }));
-    const annex = annexA({ business, receipts, period, today: selectToday(state) });
+    const annex = annexA(month);
     await services.sharing.shareFile({
       fileName: `Paquete_${business.taxId}_${period}.zip`,
       mimeType: MIME_TYPES.zip,
