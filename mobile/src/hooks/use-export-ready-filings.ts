@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { confirmWithHaptics } from '../components/haptics.ts';
 import { useToast } from '../components/ui/index.ts';
 import { exportReadyFilings, useAppDispatch } from '../store/index.ts';
-import { useAction } from './use-action.ts';
 import { useConfirmWarnings } from './use-confirm-warnings.ts';
+import { useLongAction } from './use-long-task.ts';
 
 export function useExportReadyFilings(period: Period): {
   exportAll: () => Promise<void>;
@@ -15,7 +15,7 @@ export function useExportReadyFilings(period: Period): {
   const showToast = useToast();
   const confirmWarnings = useConfirmWarnings();
 
-  const { run, isRunning } = useAction(async () => {
+  const { run, isRunning } = useLongAction(async () => {
     const result = await dispatch(exportReadyFilings({ period, confirmWarnings }));
     if (result.status === 'nothingReady')
       showToast({ tone: 'info', message: t('packages.nothingReady') });

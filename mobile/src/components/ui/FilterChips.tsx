@@ -39,7 +39,12 @@ export function FilterChips<Value extends string>({
               isSelected ? 'border-navy bg-navy' : 'border-hairline bg-card',
             )}
           >
-            <Text variant="label" tone={isSelected ? 'inverse' : 'secondary'}>
+            <Text
+              variant="label"
+              tone={isSelected ? 'inverse' : 'secondary'}
+              numberOfLines={1}
+              className="max-w-48"
+            >
               {chip.label}
             </Text>
             <Text variant="small" tone={isSelected ? 'inverse-muted' : 'muted'} isNumeric>

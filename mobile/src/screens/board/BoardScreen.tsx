@@ -1,6 +1,7 @@
 import type { MonthOverview } from '@cuadre/core';
 import { clsx } from 'clsx';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
+import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { AllBusinessesLoader } from '../../components/AllBusinessesLoader.tsx';
 import { DeadlineChip, isMonthFiled } from '../../components/DeadlineChip.tsx';
 import { PeriodPicker } from '../../components/PeriodPicker.tsx';
 import { Screen } from '../../components/Screen.tsx';
-import { Button, EmptyState, IconButton, NavyCard, Text } from '../../components/ui/index.ts';
+import { Button, IconButton, NavyCard, Text } from '../../components/ui/index.ts';
 import { useClients } from '../../hooks/use-clients.ts';
 import { useExportReadyFilings } from '../../hooks/use-export-ready-filings.ts';
 import { useRefreshControl } from '../../hooks/use-refresh-control.tsx';
@@ -83,16 +84,18 @@ export function BoardScreen({ navigation }: ScreenProps<'Board'>): ReactNode {
         </>
       }
       footer={
-        <Button
-          icon={FolderArchive}
-          label={
-            readyCount > 0 ? t('board.exportAll', { count: readyCount }) : t('board.nothingReady')
-          }
-          className={clsx(isWide && 'min-w-80 self-end')}
-          isDisabled={readyCount === 0}
-          isLoading={isExporting}
-          onPress={exportAll}
-        />
+        isLoaded && (
+          <Button
+            icon={FolderArchive}
+            label={
+              readyCount > 0 ? t('board.exportAll', { count: readyCount }) : t('board.nothingReady')
+            }
+            className={clsx(isWide && 'min-w-80 self-end')}
+            isDisabled={readyCount === 0}
+            isLoading={isExporting}
+            onPress={exportAll}
+          />
+        )
       }
     >
       {!isWide && <PeriodPicker />}
@@ -104,14 +107,12 @@ export function BoardScreen({ navigation }: ScreenProps<'Board'>): ReactNode {
           ))}
         </View>
         {clients.length === 0 && (
-          <EmptyState
-            icon={Users}
-            title={t('clients.emptyTitle')}
-            message={t('clients.emptyMessage')}
-            action={{
-              label: t('clients.add'),
-              onPress: () => navigation.navigate('BusinessDetails'),
-            }}
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label={t('clients.add')}
+            className={clsx(isWide && 'self-start')}
+            onPress={() => navigation.navigate('BusinessDetails')}
           />
         )}
       </AllBusinessesLoader>
