@@ -95,3 +95,16 @@ test('a store that gives no prices', async ({ page, server, t, openApp, captureS
 
   await captureStateWithText('no-prices', t('paywall.pricesUnavailable', { store: 'Google Play' }));
 });
+
+test('deleting an account that the store bills', async ({
+  page,
+  server,
+  t,
+  openApp,
+  captureStateWithText,
+}) => {
+  await openApp(await createAccount(server, 'pro'), '/ajustes');
+  await page.getByRole('button', { name: t('settings.deleteAccount') }).click();
+
+  await captureStateWithText('delete-account', t('paywall.manage'));
+});
