@@ -23,6 +23,10 @@
       #root {
         display: flex;
       }
+      /* expo-camera mirrors a webcam's preview, which shows an invoice's text backward. */
+      video {
+        transform: none !important;
+      }
     </style>
   </head>
   <body>

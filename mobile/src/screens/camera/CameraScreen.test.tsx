@@ -14,6 +14,11 @@ async function openCamera(permission) {
   return app;
 }
 
+async function selectMode(name) {
+  fireEvent(screen.UNSAFE_getByType(CameraView), 'cameraReady');
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name })));
+}
+
 test('a blocked camera is explained, and the gallery and PDFs are offered', async () => {
   await openCamera(BLOCKED);
 
@@ -35,12 +40,22 @@ test('batch mode counts each photo as a receipt, and ends in the review queue', 
     .spyOn(CameraView.prototype, 'takePictureAsync')
     .mockResolvedValueOnce(device.pickFile(INVOICE))
     .mockResolvedValueOnce(device.pickFile({ ...INVOICE, ncf: 'B0100000002' }));
-  fireEvent(screen.UNSAFE_getByType(CameraView), 'cameraReady');
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Varias' })));
+  await selectMode('Varias');
   await pressButton('Tomar foto');
   await pressButton('Tomar foto');
   expect(screen.getByText('2 facturas')).toBeOnTheScreen();
 
   await pressButton('Listo');
   expect(await screen.findByRole('button', { name: 'Aceptar 2 sin dudas' })).toBeOnTheScreen();
+});
+
+test('a long receipt keeps its photos when they cannot be stored', async () => {
+  const { device, pressButton } = await openCamera({ granted: true });
+  jest.spyOn(CameraView.prototype, 'takePictureAsync').mockResolvedValue(device.pickFile(INVOICE));
+  await selectMode('Factura larga');
+  await pressButton('Tomar foto');
+  device.disk.isFull = true;
+  await pressButton('Listo');
+
+  expect(screen.getByRole('button', { name: 'Quitar la foto 1' })).toBeOnTheScreen();
 });

@@ -23,7 +23,12 @@ export function PendingPhotos({ photos, onRemove }: PendingPhotosProps): ReactNo
           onPress={() => onRemove(photo)}
           className="h-16 w-11 items-end overflow-hidden rounded-lg border-2 border-backdrop active:opacity-70"
         >
-          <Image source={{ uri: photo.uri }} cachePolicy="none" style={StyleSheet.absoluteFill} />
+          <Image
+            source={{ uri: photo.uri }}
+            accessibilityLabel=""
+            cachePolicy="none"
+            style={StyleSheet.absoluteFill}
+          />
           <View className="rounded-bl-lg bg-backdrop p-0.5">
             <Icon icon={X} tone="inverse" size={14} />
           </View>

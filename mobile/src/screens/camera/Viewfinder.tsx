@@ -88,6 +88,14 @@ export function Viewfinder({ form, onCameraError }: ViewfinderProps): ReactNode 
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
         </View>
+        <Text
+          aria-live="polite"
+          variant="small"
+          tone="inverse-muted"
+          className="-mt-1 pb-2 text-center"
+        >
+          {getFramingHint(session, t)}
+        </Text>
         <View className="flex-1 overflow-hidden rounded-card">
           {/* A covered screen must release the camera. */}
           {isFocused && (
@@ -100,7 +108,7 @@ export function Viewfinder({ form, onCameraError }: ViewfinderProps): ReactNode 
               onMountError={onCameraError}
             />
           )}
-          <FramingGuide hint={getFramingHint(session, t)} />
+          <FramingGuide />
           <PendingPhotos
             photos={session.pendingPhotos}
             onRemove={(photo) => action.run(() => session.removePhoto(photo))}

@@ -48,11 +48,14 @@ export function useCameraSession(form: ReceiptForm, capture: Capture): CameraSes
   /** Stores `photos` as one receipt, and returns the results of the whole session. */
   const storeReceipt = async (photos: PickedFile[]): Promise<NamedCaptureResult[]> => {
     if (photos.length === 0) return results;
+    // Before the write, so that `usePreventRemove` is off when the results open.
     setPendingPhotos([]);
     const newResults = await capture.storeReceipts(form, [photos]);
     const [result] = newResults;
-    if (result?.status === 'rejected')
+    if (result?.status === 'rejected') {
+      setPendingPhotos(pendingPhotos);
       throw new AppError(result.errorCode, 'captureReceipts rejected the photos');
+    }
     const allResults = [...results, ...newResults];
     setResults(allResults);
     return allResults;
@@ -72,8 +75,8 @@ export function useCameraSession(form: ReceiptForm, capture: Capture): CameraSes
       await pickedFiles.deleteTemporaryCopy(photo);
     },
     async changeMode(nextMode) {
-      setMode(nextMode);
       if (nextMode !== mode) await storeReceipt(pendingPhotos);
+      setMode(nextMode);
     },
     async finishSession() {
       capture.showResults(await storeReceipt(pendingPhotos));
