@@ -15,6 +15,7 @@ import type { ScreenProps } from '../../navigation/routes.ts';
 import { useServices } from '../../services/index.ts';
 import { useIsWideLayout } from '../../theme/hooks.ts';
 import { CaptureSources } from './CaptureSources.tsx';
+import { QuotaBanner } from './QuotaBanner.tsx';
 import { useCapture } from './use-capture.ts';
 
 function DropHint(): ReactNode {
@@ -61,7 +62,7 @@ function PhotoTips(): ReactNode {
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactNode {
   const { t } = useTranslation();
   const { subtitle } = useActiveMonth();
-  const { checkQuota } = useCapture();
+  const { hasQuota, checkQuota } = useCapture();
   const form = route.params?.form ?? '606';
 
   const openCamera = (): void => {
@@ -74,6 +75,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
       subtitle={subtitle}
       footer={<Button icon={Camera} label={t('capture.openCamera')} onPress={openCamera} />}
     >
+      {!hasQuota && <QuotaBanner />}
       <View className="gap-2">
         <SegmentedControl
           label={t('capture.form')}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/ui/index.ts';
 import { useActiveBusiness } from '../../hooks/use-active-month.ts';
+import { useUnloadGuard } from '../../hooks/use-unload-guard.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { getErrorCode } from '../../services/index.ts';
 import {
@@ -21,6 +22,7 @@ import { useOpenCaptured } from './use-open-captured.ts';
 export type NamedCaptureResult = CaptureResult & { fileName: string | null };
 
 export interface Capture {
+  hasQuota: boolean;
   /** Returns false, and opens the Paywall, when the quota is used up. */
   checkQuota: () => boolean;
   /** Stores `receipts` in the active business and month, and starts reading them. */
@@ -59,6 +61,7 @@ export function useCapture(): Capture {
   const hasQuota = useAppSelector((state) => selectUsage(state, businessId).remaining > 0);
   const [storingCount, setStoringCount] = useState(0);
   const [report, setReport] = useState<NamedCaptureResult[] | null>(null);
+  useUnloadGuard(() => storingCount > 0);
 
   const checkQuota: Capture['checkQuota'] = () => {
     if (!hasQuota) navigation.navigate('Paywall', { reason: 'quota' });
@@ -113,6 +116,7 @@ export function useCapture(): Capture {
   };
 
   return {
+    hasQuota,
     checkQuota,
     storeReceipts,
     showResults,

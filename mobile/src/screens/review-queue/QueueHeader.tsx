@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SuggestionRow } from '../../components/SuggestionRow.tsx';
-import { Banner, FilterChips, type Action } from '../../components/ui/index.ts';
-import { useAppNavigation } from '../../navigation/routes.ts';
+import { FilterChips, type Action } from '../../components/ui/index.ts';
 import { selectBatchProgress, selectBusinesses, useAppSelector } from '../../store/index.ts';
+import { QuotaBanner } from '../capture/QuotaBanner.tsx';
 import { BatchProgressBar } from './BatchProgressBar.tsx';
 
 const ALL_BUSINESSES = 'all';
@@ -45,21 +45,13 @@ export function QueueHeader({
   ...filterProps
 }: BusinessFilterProps & { periodMove: Required<Action> | null }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { waitingForQuotaCount } = useAppSelector(selectBatchProgress);
   return (
     <View className="gap-3 pt-1">
       <BusinessFilter {...filterProps} />
       <BatchProgressBar />
       {waitingForQuotaCount > 0 && (
-        <Banner
-          tone="warning"
-          message={t('queue.waitingForQuota', { count: waitingForQuotaCount })}
-          action={{
-            label: t('queue.viewPlans'),
-            onPress: () => navigation.navigate('Paywall', { reason: 'quota' }),
-          }}
-        />
+        <QuotaBanner message={t('queue.waitingForQuota', { count: waitingForQuotaCount })} />
       )}
       {periodMove && <SuggestionRow {...periodMove} reason={t('queue.moveToPeriodReason')} />}
     </View>

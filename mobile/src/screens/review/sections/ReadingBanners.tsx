@@ -14,6 +14,7 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../../store/index.ts';
+import { QuotaBanner } from '../../capture/QuotaBanner.tsx';
 import { useReceiptEditor } from '../editor/use-receipt-editor.ts';
 
 /** Reading the same file again would fail in the same way. */
@@ -64,8 +65,6 @@ function FailureBanner({ errorCode }: { errorCode: AppErrorCode }): ReactNode {
 
 function ExtractionBanner(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const getErrorMessage = useErrorMessage();
   const { id } = useReceiptEditor().receipt;
   const extraction = useAppSelector((state) => selectExtraction(state, id));
 
@@ -90,17 +89,7 @@ function ExtractionBanner(): ReactNode {
         />
       );
     case 'waitingForQuota':
-      return (
-        <Banner
-          tone="warning"
-          title={t('status.pendingExtraction')}
-          message={getErrorMessage('quota_exceeded')}
-          action={{
-            label: t('queue.viewPlans'),
-            onPress: () => navigation.navigate('Paywall', { reason: 'quota' }),
-          }}
-        />
-      );
+      return <QuotaBanner title={t('status.pendingExtraction')} />;
     case 'failed':
       return <FailureBanner errorCode={extraction.errorCode} />;
   }
