@@ -11,22 +11,45 @@ interface ExportBarProps {
   errorCount: number;
   /** Adds a record to the form. */
   addAction: Action;
+  /** Makes `addAction` the main one. Export still leads to the zero declaration. */
+  isEmpty?: boolean;
+  onShowErrors?: () => void;
 }
 
-export function ExportBar({ form, errorCount, addAction }: ExportBarProps): ReactNode {
+export function ExportBar({
+  form,
+  errorCount,
+  addAction,
+  isEmpty = false,
+  onShowErrors,
+}: ExportBarProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <>
       {errorCount > 0 && (
-        <FieldMessageLine
-          severity="error"
-          text={t('export.blockedByErrors', { count: errorCount })}
-        />
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <FieldMessageLine
+              severity="error"
+              text={t('export.blockedByErrors', { count: errorCount })}
+            />
+          </View>
+          {onShowErrors && (
+            <Button
+              variant="ghost"
+              isCompact
+              label={t('formList.showErrors')}
+              className="-my-2"
+              onPress={onShowErrors}
+            />
+          )}
+        </View>
       )}
       <View className="flex-row gap-2">
-        <Button {...addAction} variant="secondary" className="flex-1" />
+        <Button {...addAction} variant={isEmpty ? 'primary' : 'secondary'} className="flex-1" />
         <Button
+          variant={isEmpty ? 'secondary' : 'primary'}
           icon={Share}
           label={t('formList.export')}
           className="flex-1"

@@ -1,18 +1,22 @@
 import {
   describeIssue,
   formatDay,
-  formatMoney,
   formatTaxId,
+  getToday,
   getTotalAmount,
   isCreditNote,
   negateMoney,
+  ZERO,
   type ValidatedReceipt,
 } from '@cuadre/core';
 import { clsx } from 'clsx';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { useLanguage } from '../i18n/hooks.ts';
+import { useIsWideLayout } from '../theme/hooks.ts';
+import { formatPesos } from './format-pesos.ts';
 import { ReceiptStatusBadge } from './ReceiptStatusBadge.tsx';
 import { CheckboxIndicator, Text } from './ui/index.ts';
 
@@ -29,6 +33,23 @@ interface ReceiptRowProps extends Pick<
   note?: ReactNode;
   /** Replaces the status badge. */
   badge?: ReactNode;
+}
+
+/** Whether `receipt` is a capture with neither a reading nor a typed amount. */
+function isUnread(receipt: ValidatedReceipt): boolean {
+  const { awaiting, fileHash, extractionConfidence } = receipt;
+  return (
+    awaiting !== null &&
+    fileHash !== null &&
+    extractionConfidence === null &&
+    getTotalAmount(receipt) === ZERO
+  );
+}
+
+function formatReference(receipt: ValidatedReceipt, t: TFunction): string {
+  if (isUnread(receipt)) return formatDay(getToday(new Date(receipt.createdAt)));
+  const documentNumber = receipt.ncf ?? receipt.documentNumber ?? t('receiptRow.noNumber');
+  return receipt.issueDate ? `${documentNumber} · ${formatDay(receipt.issueDate)}` : documentNumber;
 }
 
 function ReceiptNote({ receipt, note }: Pick<ReceiptRowProps, 'receipt' | 'note'>): ReactNode {
@@ -56,12 +77,12 @@ export function ReceiptRow({
   ...pressableProps
 }: ReceiptRowProps): ReactNode {
   const { t } = useTranslation();
-  const { counterpartyName, counterpartyTaxId, issueDate } = receipt;
-  const isPending = receipt.awaiting === 'extraction';
+  const { counterpartyName, counterpartyTaxId } = receipt;
+  const isPending = isUnread(receipt);
   const defaultTitle = isPending ? t('receiptRow.pending') : t('receiptRow.unnamed');
   const title =
     counterpartyName ?? (counterpartyTaxId ? formatTaxId(counterpartyTaxId) : defaultTitle);
-  const documentNumber = receipt.ncf ?? receipt.documentNumber ?? t('receiptRow.noNumber');
+  const titleVariant = useIsWideLayout() ? 'strong' : 'label';
   const total = getTotalAmount(receipt);
 
   return (
@@ -77,18 +98,18 @@ export function ReceiptRow({
       {isSelected !== undefined && <CheckboxIndicator isChecked={isSelected} />}
       <View className="flex-1 gap-1.5">
         <View className="flex-row items-center gap-3">
-          <Text variant="strong" numberOfLines={1} className="flex-1">
+          <Text variant={titleVariant} numberOfLines={1} className="flex-1">
             {title}
           </Text>
           {!isPending && (
-            <Text variant="strong" isNumeric>
-              {formatMoney(isCreditNote(receipt) ? negateMoney(total) : total)}
+            <Text variant={titleVariant} isNumeric>
+              {formatPesos(isCreditNote(receipt) ? negateMoney(total) : total, receipt)}
             </Text>
           )}
         </View>
         <View className="flex-row items-center gap-2">
           <Text variant="caption" tone="muted" className="flex-1">
-            {issueDate ? `${documentNumber} · ${formatDay(issueDate)}` : documentNumber}
+            {formatReference(receipt, t)}
           </Text>
           {badge ?? <ReceiptStatusBadge receipt={receipt} />}
         </View>

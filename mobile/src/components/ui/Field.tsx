@@ -5,6 +5,9 @@ import { Icon } from './Icon.tsx';
 import { STATUS_STYLES } from './status-styles.ts';
 import { Text } from './Text.tsx';
 
+/** Keeps an amount on the same line as its currency symbol. */
+const NO_BREAK_SPACE = '\u00a0';
+
 export interface FieldMessage {
   severity: 'error' | 'warning';
   text: string;
@@ -42,7 +45,7 @@ export function FieldMessageLine({ severity, text }: FieldMessage): ReactNode {
         <Icon icon={STATUS_STYLES[severity].icon} tone={severity} size={16} />
       </View>
       <Text variant="small" tone={severity} className="flex-1">
-        {text}
+        {text.replaceAll('$ ', `$${NO_BREAK_SPACE}`)}
       </Text>
     </View>
   );

@@ -37,7 +37,7 @@ export function Input({
         maxFontSizeMultiplier={2}
         placeholderTextColor={palette.muted}
         // A line height would misalign the text on iOS, so the size is set alone.
-        className="min-h-11 min-w-0 flex-1 px-3 font-regular text-[16px] text-primary web:outline-none"
+        className="min-h-11 min-w-0 flex-1 px-3 font-regular text-[16px] text-primary web:text-ellipsis web:outline-none"
         onFocus={() => {
           setIsFocused(true);
           onFocus?.();

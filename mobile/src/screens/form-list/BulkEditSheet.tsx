@@ -16,6 +16,8 @@ import { useLanguage } from '../../i18n/hooks.ts';
 
 type CodeField = 'expenseType' | 'incomeType' | 'paymentMethod';
 
+const UNCHANGED = 'unchanged';
+
 const CODE_LABELS: Record<CodeField, Record<string, LocalizedText>> = {
   expenseType: EXPENSE_TYPE_LABELS,
   incomeType: INCOME_TYPE_LABELS,
@@ -31,24 +33,31 @@ const CODE_FIELDS_BY_FORM: Record<ReceiptForm, CodeField[]> = {
 interface BulkEditSheetProps {
   form: ReceiptForm;
   period: Period;
+  receiptCount: number;
   onApply: (patch: ReceiptPatch) => void;
   onClose: () => void;
 }
 
 /** Collects a patch that holds only the fields that the user set. */
-export function BulkEditSheet({ form, period, onApply, onClose }: BulkEditSheetProps): ReactNode {
+export function BulkEditSheet({
+  form,
+  period,
+  receiptCount,
+  onApply,
+  onClose,
+}: BulkEditSheetProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const [patch, setPatch] = useState<ReceiptPatch>({});
 
   return (
     <Sheet
-      title={t('formList.changeTitle')}
+      title={t('formList.changeTitle', { count: receiptCount })}
       onClose={onClose}
       footer={
         <Button
           label={t('common.save')}
-          isDisabled={Object.keys(patch).length === 0}
+          isDisabled={Object.values(patch).every((value) => value === undefined)}
           onPress={() => onApply(patch)}
         />
       }
@@ -57,9 +66,14 @@ export function BulkEditSheet({ form, period, onApply, onClose }: BulkEditSheetP
         <SelectField
           key={field}
           label={t(`formList.fields.${field}`)}
-          options={getCodeOptions(CODE_LABELS[field], language)}
-          value={patch[field] ?? null}
-          onChange={(code) => setPatch({ ...patch, [field]: code })}
+          options={[
+            { value: UNCHANGED, label: t('formList.unchanged') },
+            ...getCodeOptions(CODE_LABELS[field], language),
+          ]}
+          value={patch[field] ?? UNCHANGED}
+          onChange={(code) =>
+            setPatch({ ...patch, [field]: code === UNCHANGED ? undefined : code })
+          }
         />
       ))}
       <PeriodField

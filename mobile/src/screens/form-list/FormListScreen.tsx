@@ -57,9 +57,9 @@ export function FormListScreen({ navigation, route }: ScreenProps<'FormList'>): 
   const hasReceipts = newestFirst.length > 0;
 
   const setFilter = (newFilter: ReceiptFilter): void => navigation.setParams({ filter: newFilter });
-  const clearFilters = (): void => {
+  const resetFilters = (newFilter: ReceiptFilter): void => {
     setQuery('');
-    setFilter('all');
+    setFilter(newFilter);
   };
   const chips = receiptFilterSchema.options.map((value) => ({
     value,
@@ -99,7 +99,7 @@ export function FormListScreen({ navigation, route }: ScreenProps<'FormList'>): 
       icon={SearchX}
       title={t('formList.noMatchTitle')}
       message={t('formList.noMatchMessage')}
-      action={{ label: t('formList.showAll'), onPress: clearFilters }}
+      action={{ label: t('formList.showAll'), onPress: () => resetFilters('all') }}
     />
   ) : (
     <EmptyState
@@ -121,6 +121,8 @@ export function FormListScreen({ navigation, route }: ScreenProps<'FormList'>): 
       form={form}
       errorCount={overview.errorCount}
       addAction={{ icon: Camera, label: t('home.capture'), onPress: () => openCapture(form) }}
+      isEmpty={overview.state === 'empty'}
+      onShowErrors={filter === 'error' ? undefined : () => resetFilters('error')}
     />
   );
 
@@ -129,7 +131,9 @@ export function FormListScreen({ navigation, route }: ScreenProps<'FormList'>): 
       title={`${form} · ${t(`forms.${form}`)}`}
       subtitle={month.subtitle}
       isScrollable={false}
-      actions={(hasReceipts || selection.isActive) && <IconButton {...selectionToggle} />}
+      actions={
+        (hasReceipts || selection.isActive) && <IconButton {...selectionToggle} className="-mr-2" />
+      }
       // Above the keyboard, the bar would cover the search box on a small phone.
       footer={!isKeyboardVisible && actionBar}
     >

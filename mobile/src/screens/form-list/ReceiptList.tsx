@@ -41,6 +41,8 @@ export function ReceiptList({
   });
 
   const getOriginNote = (receipt: ValidatedReceipt): string | undefined => {
+    // A note would replace the text of the issue.
+    if (receipt.issues.length > 0) return undefined;
     if (receipt.form !== form) return t('formList.otherForm', { form: receipt.form });
     if (receipt.period === period) return undefined;
     return t('formList.otherPeriod', { period: formatPeriod(receipt.period) });

@@ -73,6 +73,7 @@ export function SelectionBar({
         <BulkEditSheet
           form={form}
           period={period}
+          receiptCount={count}
           onApply={applyPatch.run}
           onClose={() => setIsEditing(false)}
         />

@@ -21,7 +21,7 @@ export function QueueFooter({ mainStep, nextStep, isRunning }: QueueFooterProps)
       {nextStep && (
         <Button {...nextStep} variant="secondary" isCompact={!isWide} isDisabled={isRunning} />
       )}
-      <Button {...mainStep} isLoading={isRunning} />
+      <Button {...mainStep} className="min-w-52" isLoading={isRunning} />
     </View>
   );
 }

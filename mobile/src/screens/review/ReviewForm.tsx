@@ -31,7 +31,7 @@ interface ReviewFormProps {
 
 export function ReviewForm({ files, shouldAutoFocus }: ReviewFormProps): ReactNode {
   const { t } = useTranslation();
-  const { receipt, focusNextField } = useReceiptEditor();
+  const { receipt, unparsableInputs, focusNextField } = useReceiptEditor();
   const isSaved = receipt.awaiting === null;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
@@ -44,7 +44,10 @@ export function ReviewForm({ files, shouldAutoFocus }: ReviewFormProps): ReactNo
     );
   };
   const focusNextUncertainField = (): void =>
-    focusNextField(listUncertainFields(receipt), revealPicker);
+    focusNextField(
+      [...listUncertainFields(receipt), ...unparsableInputs.map(({ field }) => field)],
+      revealPicker,
+    );
   useShortcut(SHORTCUTS.nextUncertainField, focusNextUncertainField);
 
   const handleMount = useEffectEvent(() => {

@@ -1,5 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Modal } from 'react-native';
 import { INVOICE, TestEnvironment } from '../../../../test/app/support/test-environment.ts';
 import { renderApp } from '../../../../test/jest/render-app.tsx';
 
@@ -46,10 +48,10 @@ async function startManualEntry(app) {
   await app.pressButton(/^Escribir a mano/);
 }
 
-async function captureOffline() {
+async function captureOffline(invoice = INVOICE) {
   const app = await renderApp();
   act(() => app.device.setOnline(false));
-  getDocumentAsync.mockResolvedValue({ assets: [app.device.pickFile(INVOICE, 'pdf')] });
+  getDocumentAsync.mockResolvedValue({ assets: [app.device.pickFile(invoice, 'pdf')] });
   await app.pressButton('Capturar');
   await app.pressButton(/^PDF o XML/);
   await screen.findByText('Extracción pendiente');
@@ -92,6 +94,26 @@ describe('a saved receipt', () => {
     await app.pressButton('Salir de todos modos');
 
     expect(await listServerReceipts(app)).toMatchObject([{ itbis: '180.00' }]);
+  });
+
+  test('names a field with unparsable text in its summary', async () => {
+    await openSavedReceipt();
+    typeText('ITBIS', '1.234');
+    fireEvent(screen.getByLabelText('ITBIS'), 'blur');
+
+    expect(await screen.findByText('Revisa: ITBIS')).toBeOnTheScreen();
+  });
+
+  test('stores the day that is picked in the calendar', async () => {
+    const app = await openSavedReceipt();
+    await app.pressButton('Abrir el calendario');
+    fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date(2026, 11, 3));
+    fireEvent.press(within(screen.UNSAFE_getByType(Modal)).getByRole('button', { name: 'Listo' }), {
+      nativeEvent: {},
+    });
+    await app.pressButton('Volver');
+
+    expect(await listServerReceipts(app)).toMatchObject([{ issueDate: '2026-12-03' }]);
   });
 
   test('shows a failed write, and stores the edit once the disk has space', async () => {
@@ -148,6 +170,15 @@ describe('a capture that awaits its extraction', () => {
     expect(await listServerReceipts(app)).toMatchObject([
       { counterpartyName: 'Mi ferretería', ncf: INVOICE.ncf },
     ]);
+  });
+
+  test('is not saved empty after its reading finds nothing', async () => {
+    const app = await captureOffline({});
+    act(() => app.device.setOnline(true));
+    await app.advanceTime();
+    await app.pressButton('Guardar');
+
+    expect(await listServerReceipts(app)).toEqual([]);
   });
 
   test('is still read after the main button closes it', async () => {

@@ -1,4 +1,4 @@
-import { canSaveDraft, isBlankDraft } from '@cuadre/core';
+import { canSaveDraft, isBlankDraft, listEnteredFields } from '@cuadre/core';
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
@@ -38,9 +38,10 @@ export function useReviewActions(
   const saveReceipt = async (): Promise<void> => {
     const receipt = (await editor.finishEditing()) && selectReceipt(store.getState(), id);
     if (!receipt) return;
-    if (isBlankDraft(receipt))
-      return showToast({ tone: 'info', message: t('review.nothingToSave') });
     if (!canSaveDraft(receipt)) return navigation.goBack();
+    if (receipt.extractionConfidence === null && listEnteredFields(receipt).length === 0) {
+      return showToast({ tone: 'info', message: t('review.nothingToSave') });
+    }
     await store.dispatch(saveReceipts([id]));
     showSavedToast(receipt);
     leaveReceipt();

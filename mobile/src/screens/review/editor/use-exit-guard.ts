@@ -12,13 +12,13 @@ export function useExitGuard({
   flushEdits,
   hasQueuedEdits,
   writeErrorCode,
-  unparsableLabels,
+  unparsableInputs,
 }: ReceiptEditor): void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const store = useAppStore();
   const confirm = useConfirm();
-  const [label] = unparsableLabels;
+  const label = unparsableInputs[0]?.label;
   const receiptId = receipt.id;
 
   const confirmExit = async (): Promise<boolean> => {

@@ -5,6 +5,7 @@ import {
   getExchangeRateDay,
   listEnteredFields,
   MISSING_VALUE_CODES,
+  type InvoiceField,
   type Issue,
   type Receipt,
   type ReceiptPatch,
@@ -19,13 +20,19 @@ import { selectReceipts, useAppStore } from '../../../store/index.ts';
 import { useAutosave } from './use-autosave.ts';
 import { useFieldFocus, type FieldFocus } from './use-field-focus.ts';
 
+/** `label` identifies it, because the inputs of a payment split share one field. */
+interface EditorInput {
+  field: InvoiceField;
+  label: string;
+}
+
 export interface ReceiptEditor extends FieldFocus {
   /** The stored receipt with the edits being written. Its issues are those of the stored one. */
   receipt: ValidatedReceipt;
   visibleIssues: readonly Issue[];
   writeErrorCode: AppErrorCode | null;
-  /** The labels of the fields whose text does not parse. */
-  unparsableLabels: readonly string[];
+  /** The inputs whose text does not parse. */
+  unparsableInputs: readonly EditorInput[];
   /** Stores a typed edit after a pause. */
   queueEdit: (patch: ReceiptPatch) => void;
   /**
@@ -35,7 +42,7 @@ export interface ReceiptEditor extends FieldFocus {
   commitEdit: (patch: ReceiptPatch | ((latest: Receipt) => ReceiptPatch)) => void;
   flushEdits: () => Promise<boolean>;
   hasQueuedEdits: () => boolean;
-  setParsable: (label: string, isParsable: boolean) => void;
+  setParsable: (input: EditorInput, isParsable: boolean) => void;
   /** Resolves to whether the store holds exactly what the form shows. If not, it tells the user. */
   finishEditing: () => Promise<boolean>;
 }
@@ -66,7 +73,7 @@ export function useCreateReceiptEditor(storedReceipt: ValidatedReceipt): Receipt
   const receipt = overlayPatch(storedReceipt, flushedPatch);
   const focus = useFieldFocus(receipt);
   const [typedFields] = useState(() => new Set<string>(listEnteredFields(storedReceipt)));
-  const [unparsableLabels, setUnparsableLabels] = useState<readonly string[]>([]);
+  const [unparsableInputs, setUnparsableInputs] = useState<readonly EditorInput[]>([]);
 
   const getLatestReceipt = (): Receipt => overlayPatch(storedReceipt, getQueuedPatch());
 
@@ -87,7 +94,7 @@ export function useCreateReceiptEditor(storedReceipt: ValidatedReceipt): Receipt
     receipt,
     visibleIssues: listVisibleIssues(receipt, focus.visitedFields),
     writeErrorCode,
-    unparsableLabels,
+    unparsableInputs,
     queueEdit,
     flushEdits,
     hasQueuedEdits: () => getQueuedPatch() !== null,
@@ -97,16 +104,17 @@ export function useCreateReceiptEditor(storedReceipt: ValidatedReceipt): Receipt
       // A focused field keeps showing its typed text, which `patch` may replace.
       Keyboard.dismiss();
     },
-    setParsable(label, isParsable) {
-      setUnparsableLabels((labels) => {
-        const wasParsable = !labels.includes(label);
-        if (isParsable === wasParsable) return labels;
-        return isParsable ? labels.filter((other) => other !== label) : [...labels, label];
+    setParsable(input, isParsable) {
+      setUnparsableInputs((inputs) => {
+        const otherInputs = inputs.filter(({ label }) => label !== input.label);
+        const wasParsable = otherInputs.length === inputs.length;
+        if (isParsable === wasParsable) return inputs;
+        return isParsable ? otherInputs : [...inputs, input];
       });
     },
     async finishEditing() {
       Keyboard.dismiss();
-      const [label] = unparsableLabels;
+      const label = unparsableInputs[0]?.label;
       if (label === undefined) return flushEdits();
       showToast({ tone: 'error', message: t('review.fixFieldFirst', { label }) });
       return false;

@@ -53,7 +53,7 @@ export function ExchangeRateField(): ReactNode {
         leading={
           <Text tone="muted">{t('review.rate.prefix', { currency: receipt.currency })}</Text>
         }
-        hint={isExchangeRateManual ? undefined : sourceHint}
+        hint={isExchangeRateManual || inputProps.messages?.length ? undefined : sourceHint}
         parse={parseRate}
         format={(rate) => rate}
         parseErrorText={t('review.rate.invalid')}

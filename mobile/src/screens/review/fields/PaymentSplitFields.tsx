@@ -6,7 +6,9 @@ import {
   type PaymentSplit,
 } from '@cuadre/core';
 import type { ReactNode } from 'react';
-import { FieldMessageLine, MoneyField } from '../../../components/ui/index.ts';
+import { View } from 'react-native';
+import { Field } from '../../../components/ui/Field.tsx';
+import { MoneyField } from '../../../components/ui/index.ts';
 import { useLanguage } from '../../../i18n/hooks.ts';
 import { useReceiptEditor } from '../editor/use-receipt-editor.ts';
 import { FieldGrid } from './FieldGrid.tsx';
@@ -27,17 +29,16 @@ function PaymentColumnField({ column }: { column: keyof PaymentSplit }): ReactNo
 }
 
 export function PaymentSplitFields(): ReactNode {
-  const { messages = [] } = useFieldProps('paymentSplit');
+  const { className, ...fieldProps } = useFieldProps('paymentSplit');
   return (
-    <>
-      <FieldGrid>
-        {PAYMENT_COLUMNS.map((column) => (
-          <PaymentColumnField key={column} column={column} />
-        ))}
-      </FieldGrid>
-      {messages.map((message) => (
-        <FieldMessageLine key={message.text} {...message} />
-      ))}
-    </>
+    <Field {...fieldProps}>
+      <View className="rounded-control bg-subtle p-3">
+        <FieldGrid>
+          {PAYMENT_COLUMNS.map((column) => (
+            <PaymentColumnField key={column} column={column} />
+          ))}
+        </FieldGrid>
+      </View>
+    </Field>
   );
 }

@@ -48,7 +48,7 @@ export function useInputProps({
   const valueAtFocusRef = useRef(value);
 
   const clearUnparsable = useEffectEvent((fieldLabel: string) =>
-    editor.setParsable(fieldLabel, true),
+    editor.setParsable({ field, label: fieldLabel }, true),
   );
   useEffect(() => () => clearUnparsable(label), [label]);
 
@@ -68,7 +68,7 @@ export function useInputProps({
       editor.handleBlur(field);
     },
     onValidityChange(isValid) {
-      editor.setParsable(label, isValid);
+      editor.setParsable({ field, label }, isValid);
       // Typing "1.234" passes through the valid "1.23", which must not stay stored.
       if (!isValid) onChange(valueAtFocusRef.current);
     },

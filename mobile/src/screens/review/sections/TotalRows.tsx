@@ -5,22 +5,16 @@ import {
   getTotalAmount,
   needsExchangeRate,
   ZERO,
-  type Money,
-  type Receipt,
 } from '@cuadre/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatPesos } from '../../../components/format-pesos.ts';
 import { ValueRow } from '../../../components/ui/index.ts';
 import { useReceiptEditor } from '../editor/use-receipt-editor.ts';
 
 export const OTHER_CHARGE_FIELDS = ['isc', 'otherTaxes', 'tip'] as const;
 export const WITHHELD_FIELDS = ['itbisWithheld', 'isrWithheld'] as const;
-
-/** Without its exchange rate, a receipt's pesos are unknown rather than zero. */
-export function formatPesos(amount: Money, receipt: Receipt): string {
-  return needsExchangeRate(receipt) && receipt.exchangeRate === null ? '—' : formatMoney(amount);
-}
 
 /** The total in pesos, with the amounts that are edited under "Más detalles". */
 export function TotalRows(): ReactNode {

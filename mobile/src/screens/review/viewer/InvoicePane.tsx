@@ -31,7 +31,8 @@ export function InvoicePane({ pages, isStrip, onToggleSize }: InvoicePaneProps):
   return (
     <View
       className={clsx(
-        'mx-4 mb-2 items-center justify-center overflow-hidden rounded-row border border-hairline bg-backdrop',
+        'mx-4 mb-2 items-center justify-center overflow-hidden rounded-row border border-hairline',
+        pages.length === 0 ? 'bg-subtle' : 'bg-backdrop',
         !isStrip && 'flex-1',
       )}
       style={
@@ -39,7 +40,7 @@ export function InvoicePane({ pages, isStrip, onToggleSize }: InvoicePaneProps):
       }
     >
       {pages.length === 0 ? (
-        <Icon icon={FileText} tone="inverse-muted" size={48} />
+        <Icon icon={FileText} tone="muted" size={48} />
       ) : (
         <InvoiceViewer
           pages={pages}
@@ -53,7 +54,8 @@ export function InvoicePane({ pages, isStrip, onToggleSize }: InvoicePaneProps):
           icon={isStrip ? Maximize2 : Minimize2}
           tone="inverse"
           label={isStrip ? t('review.viewer.expand') : t('review.viewer.collapse')}
-          className="absolute left-1.5 top-1.5 bg-navy"
+          // Clear of the issuer's name and RNC in the strip, and of the zoom controls in the pane.
+          className={clsx('absolute right-2 bg-navy', isStrip ? 'bottom-2' : 'top-2')}
           onPress={onToggleSize}
         />
       )}

@@ -11,6 +11,8 @@ import type { ReceiptPage } from '../../../store/index.ts';
 import { ZoomablePage, type ZoomablePageHandle } from './ZoomablePage.tsx';
 
 const ZOOM_STEP = 1.5;
+/** Where an invoice usually names its issuer. */
+const PAGE_TOP_BOX: Box = { page: 0, x: 0, y: 0, width: 1, height: 0.3 };
 
 interface PagerProps {
   pageIndex: number;
@@ -79,7 +81,7 @@ export function InvoiceViewer({
         page={page}
         fit={isCompact ? 'width' : 'page'}
         highlightedBox={highlightedBox?.page === pageIndex ? highlightedBox : null}
-        initialBox={firstBox?.page === pageIndex ? firstBox : null}
+        initialBox={firstBox?.page === pageIndex ? firstBox : PAGE_TOP_BOX}
       />
       {!isCompact && pages.length > 1 && (
         <Pager pageIndex={pageIndex} pageCount={pages.length} onChange={setPageIndex} />

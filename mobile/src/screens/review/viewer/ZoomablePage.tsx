@@ -33,7 +33,7 @@ interface ZoomablePageProps {
   fit: 'page' | 'width';
   highlightedBox: Box | null;
   /** Kept in view while no box is highlighted. */
-  initialBox: Box | null;
+  initialBox: Box;
   ref: Ref<ZoomablePageHandle>;
 }
 
@@ -63,7 +63,7 @@ export function ZoomablePage({
 
   useEffect(() => {
     const box = highlightedBox ?? initialBox;
-    if (!box || !pageSize || !viewport) return;
+    if (!pageSize || !viewport) return;
     const scale = highlightedBox ? getLegibleScale(box, pageSize, viewport) : 1;
     // ResumableZoom clamps to its own measurements, which reach the UI thread a frame later.
     const frame = requestAnimationFrame(() =>
