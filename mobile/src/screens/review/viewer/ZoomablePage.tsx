@@ -50,7 +50,8 @@ export function ZoomablePage({
   ref,
 }: ZoomablePageProps): ReactNode {
   const { t } = useTranslation();
-  const { resolution, error } = useImageResolution({ uri: page.uri });
+  // Its `error` stays undefined in a browser, where a failed load reports no reason.
+  const { resolution, isFetching } = useImageResolution({ uri: page.uri });
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const [viewport, setViewport] = useState<Size | null>(null);
   const [pageSize, setPageSize] = useState<Size | null>(null);
@@ -86,7 +87,7 @@ export function ZoomablePage({
       onLayout={(event) => setViewport(event.nativeEvent.layout)}
       {...wheelProps}
     >
-      {error && (
+      {!isFetching && !resolution && (
         <Text variant="small" tone="inverse-muted" className="px-16 text-center">
           {t('review.viewer.loadFailed')}
         </Text>
