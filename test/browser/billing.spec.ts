@@ -50,7 +50,7 @@ test('restoring activates a purchase that never reached the server', async ({ pa
   await getButton(page, 'Suscribirme a Pro').click();
   await expect(getText(page, 'No pudimos confirmar tu compra')).toBeVisible();
 
-  await getButton(page, 'Restaurar compras').click();
+  await page.getByRole('alert').getByRole('button', { name: 'Restaurar compras' }).click();
 
   await expect(getText(page, 'Tu plan Pro está activo')).toBeVisible();
   expect(await getServerPlan()).toBe('pro');

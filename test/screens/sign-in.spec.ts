@@ -2,12 +2,10 @@ import { createAccount } from '../api/support/api-client.ts';
 import { getButton } from '../browser/support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { failRequests } from './support/requests.ts';
-import { setLanguage } from './support/storage.ts';
 
 test('Sign-in', async ({ page, server, language, t, captureState, captureStateWithText }) => {
   await page.goto(server.url);
-  await getButton(page, 'Entrar con tu correo').waitFor();
-  await setLanguage(page, language);
+  if (language === 'en') await getButton(page, 'English').click();
   await captureStateWithText('idle', t('signIn.tagline'));
 
   // The button is busy until the PKCE challenge is computed.

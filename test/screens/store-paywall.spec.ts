@@ -76,7 +76,7 @@ test('restoring without a purchase', async ({ page, server, t, openApp, captureS
 test('leaving a paid plan', async ({ page, server, t, openApp, captureStateWithText }) => {
   await openApp(await createAccount(server), '/planes?reason=clients');
   await getButton(page, t('paywall.subscribe', { plan: t('plans.accountant') })).click();
-  await getButton(page, t('paywall.continue', { plan: t('plans.accountant') })).waitFor();
+  await page.getByText(t('paywall.result.active', { plan: t('plans.accountant') })).waitFor();
 
   await page.getByRole('radio', { name: t('plans.free') }).click();
   await captureStateWithText('cancel', t('paywall.cancel'));

@@ -1,4 +1,5 @@
 import { getButton, getTextbox, navigateToPath, seedReceipts } from '../browser/support/actions.ts';
+import { createPdfFile, pickFiles } from '../browser/support/capture.ts';
 import { LARGE_AMOUNTS } from '../browser/support/layout.ts';
 import { createLongNamedAccount, renameBusiness } from './support/accounts.ts';
 import { test } from './support/fixtures.ts';
@@ -44,6 +45,22 @@ test('a failing server', async ({ page, server, t, openApp, captureStateWithText
 
   await getButton(page, t('syncStrip.failed')).click();
   await captureStateWithText('failed', t('errors.service_unavailable'));
+});
+
+test('a draft that is only on the device', async ({
+  page,
+  server,
+  t,
+  openApp,
+  captureStateWithText,
+}) => {
+  await openApp(await createLongNamedAccount(server), '/capturar');
+  await failRequests(page, '**/extract', 'not_an_invoice');
+  await pickFiles(page, /^PDF/, [await createPdfFile()]);
+  await getTextbox(page, 'NCF').waitFor();
+  await page.goto(`${server.url}/sincronizacion`);
+
+  await captureStateWithText('draft', t('syncStatus.draftCount'));
 });
 
 test('refused writes', async ({ page, server, t, openApp, captureStateWithText }) => {

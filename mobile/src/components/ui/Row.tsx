@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { usePalette } from '../../theme/hooks.ts';
 import { Icon, IconTile } from './Icon.tsx';
 import { Text } from './Text.tsx';
 
@@ -14,6 +15,7 @@ interface RowProps {
   /** Must hold no control when the row itself is pressable. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  isLoading?: boolean;
   onPress?: () => void;
 }
 
@@ -23,8 +25,10 @@ export function Row({
   icon,
   trailing,
   isDestructive = false,
+  isLoading = false,
   onPress,
 }: RowProps): ReactNode {
+  const palette = usePalette();
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'info'} />}
@@ -45,11 +49,16 @@ export function Row({
   return (
     <Pressable
       role="button"
+      aria-busy={isLoading}
       onPress={() => onPress()}
       className={`${ROW_CLASSES} hover:bg-subtle active:bg-subtle`}
     >
       {content}
-      <Icon icon={ChevronRight} tone="muted" />
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={palette.link} />
+      ) : (
+        <Icon icon={ChevronRight} tone="muted" />
+      )}
     </Pressable>
   );
 }

@@ -40,6 +40,7 @@ export function StorePaywall({
   const { notice, clearNotice, startCheckout, isRunning } = useCheckout(billing, setSelectedPlanId);
   const manageSubscription = useAction(() => billing.openSubscriptionSettings());
   const store = t(`paywall.stores.${billing.storeId}`);
+  const restoreAction = { label: t('paywall.restore'), onPress: () => startCheckout('restore') };
 
   const findPrice = (planId: PlanId): string | undefined =>
     offers?.find((offer) => offer.planId === planId)?.displayPrice;
@@ -54,7 +55,13 @@ export function StorePaywall({
       title={t('paywall.title')}
       footer={
         <>
-          {notice && <Banner {...notice} />}
+          {notice && (
+            <Banner
+              tone={notice.tone}
+              message={notice.message}
+              action={notice.suggestsRestore ? restoreAction : undefined}
+            />
+          )}
           <CheckoutAction
             selectedPlanId={selectedPlanId}
             displayPrice={findPrice(selectedPlanId)}
@@ -88,11 +95,7 @@ export function StorePaywall({
       </View>
       <IncludedFeatures />
       <RowGroup>
-        <Row
-          icon={RotateCcw}
-          title={t('paywall.restore')}
-          onPress={() => startCheckout('restore')}
-        />
+        <Row icon={RotateCcw} title={restoreAction.label} onPress={restoreAction.onPress} />
         <Row icon={CreditCard} title={t('paywall.manage')} onPress={manageSubscription.run} />
       </RowGroup>
       <Text variant="caption" tone="muted" className="px-1">

@@ -12,6 +12,8 @@ import type { Billing, BillingErrorCode, BillingResult } from '../../services/in
 interface CheckoutNotice {
   tone: StatusTone;
   message: string;
+  /** Whether the store may have charged the user, so that a restore is the next step. */
+  suggestsRestore?: boolean;
 }
 
 /** A plan to buy, or a request to restore the store account's subscription. */
@@ -24,14 +26,15 @@ interface Checkout {
   isRunning: boolean;
 }
 
-function getFailureMessage(errorCode: BillingErrorCode, t: TFunction): string {
-  // The store may already have charged the user.
+function describeFailure(errorCode: BillingErrorCode, t: TFunction): CheckoutNotice {
   if (errorCode === 'network_error' || errorCode === 'service_unavailable') {
-    return t('paywall.result.unconfirmed');
+    return { tone: 'error', message: t('paywall.result.unconfirmed'), suggestsRestore: true };
   }
-  return errorCode === 'store_error' || errorCode === 'subscribed_elsewhere'
-    ? t(`paywall.result.${errorCode}`)
-    : t(`errors.${errorCode}`);
+  const message =
+    errorCode === 'store_error' || errorCode === 'subscribed_elsewhere'
+      ? t(`paywall.result.${errorCode}`)
+      : t(`errors.${errorCode}`);
+  return { tone: 'error', message, suggestsRestore: errorCode === 'purchase_rejected' };
 }
 
 function describeResult(
@@ -39,8 +42,7 @@ function describeResult(
   request: CheckoutRequest,
   t: TFunction,
 ): CheckoutNotice {
-  if (result.status === 'failed')
-    return { tone: 'error', message: getFailureMessage(result.errorCode, t) };
+  if (result.status === 'failed') return describeFailure(result.errorCode, t);
   if (result.status !== 'active') {
     const tone = result.status === 'pending' ? 'pending' : 'info';
     return { tone, message: t(`paywall.result.${result.status}`) };

@@ -41,6 +41,7 @@ export function AccountRows(): ReactNode {
           icon={Download}
           title={t('settings.download')}
           description={t(downloadData.isRunning ? 'settings.downloading' : 'settings.downloadHint')}
+          isLoading={downloadData.isRunning}
           onPress={downloadData.run}
         />
         <Row icon={LogOut} title={t('settings.signOut')} onPress={confirmSignOut.run} />

@@ -53,8 +53,11 @@ export function SignInScreen(): ReactNode {
               <Text role="heading" variant={isWide ? 'display' : 'title'}>
                 {t('signIn.tagline')}
               </Text>
-              <Text tone="secondary">{t('signIn.description')}</Text>
-              {errorCode && <Banner tone="warning" message={getErrorMessage(errorCode)} />}
+              {errorCode ? (
+                <Banner tone="warning" message={getErrorMessage(errorCode)} />
+              ) : (
+                <Text tone="secondary">{t('signIn.description')}</Text>
+              )}
               <Button
                 label={t('signIn.action')}
                 icon={Mail}

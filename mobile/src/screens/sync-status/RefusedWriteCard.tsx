@@ -83,7 +83,11 @@ export function RefusedWriteCard({ write }: { write: RefusedWrite }): ReactNode 
         <Text variant="strong" numberOfLines={3}>
           {getRecordTitle(write, t)}
         </Text>
-        {write.collection !== 'businesses' && (
+        {write.collection === 'businesses' ? (
+          <Text variant="small" tone="muted">
+            {t('businessDetails.title')}
+          </Text>
+        ) : (
           <RecordLocation businessId={write.record.businessId} period={write.record.period} />
         )}
       </View>

@@ -101,7 +101,8 @@ export function SyncStatusScreen(): ReactNode {
         <Row
           icon={Wrench}
           title={t('repair.action')}
-          description={t(repair.isRunning ? 'repair.running' : 'repair.hint')}
+          description={t('repair.hint')}
+          isLoading={repair.isRunning}
           onPress={repair.run}
         />
       </RowGroup>
