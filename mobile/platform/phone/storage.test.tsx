@@ -31,6 +31,11 @@ it('keeps short values out of the iOS manifest', async () => {
   expect((await AsyncStorage.getItem('first')).length).toBeGreaterThan(1024);
 });
 
+it('does not read a value that was truncated to nothing as an absent key', async () => {
+  AsyncStorage.multiGet.mockResolvedValueOnce([['first', '']]);
+  expect(await storage.readKeys(['first'])).toEqual([['first', '']]);
+});
+
 it('rejects a failed read', async () => {
   AsyncStorage.multiGet.mockRejectedValueOnce(new Error('Database locked'));
   await expect(storage.readKeys(['first'])).rejects.toThrow('Database locked');

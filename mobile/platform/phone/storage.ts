@@ -21,7 +21,9 @@ async function findKeys(prefixes: string[]): Promise<string[]> {
 async function readKeys(keys: string[]): Promise<StorageEntry[]> {
   if (keys.length === 0) return [];
   const entries = await AsyncStorage.multiGet(keys);
-  return entries.flatMap(([key, value]): StorageEntry[] => (value ? [[key, value.trimEnd()]] : []));
+  return entries.flatMap(([key, value]): StorageEntry[] =>
+    typeof value === 'string' ? [[key, value.trimEnd()]] : [],
+  );
 }
 
 export const storage: KeyValueStorage = {
