@@ -2,14 +2,20 @@ import { useSyncExternalStore } from 'react';
 import { Appearance, useWindowDimensions } from 'react-native';
 import { PALETTES, WIDE_LAYOUT_MIN_WIDTH, type Palette } from './tokens.ts';
 
-// react-native-web's `useColorScheme` subscribes again on every render, and so misses changes.
+// Not `useColorScheme`, which reads the media query on every render. Chromium omits the change
+// event when a render reads the query just after the change.
+let colorScheme = Appearance.getColorScheme();
+Appearance.addChangeListener((preferences) => {
+  colorScheme = preferences.colorScheme;
+});
+
 function subscribeToColorScheme(onChange: () => void): () => void {
   const subscription = Appearance.addChangeListener(onChange);
   return () => subscription.remove();
 }
 
 function getPalette(): Palette {
-  return Appearance.getColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+  return colorScheme === 'dark' ? PALETTES.dark : PALETTES.light;
 }
 
 /** For props that take a color value instead of a class name. */
