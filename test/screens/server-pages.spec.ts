@@ -48,6 +48,7 @@ test('the code form', async ({ page, server, language, texts, captureStateWithTe
 
   await submitField(page, texts.codeLabel, replacedCode);
   await captureStateWithText('code-invalid', texts.invalidCode);
+  await expect(getTextbox(page, texts.codeLabel)).toHaveValue(replacedCode);
 });
 
 test('both forms past the rate limit', async ({ page, language, texts, captureStateWithText }) => {
@@ -81,6 +82,7 @@ test('the e-mail form when mail cannot be sent', async ({
     await openEmailForm(page, server, language);
     await submitField(page, texts.emailLabel, LONG_EMAIL);
     await captureStateWithText('email-unavailable', texts.unavailable);
+    await expect(getTextbox(page, texts.emailLabel)).not.toHaveAttribute('aria-invalid');
   } finally {
     await server.close();
   }

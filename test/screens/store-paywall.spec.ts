@@ -74,7 +74,8 @@ test('restoring without a purchase', async ({ page, server, t, openApp, captureS
 });
 
 test('leaving a paid plan', async ({ page, server, t, openApp, captureStateWithText }) => {
-  await openApp(await createAccount(server), '/planes?reason=clients');
+  const account = await createAccount(server);
+  await openApp(account, '/planes?reason=clients');
   await getButton(page, t('paywall.subscribe', { plan: t('plans.accountant') })).click();
   await page.getByText(t('paywall.result.active', { plan: t('plans.accountant') })).waitFor();
 
@@ -84,6 +85,9 @@ test('leaving a paid plan', async ({ page, server, t, openApp, captureStateWithT
   await page.getByRole('radio', { name: t('plans.pro') }).click();
   await captureStateWithText('downgrade', t('paywall.downgradeTerms', { price: 'US$9.99' }));
 
+  // A store keeps the paid plan until its renewal, which the local verifier does not.
+  const { user } = (await account.client.get('/me')).body;
+  await page.route('**/purchases', (route) => route.fulfill({ json: { user } }));
   await getButton(page, t('paywall.change', { plan: t('plans.pro') })).click();
   await captureStateWithText('scheduled', t('paywall.result.scheduled', { plan: t('plans.pro') }));
 });

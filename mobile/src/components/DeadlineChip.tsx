@@ -1,10 +1,12 @@
-import type { MonthOverview, Period } from '@cuadre/core';
+import { getDeadline, type MonthOverview, type Period } from '@cuadre/core';
+import { clsx } from 'clsx';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDeadlineText } from '../hooks/use-deadline-text.ts';
+import { selectToday, useAppSelector } from '../store/index.ts';
 import { Icon, Text } from './ui/index.ts';
 
 export function isMonthFiled({ forms }: MonthOverview): boolean {
@@ -16,11 +18,19 @@ export function isMonthFiled({ forms }: MonthOverview): boolean {
 export function DeadlineChip({ period, isFiled }: { period: Period; isFiled: boolean }): ReactNode {
   const { t } = useTranslation();
   const deadlineText = useDeadlineText(period);
+  const { daysLeft } = getDeadline(period, useAppSelector(selectToday));
+  const isUrgent = !isFiled && daysLeft <= 0;
+  const tone = isUrgent ? 'warning' : 'inverse';
   return (
-    <View className="max-w-full flex-row items-center gap-2 rounded-full bg-navy-raised px-3 py-1.5">
-      <Icon icon={isFiled ? BadgeCheck : CalendarClock} tone="inverse" size={16} />
-      <Text variant="tag" tone="inverse" className="shrink">
-        {isFiled ? t('filingState.filed') : deadlineText}
+    <View
+      className={clsx(
+        'max-w-full flex-row items-center gap-2 rounded-full px-3 py-1.5',
+        isUrgent ? 'bg-warning-fill' : 'bg-navy-raised',
+      )}
+    >
+      <Icon icon={isFiled ? BadgeCheck : CalendarClock} tone={tone} size={16} />
+      <Text variant="tag" tone={tone} className="shrink">
+        {isFiled ? t('deadline.filed') : deadlineText}
       </Text>
     </View>
   );

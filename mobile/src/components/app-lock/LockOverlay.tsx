@@ -47,6 +47,7 @@ export function LockOverlay({ isLocked, onUnlock }: LockOverlayProps): ReactNode
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
+      aria-label={t('lock.title')}
       onRequestClose={() => BackHandler.exitApp()}
     >
       {content}

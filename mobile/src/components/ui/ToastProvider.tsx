@@ -48,7 +48,7 @@ function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
   return (
     <View
       style={SHADOWS.raised}
-      className="min-h-11 flex-row items-center gap-2 rounded-row border border-navy-raised bg-navy px-3"
+      className="min-h-[52px] flex-row items-center gap-2 rounded-row border border-navy-raised bg-navy px-3"
       onStartShouldSetResponder={() => true}
       onResponderRelease={onDismiss}
     >

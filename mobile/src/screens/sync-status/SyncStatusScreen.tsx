@@ -97,7 +97,7 @@ export function SyncStatusScreen(): ReactNode {
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      <RowGroup>
+      <RowGroup title={t('repair.section')}>
         <Row
           icon={Wrench}
           title={t('repair.action')}
