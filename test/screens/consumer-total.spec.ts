@@ -28,6 +28,8 @@ test('a consumer total is typed', async ({ page, language, t, openMonth, capture
 
   await getButton(page, t('common.cancel')).click();
   await getAmountField('tip').fill('');
+  await getButton(page, t('common.save')).click();
+  await expect(getText(page, t('consumerTotal.paymentsExceedTotal'))).toHaveCount(2);
   await getTextbox(page, PAYMENT_COLUMN_LABELS.card[language]).fill('30000');
   await getButton(page, t('common.save')).click();
   await expect(getText(page, t('consumerTotal.saved'))).toBeVisible();

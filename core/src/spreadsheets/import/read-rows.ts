@@ -13,7 +13,7 @@ import { listStatedFields, readFields, type RowFields } from './read-fields.ts';
 import { getRowKind, isVoided } from './row-kind.ts';
 import { RowReader } from './row-reader.ts';
 
-const EXCERPT_LENGTH = 80;
+const EXCERPT_LENGTH = 160;
 /** Later than any recorded receipt, so that a duplicate is reported on the imported row. */
 const PREVIEW_CREATED_AT = '2099-12-31T00:00:00.000Z';
 /** Bounds the work of supplier memory for each row. */

@@ -10,7 +10,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Screen } from '../../components/Screen.tsx';
@@ -47,8 +47,11 @@ export function ConsumerTotalScreen(): ReactNode {
   const [isParsableByField, setIsParsableByField] = useState<Record<string, boolean>>({});
   const closeForm = useCloseForm(form.formState.isDirty);
 
-  const showInvalidToast = (): void =>
-    showToast({ tone: 'error', message: t('consumerTotal.invalid') });
+  const showInvalidToast = ({ payments }: FieldErrors<ConsumerSummary> = {}): void =>
+    showToast({
+      tone: 'error',
+      message: t(payments ? 'consumerTotal.paymentsExceedTotal' : 'consumerTotal.invalid'),
+    });
   const saveAction = useAction(
     form.handleSubmit(async (summary) => {
       // An amount that does not parse shows its error when it loses focus.

@@ -20,6 +20,8 @@ const INITIAL_ROW_COUNT = 8;
 const CHARACTER_WIDTH = 8;
 const CELL_PADDING = 20;
 const HEADER_LINE_COUNT = 3;
+/** A longer name wraps, so that it does not push the amounts out of view. */
+const MAX_CHARACTER_COUNT = 22;
 
 /** A phone has room for about three columns, so these come first there. */
 const KEY_COLUMN_IDS = ['ncf', 'documentNumber', 'amount', 'itbis'];
@@ -45,7 +47,7 @@ function listUsedColumns({ columns, rows }: Filing, language: Language): Preview
       ...label.split(/[ /]/),
       ...cells.map((cell) => formatCell(cell, column)),
     ].reduce((longest, text) => Math.max(longest, text.length), label.length / HEADER_LINE_COUNT);
-    return [{ ...column, index, characterCount }];
+    return [{ ...column, index, characterCount: Math.min(characterCount, MAX_CHARACTER_COUNT) }];
   });
 }
 
@@ -68,7 +70,7 @@ function Cell({
   return (
     <View
       role={isHeader ? 'columnheader' : 'cell'}
-      className="grow justify-end p-2"
+      className={clsx('grow p-2', isHeader && 'justify-end')}
       style={{ width }}
     >
       <Text
@@ -124,9 +126,9 @@ export function FilingPreview({ filing }: { filing: Filing }): ReactNode {
         </View>
       </ScrollView>
       {moreButton && <View className="-my-3">{moreButton}</View>}
-      <View className={clsx('gap-3', isWide && 'flex-row items-center justify-between')}>
+      <View className={clsx('gap-3', isWide && 'flex-row items-center justify-end')}>
         {columns.length < filing.columns.length && (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" className="grow">
             {t('export.preview.hiddenColumns', { total: filing.columns.length })}
           </Text>
         )}

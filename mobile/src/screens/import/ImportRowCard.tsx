@@ -36,8 +36,10 @@ function RowMessages({ row }: RowProps): ReactNode {
       describeNotice(remark),
     ]),
   ];
-  return messages.map(([tone, text], index) => (
-    <Text key={index} variant="caption" tone={tone}>
+  // Two questions about one cell give the same text.
+  const toneByText = new Map(messages.map(([tone, text]) => [text, tone]));
+  return [...toneByText].map(([text, tone]) => (
+    <Text key={text} variant="caption" tone={tone}>
       {text}
     </Text>
   ));

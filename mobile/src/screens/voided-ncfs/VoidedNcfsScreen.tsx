@@ -58,6 +58,7 @@ export function VoidedNcfsScreen({ navigation }: ScreenProps<'VoidedNcfs'>): Rea
     <ExportBar
       form="608"
       errorCount={errorCount}
+      isEmpty={records.length === 0}
       addAction={{
         icon: Plus,
         label: t('voidedNcfs.add'),
