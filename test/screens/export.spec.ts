@@ -3,7 +3,6 @@ import { LARGE_AMOUNTS, LONG_NAME } from '../browser/support/layout.ts';
 import {
   createImportedTotal,
   expect,
-  failStorageWrites,
   LARGE_CONSUMER_TOTAL,
   pauseRequests,
   seedRecords,
@@ -11,6 +10,7 @@ import {
   SYNC_REQUEST,
   test,
 } from './support/month.ts';
+import { failStorageWrites } from './support/receipts.ts';
 
 const getExportPath = (form: string) => `/formularios/${form}/exportar`;
 
@@ -129,7 +129,7 @@ test('an export while offline', async ({ page, context, t, openMonth, captureSta
 test('an export cannot be stored', async ({ page, t, openMonth, captureState }) => {
   await openMonth(getExportPath('606'), { receipts: [{}] });
   await expect(getButton(page, t('export.action'))).toBeEnabled();
-  await page.evaluate(failStorageWrites);
+  await failStorageWrites(page);
 
   await getButton(page, t('export.action')).click();
 

@@ -4,13 +4,8 @@ import { getButton, getText } from '../browser/support/actions.ts';
 import { pickFiles } from '../browser/support/capture.ts';
 import { LONG_NAME } from '../browser/support/layout.ts';
 import { createCsv } from '../spreadsheets/support.ts';
-import {
-  expect,
-  failStorageWrites,
-  pauseRequests,
-  SPREADSHEETS_CHUNK,
-  test as base,
-} from './support/month.ts';
+import { expect, pauseRequests, SPREADSHEETS_CHUNK, test as base } from './support/month.ts';
+import { failStorageWrites } from './support/receipts.ts';
 import { holdStorageLock } from './support/storage.ts';
 
 const LONG_FILE_NAME = 'Reporte de ventas por sucursal diciembre 2026 (versión final).csv';
@@ -85,7 +80,7 @@ test.describe('a confirmed import', () => {
   });
 
   test('cannot be stored', async ({ page, t, captureState }) => {
-    await page.evaluate(failStorageWrites);
+    await failStorageWrites(page);
 
     await getButton(page, t('import.confirm', { count: 1 })).click();
 

@@ -5,7 +5,7 @@ export { findTypedConsumerTotal } from './consumer-summary.ts';
 export { applySign, type FilingKey } from './entries.ts';
 export * from './export-jobs.ts';
 export { listFilingReceipts } from './filing-receipts.ts';
-export { estimateItbis, type ItbisEstimate } from './itbis-estimate.ts';
+export { estimateItbis } from './itbis-estimate.ts';
 export type { LedgerInput } from './ledger.ts';
 export * from './month-overview.ts';
 export * from './ncf-ranges.ts';

@@ -47,13 +47,6 @@ export async function pauseRequests(page: Page, url: string) {
   return resume;
 }
 
-/** Runs in the page. */
-export function failStorageWrites() {
-  IDBObjectStore.prototype.put = () => {
-    throw new DOMException('Injected fault', 'QuotaExceededError');
-  };
-}
-
 export const test = base.extend<{
   /** Opens `path` in the project's language, for a business with a long name and these records. */
   openMonth: (path: string, options?: MonthOptions) => Promise<TestAccount>;

@@ -16,6 +16,7 @@ import {
   useConfirm,
   useToast,
   type FieldMessage,
+  type TextFieldProps,
 } from '../../components/ui/index.ts';
 import { useAction } from '../../hooks/use-action.ts';
 import { useActiveMonth } from '../../hooks/use-active-month.ts';
@@ -46,6 +47,14 @@ export function VoidedNcfScreen({ route }: ScreenProps<'VoidedNcf'>): ReactNode 
 
   const getVisibleMessages = (field: (typeof VALIDATED_FIELDS)[number]): FieldMessage[] =>
     saved || formState.touchedFields[field] || formState.isSubmitted ? getMessages(field) : [];
+  const getNcfInputProps = (field: typeof ncf | typeof lastNcf): Omit<TextFieldProps, 'label'> => ({
+    value: field.value,
+    onChangeText: field.onChange,
+    onBlur: field.onBlur,
+    messages: getVisibleMessages(field.name),
+    maxLength: LIMITS.identifierLength,
+    autoCapitalize: 'characters',
+  });
   const hasErrors =
     !isDateParsable ||
     VALIDATED_FIELDS.flatMap(getMessages).some(({ severity }) => severity === 'error');
@@ -116,24 +125,14 @@ export function VoidedNcfScreen({ route }: ScreenProps<'VoidedNcf'>): ReactNode 
         <TextField
           label={t('voidedNcfs.ncf')}
           placeholder="B0100000001"
-          value={ncf.value}
-          onChangeText={ncf.onChange}
-          onBlur={ncf.onBlur}
-          messages={getVisibleMessages('ncf')}
-          maxLength={LIMITS.identifierLength}
-          autoCapitalize="characters"
+          {...getNcfInputProps(ncf)}
           autoFocus={!saved}
         />
         {!saved && (
           <TextField
             label={t('voidedNcfs.lastNcf')}
             hint={t('voidedNcfs.lastNcfHint')}
-            value={lastNcf.value}
-            onChangeText={lastNcf.onChange}
-            onBlur={lastNcf.onBlur}
-            messages={getVisibleMessages('lastNcf')}
-            maxLength={LIMITS.identifierLength}
-            autoCapitalize="characters"
+            {...getNcfInputProps(lastNcf)}
           />
         )}
         <DayField
