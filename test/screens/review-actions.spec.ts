@@ -1,4 +1,4 @@
-import { getText, getTextbox } from '../browser/support/actions.ts';
+import { getField, getText, getTextbox } from '../browser/support/actions.ts';
 import { expect, failStorageWrites, test } from './support/receipts.ts';
 
 for (const form of ['606', '607', '609']) {
@@ -52,6 +52,7 @@ test('text that does not parse', async ({
 
   await pressButton('common.cancel');
   await pressButton('common.done');
+  await expect(getField(page, label).getByRole('alert')).toBeInViewport({ ratio: 1 });
   await captureStateWithText('unparsable', t('review.fixFieldFirst', { label }));
 });
 

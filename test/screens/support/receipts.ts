@@ -49,12 +49,21 @@ interface ReceiptFixtures {
   uploadFiles: (...files: UploadedFile[]) => Promise<void>;
 }
 
+/** Runs in the page. Drops the timer of a short toast, which ends between two screenshots. */
+function keepToastsOpen() {
+  const toastDurationMs = 3000;
+  window.setTimeout = new Proxy(window.setTimeout, {
+    apply: (startTimer, _, args) =>
+      args[1] === toastDurationMs ? 0 : Reflect.apply(startTimer, window, args),
+  });
+}
+
 function createPrefixPattern(text: string) {
   return new RegExp(`^${text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}`);
 }
 
 export const test = base.extend<ReceiptFixtures>({
-  openPath: ({ server, openApp }, use) =>
+  openPath: ({ page, server, openApp }, use) =>
     use(async (path, { plan = 'pro', receipts = [], clientReceipts } = {}) => {
       const account = await createAccount(server, clientReceipts ? 'accountant' : plan);
       await seedReceipts(account, receipts);
@@ -63,6 +72,7 @@ export const test = base.extend<ReceiptFixtures>({
         await account.client.post('/businesses', business);
         await seedReceipts({ ...account, businessId: business.id }, clientReceipts);
       }
+      await page.addInitScript(keepToastsOpen);
       await openApp(account, path);
     }),
 

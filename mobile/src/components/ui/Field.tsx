@@ -2,11 +2,9 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon.tsx';
+import { preventAmountBreaks } from './line-breaks.ts';
 import { STATUS_STYLES } from './status-styles.ts';
 import { Text } from './Text.tsx';
-
-/** Keeps an amount on the same line as its currency symbol. */
-const NO_BREAK_SPACE = '\u00a0';
 
 export interface FieldMessage {
   severity: 'error' | 'warning';
@@ -45,7 +43,7 @@ export function FieldMessageLine({ severity, text }: FieldMessage): ReactNode {
         <Icon icon={STATUS_STYLES[severity].icon} tone={severity} size={16} />
       </View>
       <Text variant="small" tone={severity} className="flex-1">
-        {text.replaceAll('$ ', `$${NO_BREAK_SPACE}`)}
+        {preventAmountBreaks(text)}
       </Text>
     </View>
   );

@@ -41,7 +41,7 @@ function StoringIndicator({ count }: { count: number }): ReactNode {
   return (
     <View
       role="status"
-      className="absolute top-2 z-10 min-h-11 flex-row items-center gap-2 self-center rounded-full bg-navy px-4"
+      className="absolute bottom-24 z-10 min-h-11 flex-row items-center gap-2 self-center rounded-full bg-navy px-4"
     >
       <ActivityIndicator aria-hidden color={palette.inverse} />
       <Text variant="label" tone="inverse">

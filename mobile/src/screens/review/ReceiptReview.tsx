@@ -1,4 +1,4 @@
-import { isBlankDraft, type ValidatedReceipt } from '@cuadre/core';
+import type { ValidatedReceipt } from '@cuadre/core';
 import { clsx } from 'clsx';
 import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
@@ -93,10 +93,7 @@ export function ReceiptReview({ receipt, params }: ReceiptReviewProps): ReactNod
             <View
               className={clsx('flex-1', isFormHidden && 'hidden', isWide && hasPane && '-ml-4')}
             >
-              <ReviewForm
-                files={files}
-                shouldAutoFocus={isWide && (params.from === 'queue' || isBlankDraft(receipt))}
-              />
+              <ReviewForm files={files} shouldAutoFocus={isWide && params.from === 'queue'} />
             </View>
           )}
         </View>

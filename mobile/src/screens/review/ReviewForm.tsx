@@ -1,11 +1,8 @@
 import { listUncertainFields } from '@cuadre/core';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Text } from '../../components/ui/index.ts';
 import { SHORTCUTS, useShortcut } from '../../hooks/use-shortcut.ts';
 import type { ReceiptFiles } from '../../store/index.ts';
@@ -21,7 +18,6 @@ import { SummaryCard } from './sections/SummaryCard.tsx';
 
 /** Space under a focused field for three lines of its issue. */
 const ISSUE_HEIGHT = 68;
-const REVEAL_MARGIN = 16;
 
 interface ReviewFormProps {
   files: ReceiptFiles;
@@ -31,23 +27,17 @@ interface ReviewFormProps {
 
 export function ReviewForm({ files, shouldAutoFocus }: ReviewFormProps): ReactNode {
   const { t } = useTranslation();
-  const { receipt, unparsableInputs, focusNextField } = useReceiptEditor();
+  const { receipt, unparsableInputs, focusNextField, scrollRef, contentRef } = useReceiptEditor();
   const isSaved = receipt.awaiting === null;
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
+  // An unread PDF has no picture, so the user opens the file to type from it.
+  const isFileFirst =
+    !isSaved && receipt.extractionConfidence === null && receipt.sourceType === 'pdf';
 
-  const revealPicker = (picker: View): void => {
-    Keyboard.dismiss();
-    if (!contentRef.current) return;
-    picker.measureLayout(contentRef.current, (_x, y) =>
-      scrollRef.current?.scrollTo({ y: y - REVEAL_MARGIN }),
-    );
-  };
   const focusNextUncertainField = (): void =>
-    focusNextField(
-      [...listUncertainFields(receipt), ...unparsableInputs.map(({ field }) => field)],
-      revealPicker,
-    );
+    focusNextField([
+      ...listUncertainFields(receipt),
+      ...unparsableInputs.map(({ field }) => field),
+    ]);
   useShortcut(SHORTCUTS.nextUncertainField, focusNextUncertainField);
 
   const handleMount = useEffectEvent(() => {
@@ -68,10 +58,11 @@ export function ReviewForm({ files, shouldAutoFocus }: ReviewFormProps): ReactNo
         )}
         <DestinationSuggestion />
         <ReadingBanners />
+        {isFileFirst && <ArchiveSection files={files} />}
         <PeriodSuggestion />
         {receipt.form === '609' ? <ForeignSections /> : <DomesticSections />}
         <MoreDetails />
-        <ArchiveSection files={files} />
+        {!isFileFirst && <ArchiveSection files={files} />}
         {isSaved && (
           <Text variant="caption" tone="muted" className="text-center">
             {t('review.autosaved')}

@@ -114,9 +114,10 @@ export function useCreateReceiptEditor(storedReceipt: ValidatedReceipt): Receipt
     },
     async finishEditing() {
       Keyboard.dismiss();
-      const label = unparsableInputs[0]?.label;
-      if (label === undefined) return flushEdits();
-      showToast({ tone: 'error', message: t('review.fixFieldFirst', { label }) });
+      const [input] = unparsableInputs;
+      if (!input) return flushEdits();
+      focus.revealField(input.field);
+      showToast({ tone: 'error', message: t('review.fixFieldFirst', { label: input.label }) });
       return false;
     },
   };

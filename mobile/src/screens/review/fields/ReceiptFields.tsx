@@ -78,7 +78,7 @@ export function OptionalMoneyField({
   ...moneyProps
 }: NullableFieldProps & { currency?: string }): ReactNode {
   const inputProps = useNullableInputProps(field);
-  return <MoneyField {...inputProps} {...moneyProps} />;
+  return <MoneyField {...inputProps} placeholder="" {...moneyProps} />;
 }
 
 export function WithheldAmountField({

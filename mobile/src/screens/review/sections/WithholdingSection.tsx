@@ -17,7 +17,7 @@ import { useWithholdingSuggestions } from './use-withholding-suggestions.ts';
 
 function WithholdingSuggestions(): ReactNode {
   const { t } = useTranslation();
-  const { receipt, commitEdit } = useReceiptEditor();
+  const { receipt, commitEdit, revealField } = useReceiptEditor();
   const suggestions = useWithholdingSuggestions(receipt);
   if (hasWithholding(receipt) || suggestions.length === 0) return null;
   return (
@@ -38,7 +38,10 @@ function WithholdingSuggestions(): ReactNode {
             isCompact
             label={t('review.withholding.apply')}
             accessibilityLabel={`${t('review.withholding.apply')}: ${label}`}
-            onPress={() => commitEdit(patch)}
+            onPress={() => {
+              commitEdit(patch);
+              revealField(receipt.form === '609' ? 'isrWithheld' : 'paymentDate');
+            }}
           />
         </View>
       ))}
