@@ -6,7 +6,7 @@ import { CLIENT, createPhotoFile, expect, EXTRACT_URL, test } from './support/re
 import { failRequests, suspendRequests } from './support/requests.ts';
 
 function createReadField(value, y, needsReview) {
-  const box = { page: 0, x: 0.1, y, width: 0.5, height: 0.03 };
+  const box = { page: 0, x: 0.25, y, width: 0.5, height: 0.03 };
   return { value, needsReview, box, confidence: needsReview ? 0.5 : 0.99 };
 }
 
@@ -17,7 +17,7 @@ const UNCERTAIN_READING = {
   pages: [{ rotation: 0 }],
   fields: {
     issuerName: createReadField(COMPANIES.hardwareStore.name, 0.08, false),
-    issuerTaxId: createReadField('130999016', 0.19, true),
+    issuerTaxId: createReadField('130999016', 0.23, true),
     ncf: createReadField('B0100004271', 0.3, true),
     subtotal: createReadField('1000.00', 0.7, false),
     itbis: createReadField('130.00', 0.74, true),
@@ -67,7 +67,7 @@ test.describe('a captured purchase', () => {
     await captureStateWithText('reading-pdf', t('review.reading.message'));
   });
 
-  test('offline', async ({ context, t, uploadFiles, captureStateWithText }) => {
+  test('offline', async ({ page, context, t, uploadFiles, captureStateWithText }) => {
     await context.setOffline(true);
     await uploadFiles(await createPhotoFile());
 
@@ -103,7 +103,13 @@ test.describe('a captured purchase', () => {
     await captureState('failed-no-invoice');
   });
 
-  test('read from a clean PDF', async ({ t, uploadFiles, pressButton, captureStateWithText }) => {
+  test('read from a clean PDF', async ({
+    page,
+    t,
+    uploadFiles,
+    pressButton,
+    captureStateWithText,
+  }) => {
     await uploadFiles(await createPdfFile());
     await waitForImage(page, t);
     await captureStateWithText('clean-pdf', t('review.summary.clean'));
@@ -138,7 +144,7 @@ test.describe('a captured purchase', () => {
     await captureState('uncertain-focused');
   });
 
-  test('that is a proforma', async ({ t, uploadFiles, captureStateWithText }) => {
+  test('that is a proforma', async ({ page, t, uploadFiles, captureStateWithText }) => {
     await uploadFiles(await createPdfFile({ ncf: null }));
 
     await waitForImage(page, t);
@@ -146,6 +152,7 @@ test.describe('a captured purchase', () => {
   });
 
   test('that the business issued', async ({
+    page,
     t,
     uploadFiles,
     pressButton,
@@ -206,6 +213,7 @@ test.describe('a captured purchase', () => {
 });
 
 test("a captured purchase of an accountant's client", async ({
+  page,
   t,
   openPath,
   uploadFiles,
