@@ -1,7 +1,8 @@
 import { LIMITS } from '@cuadre/core';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Region, type Sharp } from 'sharp';
 import { ReadError } from './invoice-reader.ts';
 import type { Size } from './page-geometry.ts';
+import type { Point } from './page-text.ts';
 
 // The pool runs one process per core, and no image is decoded twice.
 sharp.concurrency(1);
@@ -21,6 +22,23 @@ export function checkPixelLimit({ width, height }: Size): void {
       `The image has ${width} x ${height} pixels; the limit is ${LIMITS.imagePixels}.`,
     );
   }
+}
+
+/** The pixels around `points`, with a `margin` that is a fraction of each side. */
+export function getBoundingRegion(
+  { width, height }: Size,
+  points: Point[],
+  margin: number,
+): Region {
+  function getRange(axis: 'x' | 'y', limit: number): [start: number, end: number] {
+    const start = points.reduce((lowest, point) => Math.min(lowest, point[axis]), limit);
+    const end = points.reduce((highest, point) => Math.max(highest, point[axis]), 0);
+    const padding = margin * (end - start);
+    return [Math.max(0, Math.floor(start - padding)), Math.min(limit, Math.ceil(end + padding))];
+  }
+  const [left, right] = getRange('x', width);
+  const [top, bottom] = getRange('y', height);
+  return { left, top, width: right - left, height: bottom - top };
 }
 
 export function convertToSharp({ pixels, width, height }: Raster): Sharp {

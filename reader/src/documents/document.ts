@@ -8,8 +8,8 @@ export interface DocumentPage {
   /** Whether the page has an image wide enough to hold a letterhead. True for a photo. */
   hasWideImage(): boolean;
   /**
-   * OCR. "close" detects at a higher resolution; both share one coordinate system. Lines that
-   * `knownSegments` cover are not recognized again, and those segments are returned in their place.
+   * A draft of every line. "close" detects at a higher resolution; both share one coordinate system.
+   * Lines that legible `knownSegments` cover are not drafted again, and those segments are returned.
    */
   recognizeText(
     detail?: 'standard' | 'close',

@@ -79,6 +79,14 @@ test('a close pass keeps the known segments and adds the missing ones', async ()
   expect(getTexts(pageText)).toEqual(['known', ...LINES.slice(1)]);
 });
 
+test('a close pass reads a garbled segment again', async () => {
+  const page = await openFirstPage(photo);
+  const [title, ...others] = (await page.recognizeText()).segments;
+  const garbledTitle = { ...title, text: 'xqv', characterConfidences: [0.3, 0.3, 0.3] };
+  const pageText = await page.recognizeText('close', [garbledTitle, ...others]);
+  expect(getTexts(pageText)).toEqual([...LINES.slice(1), LINES[0]]);
+});
+
 test.each([
   ['photo', createInvoicePhoto],
   ['PDF', createInvoicePdf],

@@ -7,7 +7,7 @@ import {
   type ReadResult,
 } from 'zxing-wasm/reader';
 import { WASM_PATHS } from '../package-files.ts';
-import { type Raster, convertToSharp } from '../raster.ts';
+import { type Raster, convertToSharp, getBoundingRegion } from '../raster.ts';
 
 /** Whether a blurred code decodes depends on how its modules fall on the pixel grid. */
 const CLOSE_UP_SIDES = [400, 480, 560, 640, 760];
@@ -36,15 +36,7 @@ function getDecodedTexts(results: ReadResult[]): string[] {
 
 function getCloseUpRegion(raster: Raster, position: Position): Region {
   const corners = [position.topLeft, position.topRight, position.bottomRight, position.bottomLeft];
-  function getRange(axis: 'x' | 'y', limit: number): [start: number, end: number] {
-    const values = corners.map((corner) => corner[axis]);
-    const [start, end] = [Math.min(...values), Math.max(...values)];
-    const margin = CLOSE_UP_MARGIN * (end - start);
-    return [Math.max(0, Math.floor(start - margin)), Math.min(limit, Math.ceil(end + margin))];
-  }
-  const [left, right] = getRange('x', raster.width);
-  const [top, bottom] = getRange('y', raster.height);
-  return { left, top, width: right - left, height: bottom - top };
+  return getBoundingRegion(raster, corners, CLOSE_UP_MARGIN);
 }
 
 async function decodeCloseUp(raster: Raster, region: Region): Promise<string[]> {

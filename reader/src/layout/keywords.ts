@@ -4,8 +4,7 @@ interface Keyword<Kind> {
   kind: Kind;
   letters: string;
   maxErrorCount: number;
-  /** A match within `maxErrorCount` contains at least one of these unchanged. */
-  fragments: RegExp;
+  bigrams: string[];
 }
 
 interface KeywordMatch<Kind> {
@@ -38,6 +37,8 @@ const CANONICAL_LETTERS: Record<string, string> = {
 const MAX_SHORT_LENGTH = 4;
 const LETTERS_PER_ERROR = 6;
 const ERROR_PENALTY = 2;
+/** Each pass over a page classifies the same few hundred labels several times. */
+const MAX_CACHE_SIZE = 1000;
 
 function compactText(foldedText: string): CompactText {
   let letters = '';
@@ -49,17 +50,30 @@ function compactText(foldedText: string): CompactText {
   return { letters, wordBoundaries };
 }
 
+function listBigrams(letters: string): string[] {
+  return Array.from({ length: letters.length - 1 }, (_, index) => letters.slice(index, index + 2));
+}
+
 function compileKeyword<Kind>(kind: Kind, phrase: string): Keyword<Kind> {
   const { letters } = compactText(phrase);
   const maxErrorCount = Math.max(
     0,
     Math.ceil((letters.length - MAX_SHORT_LENGTH) / LETTERS_PER_ERROR),
   );
-  const fragmentLength = letters.length / (maxErrorCount + 1);
-  const fragments = Array.from({ length: maxErrorCount + 1 }, (_, index) =>
-    letters.slice(Math.round(index * fragmentLength), Math.round((index + 1) * fragmentLength)),
-  );
-  return { kind, letters, maxErrorCount, fragments: new RegExp(fragments.join('|')) };
+  return { kind, letters, maxErrorCount, bigrams: listBigrams(letters) };
+}
+
+/** A quick test before the search: one error changes at most two of a keyword's bigrams. */
+function mayMatch<Kind>(
+  { bigrams, maxErrorCount }: Keyword<Kind>,
+  textBigrams: Set<string>,
+): boolean {
+  let missingCount = 0;
+  for (const bigram of bigrams) {
+    if (!textBigrams.has(bigram)) missingCount++;
+    if (missingCount > 2 * maxErrorCount) return false;
+  }
+  return true;
 }
 
 /** The less a match says by itself, the more of its two ends must be the ends of words. */
@@ -111,13 +125,22 @@ export function createClassifier<Kind extends string>(
   const keywords = (Object.keys(vocabulary) as Kind[]).flatMap((kind) =>
     vocabulary[kind].split(',').map((phrase) => compileKeyword(kind, phrase)),
   );
-  return (foldedText) => {
+  const kindsByText = new Map<string, Kind | undefined>();
+
+  function classifyText(foldedText: string): Kind | undefined {
     if (!/[A-Z]/.test(foldedText)) return undefined;
     const text = compactText(foldedText);
+    const bigrams = new Set(listBigrams(text.letters));
     const matches = keywords
-      .filter(({ fragments }) => fragments.test(text.letters))
+      .filter((keyword) => mayMatch(keyword, bigrams))
       .flatMap((keyword) => matchKeyword(text, keyword))
       .filter(({ start }) => !isAnchored || start === 0);
     return matches.find((match) => !isOutscored(match, matches))?.keyword.kind;
+  }
+
+  return (foldedText) => {
+    if (kindsByText.size >= MAX_CACHE_SIZE) kindsByText.clear();
+    if (!kindsByText.has(foldedText)) kindsByText.set(foldedText, classifyText(foldedText));
+    return kindsByText.get(foldedText);
   };
 }

@@ -40,7 +40,13 @@ export function matchSpans(row: Row, pattern: RegExp, text = row.text): SpanMatc
 }
 
 export function listCells(row: Row): Span[] {
-  return matchSpans(row, /[^\t]+/g).map(({ span }) => span);
+  const cells: Span[] = [];
+  let start = 0;
+  for (const { length } of row.text.split('\t')) {
+    if (length > 0) cells.push({ row, start, end: start + length });
+    start += length + 1;
+  }
+  return cells;
 }
 
 /** The confidence of each letter and digit. An uncertain separator does not change a value. */

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { selectLatinClasses } from './alphabet.ts';
 import { decodeText } from './decode-text.ts';
 
-const classes = selectLatinClasses('A\n中\n０\nB\n');
+const classes = selectLatinClasses('A\n中\n０\nB\n,\n.\n');
 
 /** Each step maps characters to probabilities, with "" for the blank. */
 function decodeSteps(...steps) {
@@ -16,12 +16,18 @@ test('the alphabet keeps the blank, Latin characters in their narrow form, and t
     '1:A',
     '3:0',
     '4:B',
-    '5: ',
+    '5:,',
+    '6:.',
+    '7: ',
   ]);
 });
 
 test('merges repeated steps unless a blank separates them', () => {
   expect(decodeSteps({ 0: 1 }, { 0: 1 }, { '': 1 }, { 0: 1 }).text).toBe('00');
+});
+
+test('keeps one of two separators between digits', () => {
+  expect(decodeSteps({ 0: 1 }, { ',': 1 }, { '.': 1 }, { 0: 1 }).text).toBe('0,0');
 });
 
 test('gives each character the highest probability of its steps', () => {

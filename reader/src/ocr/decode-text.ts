@@ -17,12 +17,24 @@ const WORD_BOUNDARIES = [
   { pattern: /^\p{Ll}\p{Lu}$/u, minSpaceProbability: 0.02 },
 ];
 
+/** A separator that falls between two time steps can be decoded as both a comma and a point. */
+const DOUBLED_SEPARATOR = /^\d[.,]{2}\d$/;
+
+function findMaxIndex(values: Float32Array): number {
+  let maxIndex = 0;
+  for (let index = 1; index < values.length; index++) {
+    if ((values[index] ?? 0) > (values[maxIndex] ?? 0)) maxIndex = index;
+  }
+  return maxIndex;
+}
+
 function findRuns(probabilities: Float32Array, classes: CharacterClass[]): Run[] {
   const runs: Run[] = [];
   for (let offset = 0; offset < probabilities.length; offset += classes.length) {
     const step = probabilities.subarray(offset, offset + classes.length);
-    const confidence = step.reduce((highest, probability) => Math.max(highest, probability));
-    const character = classes[step.indexOf(confidence)]?.character ?? BLANK;
+    const classIndex = findMaxIndex(step);
+    const confidence = step[classIndex] ?? 0;
+    const character = classes[classIndex]?.character ?? BLANK;
     const spaceProbability = step.at(-1) ?? 0;
     const lastRun = runs.at(-1);
     if (lastRun?.character === character) {
@@ -45,6 +57,11 @@ function restoreSpace(run: Run, index: number, runs: Run[]): Run {
   return isWordBoundary ? { ...run, character: ' ' } : run;
 }
 
+function isSecondSeparator(runs: Run[], index: number): boolean {
+  const neighborhood = [-2, -1, 0, 1].map((offset) => runs[index + offset]?.character);
+  return DOUBLED_SEPARATOR.test(neighborhood.join(''));
+}
+
 /**
  * Greedy CTC decoding. `probabilities` has one row per time step and one column per class, and the
  * last class is the space.
@@ -52,7 +69,8 @@ function restoreSpace(run: Run, index: number, runs: Run[]): Run {
 export function decodeText(probabilities: Float32Array, classes: CharacterClass[]): RecognizedText {
   const characters = findRuns(probabilities, classes)
     .map(restoreSpace)
-    .filter(({ character }) => character !== BLANK);
+    .filter(({ character }) => character !== BLANK)
+    .filter((_, index, runs) => !isSecondSeparator(runs, index));
   const trimmed = characters.slice(
     characters.findIndex(({ character }) => character !== ' '),
     characters.findLastIndex(({ character }) => character !== ' ') + 1,

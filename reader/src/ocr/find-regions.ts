@@ -21,6 +21,12 @@ function extractComponent(scores: Float32Array, { width, height }: Size, seed: P
     x >= 0 && x < width && y >= 0 && y < height && (scores[y * width + x] ?? 0) > PIXEL_THRESHOLD;
   const component: Component = { outline: [], pixelCount: 0, scoreSum: 0 };
   const stack = [seed];
+  function pushRunStarts(left: number, right: number, y: number): void {
+    for (let x = left; x < right; x++) {
+      if (isText(x, y) && (x === left || !isText(x - 1, y))) stack.push({ x, y });
+    }
+  }
+
   for (let pixel = stack.pop(); pixel; pixel = stack.pop()) {
     const { y } = pixel;
     if (!isText(pixel.x, y)) continue;
@@ -31,9 +37,9 @@ function extractComponent(scores: Float32Array, { width, height }: Size, seed: P
     for (let x = left; x < right; x++) {
       component.scoreSum += scores[y * width + x] ?? 0;
       scores[y * width + x] = 0;
-      if (isText(x, y - 1)) stack.push({ x, y: y - 1 });
-      if (isText(x, y + 1)) stack.push({ x, y: y + 1 });
     }
+    pushRunStarts(left, right, y - 1);
+    pushRunStarts(left, right, y + 1);
     component.pixelCount += right - left;
     for (const x of [left, right]) component.outline.push({ x, y }, { x, y: y + 1 });
   }

@@ -11,7 +11,7 @@ export interface OcrModels {
   detector: Network;
   /** For strips 48 pixels high. */
   recognizer: Network;
-  /** An 8-bit copy of the recognizer, for strips 28 pixels high. */
+  /** A copy of the recognizer, for strips 28 pixels high. */
   draftRecognizer: Network;
   /** The columns of both recognizers' output. */
   classes: CharacterClass[];
@@ -27,10 +27,10 @@ export async function loadOcrModels(): Promise<OcrModels> {
     recognizerGraph,
     classes.map(({ classIndex }) => classIndex),
   );
+  await quantizeGraph(recognizerGraph);
   const detector = await loadNetwork(detectorGraph.encode());
   const recognizer = await loadNetwork(recognizerGraph.encode());
   adaptToDraftHeight(recognizerGraph);
-  await quantizeGraph(recognizerGraph);
   const draftRecognizer = await loadNetwork(recognizerGraph.encode());
   return { detector, recognizer, draftRecognizer, classes };
 }

@@ -1,6 +1,6 @@
 import { getLevelingRotation, rotatePoint } from '../page-geometry.ts';
 import type { Rotation } from '../page-text.ts';
-import { type Raster, convertToRaster, convertToSharp } from '../raster.ts';
+import { type Raster, convertToRaster, convertToSharp, getBoundingRegion } from '../raster.ts';
 import { detectRegions } from './detect-regions.ts';
 import type { Region } from './find-regions.ts';
 import type { OcrModels } from './load-models.ts';
@@ -8,6 +8,8 @@ import { findReadingDirection } from './reading-direction.ts';
 
 const STANDARD_DETECTOR_PIXELS = 560_000;
 const CLOSE_DETECTOR_PIXELS = 1_100_000;
+/** Around the detected lines, as a fraction of their extent. Missed lines may lie there. */
+const CLOSE_UP_MARGIN = 0.25;
 
 /** A page turned by `rotation`, and the lines that were detected on it. */
 export interface PageLayout {
@@ -59,8 +61,14 @@ export async function detectLayout(models: OcrModels, page: Raster): Promise<Pag
   return (second.score > first.score ? second : first).uprightLayout;
 }
 
-/** Detects the lines again at a higher resolution, which finds smaller and fainter text. */
+/** Detects the lines again in a close-up of the text, which finds smaller and fainter ones. */
 export async function refineLayout(models: OcrModels, layout: PageLayout): Promise<PageLayout> {
-  const regions = await detectRegions(models.detector, layout.raster, CLOSE_DETECTOR_PIXELS);
+  if (layout.regions.length === 0) return layout;
+  const bounds = getBoundingRegion(layout.raster, layout.regions.flat(), CLOSE_UP_MARGIN);
+  const closeUp = await convertToRaster(convertToSharp(layout.raster).extract(bounds));
+  const closeRegions = await detectRegions(models.detector, closeUp, CLOSE_DETECTOR_PIXELS);
+  const regions = closeRegions.map((region) =>
+    region.map(({ x, y }) => ({ x: x + bounds.left, y: y + bounds.top })),
+  );
   return { ...layout, regions };
 }

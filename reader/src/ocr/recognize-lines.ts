@@ -1,8 +1,7 @@
 import type { TextSegment } from '../page-text.ts';
 import type { Raster } from '../raster.ts';
-import type { RecognizedText } from './decode-text.ts';
 import type { OcrModels } from './load-models.ts';
-import { type Crop, CROPS, DRAFT_CROP, recognizeLine } from './recognize-line.ts';
+import { type Crop, DRAFT_CROP, recognizeLine } from './recognize-line.ts';
 import { getCorners, type TextBox } from './text-box.ts';
 
 const DRAFT_COLUMNS_PER_CHARACTER = 16;
@@ -11,14 +10,6 @@ const PITCH = { narrow: 0.28, typical: 0.36, wide: 0.5 };
 /** The blank space at the two ends of a box, in line heights. */
 const BOX_PADDING = 0.3;
 const MIN_PITCH_SAMPLE_LENGTH = 8;
-const MIN_FIGURE_DIGIT_COUNT = 3;
-const MIN_DRAFT_CONFIDENCE = 0.9;
-const MIN_WORD_LENGTH = 3;
-const MIN_MEAN_CONFIDENCE = 0.8;
-/** A longer line is prose. If it does hold an uncertain field, the second pass reads it again. */
-const MAX_REREAD_LENGTH = 50;
-/** A separator that falls between two time steps can be decoded as both a comma and a point. */
-const DOUBLED_SEPARATOR = /\d[.,]{2}\d/;
 
 /** The smallest legible strip for the median pitch so far. */
 function getDraftCrop(pitches: number[]): Crop {
@@ -27,25 +18,7 @@ function getDraftCrop(pitches: number[]): Crop {
   return { ...DRAFT_CROP, columnsPerHeight: DRAFT_COLUMNS_PER_CHARACTER / pitch };
 }
 
-function hasUncertainFigure({ text, characterConfidences }: RecognizedText): boolean {
-  if (DOUBLED_SEPARATOR.test(text)) return true;
-  const confidences = characterConfidences.filter((_, index) => /\d/.test(text.charAt(index)));
-  return (
-    confidences.length >= MIN_FIGURE_DIGIT_COUNT && Math.min(...confidences) < MIN_DRAFT_CONFIDENCE
-  );
-}
-
-/** Such a draft may hide a label, or a figure whose digits were read as letters. */
-function isGarbled({ text, characterConfidences }: RecognizedText): boolean {
-  const confidenceSum = characterConfidences.reduce((sum, confidence) => sum + confidence, 0);
-  return text.length >= MIN_WORD_LENGTH && confidenceSum / text.length < MIN_MEAN_CONFIDENCE;
-}
-
-function needsReread(draft: RecognizedText): boolean {
-  return draft.text.length <= MAX_REREAD_LENGTH && (hasUncertainFigure(draft) || isGarbled(draft));
-}
-
-/** Drafts every line at a low resolution, and reads the uncertain ones again. */
+/** Drafts every line at a low resolution. */
 export async function recognizeLines(
   models: OcrModels,
   raster: Raster,
@@ -54,10 +27,7 @@ export async function recognizeLines(
   const pitches = [PITCH.typical];
   const segments: TextSegment[] = [];
   for (const box of boxes) {
-    const draft = await recognizeLine(models, raster, box, getDraftCrop(pitches));
-    const line = needsReread(draft)
-      ? await recognizeLine(models, raster, box, CROPS.standard)
-      : draft;
+    const line = await recognizeLine(models, raster, box, getDraftCrop(pitches));
     if (line.text.length >= MIN_PITCH_SAMPLE_LENGTH) {
       pitches.push((box.width / box.height - BOX_PADDING) / line.text.length);
     }

@@ -4,6 +4,7 @@ import type { PageLayout } from './page-layout.ts';
 import { getLineAxis } from './reading-direction.ts';
 import { recognizeLines } from './recognize-lines.ts';
 import { fitLineBox, isCovered, convertToTextBox } from './text-box.ts';
+import { isGarbled } from './uncertain-draft.ts';
 
 /** Several times the lines of a dense invoice. It bounds the time spent on a patterned image. */
 const MAX_LINE_COUNT = 1500;
@@ -14,7 +15,10 @@ export async function recognizePage(
   knownSegments: TextSegment[],
 ): Promise<OrientedPageText> {
   const pageAngle = getLineAxis(regions);
-  const knownBoxes = knownSegments.map(({ corners }) => convertToTextBox(corners));
+  // A garbled segment may be two merged lines, or part of one.
+  const knownBoxes = knownSegments
+    .filter((segment) => !isGarbled(segment))
+    .map(({ corners }) => convertToTextBox(corners));
   const boxes = regions
     .map((region) => fitLineBox(region, pageAngle))
     .filter((box) => !isCovered(box, knownBoxes))

@@ -1,16 +1,10 @@
 import type { DocumentPage } from '../documents/index.ts';
 import { parseQrLink, type QrLink } from '../ecf/qr-link.ts';
-import type { ParsedInvoice } from '../fields/finding.ts';
 import type { ReadOptions } from '../invoice-reader.ts';
 import type { OrientedPageText } from '../page-text.ts';
+import { correctDrafts } from './correct-drafts.ts';
 import { getOverallConfidence, listKeyFields } from './create-reading.ts';
-import { parsePages } from './parse-pages.ts';
-
-/** One reading of a document: the text of each page, and the invoice that was parsed from it. */
-export interface Pass extends ParsedInvoice {
-  texts: OrientedPageText[];
-  qrLink?: QrLink;
-}
+import { createPass, type Pass } from './pass.ts';
 
 const BLANK_PAGE: OrientedPageText = {
   width: 1,
@@ -22,14 +16,6 @@ const BLANK_PAGE: OrientedPageText = {
 
 /** A longer scan is read from its first pages and its last, which hold the header and totals. */
 const MAX_RECOGNIZED_PAGE_COUNT = 6;
-
-export function createPass(
-  texts: OrientedPageText[],
-  qrLink: QrLink | undefined,
-  options: ReadOptions,
-): Pass {
-  return { texts, qrLink, ...parsePages(texts, options, qrLink) };
-}
 
 /** The code is printed on the first or the last page. */
 async function findQrLink(pages: DocumentPage[]): Promise<QrLink | undefined> {
@@ -79,7 +65,8 @@ export async function runFirstPass(pages: DocumentPage[], options: ReadOptions):
   const textPass = hasTextLayer ? await parseWithQrCode(pages, layers, options) : undefined;
   if (textPass && !needsRecognition(textPass, pages, options)) return textPass;
 
-  const ocrPass = await parseWithQrCode(pages, await recognizePages(pages), options);
+  const draftPass = await parseWithQrCode(pages, await recognizePages(pages), options);
+  const ocrPass = await correctDrafts(pages, draftPass, options);
   const isTextBetter =
     textPass?.findings.total?.span &&
     getOverallConfidence(textPass.findings, options) >=

@@ -5,7 +5,7 @@ import {
   type Finding,
   type Findings,
 } from '../fields/finding.ts';
-import type { Pass } from './first-pass.ts';
+import type { Pass } from './pass.ts';
 
 type VotedField = 'ncf' | 'issuerTaxId' | 'issuerName' | 'issueDate' | 'total' | 'itbis';
 

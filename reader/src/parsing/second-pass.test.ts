@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createPageText } from '../../../test/fixtures/page-text.ts';
 import { createReading } from './create-reading.ts';
-import { runFirstPass } from './first-pass.ts';
+import { createPass } from './pass.ts';
 import { runSecondPass } from './second-pass.ts';
 
 const LINES = {
@@ -29,7 +29,8 @@ function createPage(misreadLines, rereadTexts = []) {
 }
 
 async function readFields(page) {
-  const pass = await runSecondPass([page], await runFirstPass([page], {}), {});
+  const firstPass = createPass([await page.recognizeText()], undefined, {});
+  const pass = await runSecondPass([page], firstPass, {});
   return createReading(pass, [], {}).fields;
 }
 

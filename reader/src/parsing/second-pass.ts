@@ -2,42 +2,24 @@ import type { DocumentPage } from '../documents/index.ts';
 import { CONFIDENCE, type FieldName } from '../fields/finding.ts';
 import type { ReadOptions } from '../invoice-reader.ts';
 import type { CropName } from '../ocr/recognize-line.ts';
-import type { OrientedPageText, TextSegment } from '../page-text.ts';
+import type { OrientedPageText } from '../page-text.ts';
+import { correctDrafts } from './correct-drafts.ts';
 import {
   hasGarbledName,
   listUncertainFields,
   listUncertainSegments,
   mayHaveMissedLines,
 } from './uncertain-fields.ts';
-import { createPass, type Pass } from './first-pass.ts';
 import { mergePasses } from './merge-passes.ts';
-
-type PageReviser = (page: DocumentPage, text: OrientedPageText) => Promise<OrientedPageText>;
+import { createRereader, revisePass, type Pass } from './pass.ts';
 
 const CROP_NAMES: CropName[] = ['wide', 'tight', 'padded'];
 
-async function revisePages(
-  pages: DocumentPage[],
-  { texts }: Pass,
-  revisePage: PageReviser,
-): Promise<OrientedPageText[]> {
-  const revisedTexts: OrientedPageText[] = [];
-  for (const [index, text] of texts.entries()) {
-    const page = pages[index];
-    revisedTexts.push(page && text.source === 'ocr' ? await revisePage(page, text) : text);
-  }
-  return revisedTexts;
-}
-
-function createRereader(uncertainSegments: TextSegment[], cropName: CropName): PageReviser {
-  return async (page, text) => {
-    const segments: TextSegment[] = [];
-    for (const segment of text.segments) {
-      const isUncertain = uncertainSegments.includes(segment);
-      segments.push(isUncertain ? await page.rereadSegment(segment, cropName) : segment);
-    }
-    return { ...text, segments };
-  };
+function recognizeMissedLines(
+  page: DocumentPage,
+  { segments }: OrientedPageText,
+): Promise<OrientedPageText> {
+  return page.recognizeText('close', segments);
 }
 
 /** Whether enough passes gave the same value that another one would not help. */
@@ -60,9 +42,8 @@ export async function runSecondPass(
   if (!firstPass.texts.some(({ source }) => source === 'ocr')) return firstPass;
   const laterPasses: Pass[] = [];
   let result = firstPass;
-  async function addPass(revisePage: PageReviser): Promise<void> {
-    const texts = await revisePages(pages, firstPass, revisePage);
-    laterPasses.push(createPass(texts, firstPass.qrLink, options));
+  function addPass(pass: Pass): void {
+    laterPasses.push(pass);
     result = mergePasses(firstPass, laterPasses);
   }
 
@@ -73,10 +54,12 @@ export async function runSecondPass(
     // No file carries the issuer's name, so it is worth one more reading at most.
     if (laterPasses.length === 0 && hasGarbledName(firstPass)) names.push('issuerName');
     const segments = listUncertainSegments(firstPass, names);
-    if (segments.length > 0) await addPass(createRereader(segments, cropName));
+    if (segments.length === 0) continue;
+    addPass(await revisePass(pages, firstPass, createRereader(segments, cropName), options));
   }
   if (mayHaveMissedLines(result, options)) {
-    await addPass((page, text) => page.recognizeText('close', text.segments));
+    const closePass = await revisePass(pages, firstPass, recognizeMissedLines, options);
+    addPass(await correctDrafts(pages, closePass, options, firstPass));
   }
   return result;
 }

@@ -1,21 +1,25 @@
 import { classifyAmountLabel, TOTALS_ROLES } from '../amounts/amount-roles.ts';
 import { CONFIDENCE, omitAbsent, type FieldName, type Findings } from '../fields/finding.ts';
 import type { ReadOptions } from '../invoice-reader.ts';
-import { hasDecimalAmount } from '../layout/fold-text.ts';
+import { countLetters, foldText, hasDecimalAmount } from '../layout/fold-text.ts';
 import { buildRows, type Row } from '../layout/rows.ts';
 import { getText, listCells, listSegments, matchSpans, type Span } from '../layout/spans.ts';
 import type { TextSegment } from '../page-text.ts';
 import { listKeyFields } from './create-reading.ts';
-import type { Pass } from './first-pass.ts';
+import type { Pass } from './pass.ts';
 
+const TAX_ID_REMNANT = /R\.?N\.?C\W*\w+|\b[A-Z]*\d[\dA-Z-]{6,11}\d\b/g;
 /** What may be left of a field that was too damaged to be parsed. */
 const REMNANT_PATTERNS: Partial<Record<FieldName, RegExp>> = {
-  issuerTaxId: /R\.?N\.?C\W*\w+|\b[A-Z]*\d[\dA-Z-]{6,11}\d\b/g,
+  issuerTaxId: TAX_ID_REMNANT,
+  buyerTaxId: TAX_ID_REMNANT,
   ncf: /N\.?C\.?F\W*\w+|[BE8][0O3]\w{7,}|\w{2,}[0O]{3}\w{2,}/g,
   issueDate: /FECHA[^\d]*\w+|\w\/\w{1,4}\/\w|\d\/\d{3,}|\d\W?20[23]\d/g,
 };
 const MAX_REMNANT_COUNT = 3;
 const MAX_AMOUNT_COUNT = 6;
+/** More letters make a sentence, such as the legend of the ITBIS rates. */
+const MAX_LABEL_LETTER_COUNT = 20;
 
 /** The key fields that are missing or need review. */
 export function listUncertainFields({ findings }: Pass, options: ReadOptions): FieldName[] {
@@ -33,7 +37,7 @@ function listTotalsSegments(rows: Row[]): TextSegment[] {
     .flatMap(listCells)
     .filter((cell) => TOTALS_ROLES.includes(classifyAmountLabel(getText(cell))))
     .flatMap((cell) => listSegments({ ...cell, end: cell.row.text.length }))
-    .filter(({ text }) => /\d/.test(text))
+    .filter(({ text }) => /\d/.test(text) && countLetters(foldText(text)) <= MAX_LABEL_LETTER_COUNT)
     .slice(-MAX_AMOUNT_COUNT);
 }
 

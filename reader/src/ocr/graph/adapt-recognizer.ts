@@ -35,17 +35,10 @@ export function pruneClasses(graph: ModelGraph, classIndexes: number[]): void {
  * block computes only that one.
  */
 export function adaptToDraftHeight(graph: ModelGraph): void {
-  const hardSwish = ['HardSigmoid', 'Mul'] as const;
-  const [lastBlock] = graph.findSequences([
-    'Conv',
-    ...hardSwish,
-    'Conv',
-    ...hardSwish,
-    'BatchNormalization',
-    'AveragePool',
-  ]);
-  if (!lastBlock) throw new Error('`graph` is not the folded recognizer.');
-  const [depthwise, , , , , , normalization, pool] = lastBlock;
+  const [normalization, pool] = graph.findSequences(['BatchNormalization', 'AveragePool'])[0] ?? [];
+  const depthwise = graph.findSequences(['Conv', 'HardSigmoid', 'Mul', 'Transpose']).at(-1)?.[0];
+  if (!depthwise || !normalization || !pool)
+    throw new Error('`graph` is not the quantized recognizer.');
   setIntegersAttribute(depthwise, 'pads', SECOND_ROW_PADDING);
   for (const name of ['kernel_shape', 'strides']) setIntegersAttribute(pool, name, [1, 2]);
   for (const inputIndex of [1, 2]) {

@@ -1,0 +1,13 @@
+import { expect, test } from 'vitest';
+import { isUncertainDraft } from './uncertain-draft.ts';
+
+test.each([
+  ['a confident figure', false, '123', 0.99],
+  ['slightly uncertain words', false, 'ABC', 0.85],
+  ['a long line with an uncertain figure', false, `${'ABC'.repeat(16)}123`, 0.85],
+  ['an uncertain figure', true, '123', 0.85],
+  ['garbled words', true, 'ABC', 0.6],
+])('isUncertainDraft of %s is %s', (_, expected, text, confidence) => {
+  const characterConfidences = [...text].map(() => confidence);
+  expect(isUncertainDraft({ text, characterConfidences })).toBe(expected);
+});
