@@ -1,6 +1,6 @@
 import { rankByScore } from '../fields/finding.ts';
 import type { Row } from '../layout/rows.ts';
-import { listEntriesByRow } from './entries.ts';
+import { listEntriesByRow, type Entry } from './entries.ts';
 import { collectFigures, type Figures } from './figures.ts';
 import { rankBreakdowns } from './rank-breakdowns.ts';
 
@@ -16,8 +16,7 @@ function scoreFigures(figures: Figures): number {
 }
 
 /** A shifted column leaves an amount without a label, or a label without an amount, at its end. */
-function hasUnpairedEntry(rows: Row[]): boolean {
-  const entriesByRow = listEntriesByRow(rows);
+function hasUnpairedEntry(entriesByRow: Entry[][]): boolean {
   return entriesByRow.some((entries, index) => {
     const isBesidePair = entriesByRow
       .slice(Math.max(0, index - 1), index + 2)
@@ -35,16 +34,17 @@ function hasUnpairedEntry(rows: Row[]): boolean {
  * Returns the figures under the alignment in which they fit together best.
  */
 export function collectAlignedFigures(rows: Row[]): Figures {
-  const levelFigures = collectFigures(rows, 'level');
+  const entriesByRow = listEntriesByRow(rows);
+  const levelFigures = collectFigures(rows, entriesByRow, 'level');
   if (!rows.some(({ page }) => page.source === 'ocr')) return levelFigures;
   const levelScore = scoreFigures(levelFigures);
-  if (levelScore >= CONVINCING_SCORE || !hasUnpairedEntry(rows)) return levelFigures;
+  if (levelScore >= CONVINCING_SCORE || !hasUnpairedEntry(entriesByRow)) return levelFigures;
 
   const [best] = rankByScore(
-    [collectFigures(rows, 'raised'), collectFigures(rows, 'lowered')].map((figures) => ({
-      figures,
-      score: scoreFigures(figures) - SHIFT_COST,
-    })),
+    (['raised', 'lowered'] as const).map((alignment) => {
+      const figures = collectFigures(rows, entriesByRow, alignment);
+      return { figures, score: scoreFigures(figures) - SHIFT_COST };
+    }),
   );
   return best && best.score > Math.max(levelScore, MIN_SHIFTED_SCORE) ? best.figures : levelFigures;
 }

@@ -15,3 +15,9 @@ export function convertToCents(amount: Money): number {
 export function sumCents(values: number[]): number {
   return values.reduce((sum, cents) => sum + cents, 0);
 }
+
+/** The sum of `values`, whose last one may already be the sum of the others. */
+export function sumColumn(values: number[]): number {
+  const sumAbove = sumCents(values.slice(0, -1));
+  return sumAbove === values.at(-1) ? sumAbove : sumCents(values);
+}

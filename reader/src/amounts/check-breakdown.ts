@@ -12,6 +12,10 @@ export interface Checks extends ArithmeticFit {
   isTotalBelowItem: boolean;
   /** The total is a previous balance plus another labeled total. */
   includesPreviousBalance: boolean;
+  /** The total is what remains to be paid after the withholdings. */
+  isNetOfWithholdings: boolean;
+  /** Less the withholdings, the total is printed as a total. */
+  isBeforeWithholdings: boolean;
   /** The printed subtotal is the net amount with its ITBIS, as on a fiscal printer. */
   hasGrossSubtotal: boolean;
   /** It is so after a discount or a surcharge, which chance would not explain. */
@@ -22,6 +26,8 @@ export interface Checks extends ArithmeticFit {
   isItbisColumnSum: boolean;
   isItbisExcessive: boolean;
   isLegalTip: boolean;
+  /** The legal tip is printed too, so this one is a gratuity, as on a stapled card slip. */
+  isVoluntaryTip: boolean;
 }
 
 function isTotalConfirmed(figures: Figures, breakdown: Breakdown): boolean {
@@ -44,23 +50,40 @@ function isTendered(figures: Figures, total: number): boolean {
   );
 }
 
+function isNetOfWithholdings(figures: Figures, total: number): boolean {
+  if (figures.withheld === 0) return false;
+  const [printedItbis = 0] = figures.itbis.listValues(1);
+  const net = total + figures.withheld - printedItbis;
+  return figures.adjustments.some((cents) => figures.labeledSubtotals.includes(net - cents));
+}
+
+function isVoluntaryTip({ amounts }: Figures, { tip, itbis = 0 }: Breakdown): boolean {
+  const isLegal = (cents: number): boolean => isAtRate(cents, itbis / GENERAL_RATE, TIP_RATE);
+  return tip > 0 && !isLegal(tip) && amounts.some(({ cents }) => isLegal(cents));
+}
+
 export function checkBreakdown(figures: Figures, breakdown: Breakdown): Checks {
   const { total, itbis = 0, isc, tip } = breakdown;
-  const { items, adjustments, itbisByRate, labeledSubtotals } = figures;
+  const { items, adjustments, itbisByRate, labeledSubtotals, withheld } = figures;
   const net = getNetCents(breakdown);
-  const fit = getArithmeticFit(figures, breakdown);
+  const { sumFit, rateFit } = getArithmeticFit(figures, breakdown);
   const grossAdjustment = adjustments.find((cents) =>
     labeledSubtotals.includes(net + itbis - cents),
   );
   const totalBeforeDiscounts = total - Math.min(...adjustments);
   return {
-    ...fit,
+    sumFit,
+    rateFit,
     isTotalConfirmed: isTotalConfirmed(figures, breakdown),
-    isTendered: fit.rateFit === 0 && isTendered(figures, total),
+    isTendered: rateFit === 0 && isTendered(figures, total),
     isTotalBelowItem: items.lineTotals.some(({ cents }) => cents > totalBeforeDiscounts),
     includesPreviousBalance: figures.previousBalances.some(
       (balance) => balance < total && figures.total.getEvidence(total - balance).score > 1,
     ),
+    isNetOfWithholdings: isNetOfWithholdings(figures, total),
+    isBeforeWithholdings:
+      isNetOfWithholdings(figures, total - withheld) &&
+      figures.total.getEvidence(total - withheld).score > 1,
     hasGrossSubtotal: grossAdjustment !== undefined,
     hasAdjustedGrossSubtotal: grossAdjustment !== undefined && grossAdjustment !== 0,
     isItbisRowSum: itbis > 0 && itbis === sumCents(itbisByRate),
@@ -69,5 +92,6 @@ export function checkBreakdown(figures: Figures, breakdown: Breakdown): Checks {
     isItbisColumnSum: breakdown.itbis !== undefined && itbis === items.itbisSum,
     isItbisExcessive: itbis > (net + isc) * GENERAL_RATE + CENTS_PER_PESO,
     isLegalTip: isAtRate(tip, net, TIP_RATE),
+    isVoluntaryTip: isVoluntaryTip(figures, breakdown),
   };
 }

@@ -19,7 +19,8 @@ export interface Entry {
 const MIN_DECIMAL_ROW_COUNT = 3;
 /** More letters than this make a sentence or a product's name. */
 const MAX_LABEL_LETTER_COUNT = 45;
-const CURRENCY_MARK = /(R[D0O] ?\$|(?<!CA)RD[S58]?|\bR[0O]?S|US ?[$D]|DOP|\bEUR)(?![A-Z])/g;
+const CURRENCY_MARK =
+  /(R[D0O] ?\$|(?<!CA)RD[S58]?|\bR[0O]?S|US ?[$D]|\bUS[S58]|DOP|\bEUR)(?![A-Z])/g;
 
 const ROLES_BY_RATE: Partial<Record<string, AmountRole>> = {
   '18%': 'itbis',

@@ -1,7 +1,7 @@
 import type { Row } from '../layout/rows.ts';
 import { createAmountIndex, type AmountIndex } from './amount-index.ts';
-
-import { sumCents } from './cents.ts';
+import { sumCents, sumColumn } from './cents.ts';
+import type { Entry } from './entries.ts';
 import { readItemTable, type ItemTable } from './item-table.ts';
 import {
   labelAmounts,
@@ -21,6 +21,8 @@ export interface Figures {
   /** The values that are clearly labeled as a count, a balance or the like. */
   unrelatedValues: number[];
   previousBalances: number[];
+  /** The sum of the taxes that the buyer withholds from the payment. */
+  withheld: number;
   /** The total in the QR code. */
   knownTotal?: number;
   total: AmountIndex;
@@ -103,8 +105,19 @@ function namesBothRates(itbis: AmountIndex, itbisByRate: number[]): boolean {
   return rates.includes('16') && rates.includes('18');
 }
 
-export function collectFigures(rows: Row[], alignment: Alignment): Figures {
-  const amounts = restoreDecimalPoints(labelAmounts(rows, alignment));
+/** An item's row may name the withholdings that apply to it. */
+function sumWithholdings(amounts: LabeledAmount[], { lineTotals }: ItemTable): number {
+  const totals = amounts.filter((amount) => !lineTotals.includes(amount));
+  return sumColumn(listDistinctValues(totals, 'itbisWithheld', 'isrWithheld', 'withheld'));
+}
+
+export function collectFigures(
+  rows: Row[],
+  entriesByRow: Entry[][],
+  alignment: Alignment,
+): Figures {
+  const amounts = restoreDecimalPoints(labelAmounts(rows, entriesByRow, alignment));
+  const items = readItemTable(rows, amounts);
   const itbis = createAmountIndex(amounts, ITBIS_SCORES);
   const subtotal = createAmountIndex(amounts, SUBTOTAL_SCORES);
   const subtotalValues = subtotal.listValues(MAX_SUBTOTAL_COUNT).filter((cents) => cents > 0);
@@ -113,10 +126,17 @@ export function collectFigures(rows: Row[], alignment: Alignment): Figures {
   return {
     amounts,
     alignment,
-    items: readItemTable(rows, amounts),
+    items,
     mentionsItbis: rows.some(({ text }) => text.includes('ITBIS')),
-    unrelatedValues: listDistinctValues(amounts, 'unrelated', 'previousBalance', 'count'),
+    unrelatedValues: listDistinctValues(
+      amounts,
+      'unrelated',
+      'withheld',
+      'previousBalance',
+      'count',
+    ),
     previousBalances: listDistinctValues(amounts, 'previousBalance'),
+    withheld: sumWithholdings(amounts, items),
     total: createAmountIndex(amounts, TOTAL_SCORES),
     itbis,
     subtotal,

@@ -2,7 +2,7 @@ import { CONFIDENCE, type Finding, type Findings } from '../fields/finding.ts';
 import { createClassifier } from '../layout/keywords.ts';
 import type { Row } from '../layout/rows.ts';
 import { getLeadingText, getText, listCellsInColumn, type Span } from '../layout/spans.ts';
-import { convertToCents, convertToMoney, sumCents } from './cents.ts';
+import { convertToCents, convertToMoney, sumColumn } from './cents.ts';
 import { isLabel } from './entries.ts';
 import type { PrintedAmount } from './printed-amounts.ts';
 
@@ -37,8 +37,7 @@ function listShares(rows: Row[], amounts: Share[], payer: 'patient' | 'insurer')
   );
   const last = column.at(-1);
   if (!last) return labeledShares;
-  const sumAbove = sumCents(column.slice(0, -1).map(({ cents }) => cents));
-  const cents = sumAbove === last.cents ? sumAbove : sumAbove + last.cents;
+  const cents = sumColumn(column.map((share) => share.cents));
   return [...labeledShares, { cents, span: last.span }];
 }
 

@@ -10,7 +10,7 @@ import {
   type Span,
 } from '../layout/spans.ts';
 import { classifyAmountLabel, type AmountRole, type RoleWeights } from './amount-roles.ts';
-import { isLabel, listEntriesByRow, type Entry } from './entries.ts';
+import { isLabel, type Entry } from './entries.ts';
 import { hasCurrencySign, type PrintedAmount } from './printed-amounts.ts';
 
 export interface LabeledAmount extends PrintedAmount {
@@ -69,9 +69,9 @@ function listNeighbors(entriesByRow: Entry[][], span: Span): Neighbor[] {
   return entriesByRow
     .slice(Math.max(0, index - NEARBY_ROW_COUNT), index + NEARBY_ROW_COUNT + 1)
     .flat()
-    .flatMap(({ label, ...entry }) =>
+    .flatMap(({ label, role, amounts }) =>
       label && label.row !== span.row && label.row.pageIndex === pageIndex && isLeftOf(label, span)
-        ? [{ ...entry, label, distance: getDistanceBelow(label, span) }]
+        ? [{ label, role, amounts, distance: getDistanceBelow(label, span) }]
         : [],
     )
     .filter(({ distance }) => Math.abs(distance) <= MAX_NEARBY_DISTANCE);
@@ -115,8 +115,11 @@ function combineLinks(links: Link[], { decimalCount, span }: PrintedAmount): Rol
 }
 
 /** Finds every amount, and the labels that it may belong to. */
-export function labelAmounts(rows: Row[], alignment: Alignment): LabeledAmount[] {
-  const entriesByRow = listEntriesByRow(rows);
+export function labelAmounts(
+  rows: Row[],
+  entriesByRow: Entry[][],
+  alignment: Alignment,
+): LabeledAmount[] {
   return entriesByRow.flat().flatMap((entry) =>
     entry.amounts.map((amount) => {
       const neighbors = listNeighbors(entriesByRow, amount.span);

@@ -71,11 +71,10 @@ function readAmount(span: Span, isDecimalUsual: boolean): PrintedAmount | undefi
   return cents < MAX_CENTS ? { cents, digits, decimalCount: decimals.length, span } : undefined;
 }
 
-/** OCR reads the "$" of "RD$" as 5 or 8. */
+/** OCR reads the "$" of "RD$" and "US$" as 5 or 8. */
 function skipMisreadDollarSign(span: Span): Span {
   const { row, start } = span;
-  const isMisread =
-    isRecognized(span) && /^R[D0O][58]\d/.test(row.text.slice(Math.max(0, start - 2)));
+  const isMisread = isRecognized(span) && /(R[D0O]|\bUS)[58]\d$/.test(row.text.slice(0, start + 2));
   return isMisread ? { ...span, start: start + 1 } : span;
 }
 

@@ -24,8 +24,11 @@ const CHECK_WEIGHTS: Record<keyof Checks, number> = {
   isItbisColumnSum: 1.5,
   isItbisExcessive: -4,
   isLegalTip: 0.5,
+  isVoluntaryTip: -2,
   isTotalBelowItem: -1.5,
   includesPreviousBalance: -2.5,
+  isNetOfWithholdings: -1.5,
+  isBeforeWithholdings: 2,
 };
 /** What a tax or a charge must earn to be reported instead of left absent. */
 const ITBIS_COST = 1;

@@ -124,7 +124,7 @@ function describeCharges(figures: Figures, { breakdown, checks }: ScoredBreakdow
     const evidence = figures[name].getEvidence(breakdown[name]);
     charges[name] = createFinding(breakdown[name], evidence, {
       isCorroborated: addsUp && evidence.score > 0,
-      isContested: checks.sumFit === 0 && checks.rateFit < 1,
+      isContested: (checks.sumFit === 0 && checks.rateFit < 1) || checks.isVoluntaryTip,
     });
   }
   return charges;

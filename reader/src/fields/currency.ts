@@ -7,7 +7,7 @@ import { CONFIDENCE, type Finding } from './finding.ts';
 /** What marks a currency besides its ISO code. A bare "$" marks none. */
 const SYMBOL_PATTERNS: Record<string, string> = {
   DOP: 'RD ?[$S]|PESOS? DOMINICANO',
-  USD: 'U\\.?S\\.? ?\\$|U\\$S|DOLAR(ES)?\\b|US DOLLAR',
+  USD: 'U\\.?S\\.? ?\\$|US[S58](?![A-Z])|U\\$S|DOLAR(ES)?\\b|US DOLLAR',
   EUR: '€|EUROS?\\b',
   GBP: '£',
   CAD: 'CA\\$',

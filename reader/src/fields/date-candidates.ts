@@ -22,7 +22,7 @@ const classifyMonth = createClassifier({
   5: 'MAYO, MAY, NAY',
   6: 'JUNIO, JUN, JUNE',
   7: 'JULIO, JUL, JULY',
-  8: 'AGOSTO, AGO, AUGUST, AUG',
+  8: 'AGOSTO, AGO, A9O, AUGUST, AUG',
   9: 'SEPTIEMBRE, SEP, SEPT, SET, 8EP, SEPTEMBER',
   10: 'OCTUBRE, OCT, OCTOBER',
   11: 'NOVIEMBRE, NOV, NOY, MOV, NOVEMBER',
@@ -31,7 +31,7 @@ const classifyMonth = createClassifier({
 
 const DAY = '(?<day>[0-3]?\\d)';
 const MONTH = '(?<month>[0-3]?\\d)';
-const MONTH_NAME = '(?<monthName>[A-Z058][A-Z018][A-Z08][A-Z0]{0,7}?)';
+const MONTH_NAME = '(?<monthName>[A-Z058][A-Z0189][A-Z08][A-Z0]{0,7}?)';
 const FULL_YEAR = '(?<year>20[0-4]\\d)';
 /** OCR often drops the space between the year and the time. */
 const YEAR = '(?<year>20[0-4]\\d|[0-4]\\d(?=\\D|$|\\d\\d?[:.-]\\d\\d|\\d{4}:))';

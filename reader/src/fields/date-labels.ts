@@ -2,10 +2,13 @@ import type { Day } from '@cuadre/core';
 import { createClassifier } from '../layout/keywords.ts';
 import type { Row } from '../layout/rows.ts';
 import {
+  getCell,
   getColumnOverlap,
   getDistanceBelow,
   getHeadingText,
   getLeadingText,
+  getText,
+  listCellsInColumn,
   type Span,
 } from '../layout/spans.ts';
 
@@ -35,7 +38,10 @@ export interface LabeledDate {
 }
 
 const CITATION = /(DE|LA) ?FECHA\W*$/;
-const TIME = /^\W{0,3}(HORA\W*)?\d\d?(:\d\d|\.\d\d\.\d\d)/;
+const TIME = /^\W{0,3}(HORA\W*)?\d\d?(:\d\d|\.\d\d\.\d\d(?!\d))/;
+/** What joins the two ends of a period. */
+const RANGE_CONNECTOR = /^\s?(-|AL?|TO)\s?$/;
+const STAMP_TITLE = /^(RECIBIDO|PAGADO|DESPACHADO|ENTREGADO)$/;
 /** In line heights. */
 const MAX_STACKED_DISTANCE = 2;
 
@@ -52,13 +58,37 @@ export function isYearEnd(day: Day): boolean {
   return day.endsWith('-12-31');
 }
 
+function isInStamp(rows: Row[], span: Span): boolean {
+  const [cellAbove] = listCellsInColumn(rows, getCell(span), 'above');
+  return cellAbove !== undefined && STAMP_TITLE.test(getText(cellAbove));
+}
+
 export function findDateLabel(rows: Row[], span: Span): LabeledDate['label'] {
   const leadingText = getLeadingText(span);
   // "Fecha" starts its label, so the words before it belong to another field.
   const labelStart = isCitation(span) ? 0 : Math.max(0, leadingText.lastIndexOf('FECHA'));
   // A timestamp stands by itself, so the line above it is no heading.
   const headingText = isFollowedByTime(span) ? '' : getHeadingText(rows, span);
-  return classifyLabel(leadingText.slice(labelStart)) ?? classifyLabel(headingText);
+  const label = classifyLabel(leadingText.slice(labelStart)) ?? classifyLabel(headingText);
+  return label === 'date' && isInStamp(rows, span) ? 'secondary' : label;
+}
+
+function isRange(first: LabeledDate, last: LabeledDate): boolean {
+  const { row, end } = first.span;
+  return (
+    row === last.span.row &&
+    first.value < last.value &&
+    RANGE_CONNECTOR.test(row.text.slice(end, last.span.start))
+  );
+}
+
+/** Neither end of "01/08/2026 al 31/08/2026" dates the invoice, whatever the period is called. */
+export function relabelRanges(dates: LabeledDate[]): LabeledDate[] {
+  return dates.map((date) =>
+    !date.label && dates.some((other) => isRange(date, other) || isRange(other, date))
+      ? { ...date, label: 'unrelated' }
+      : date,
+  );
 }
 
 function isMisalignedExpiry(expiry: LabeledDate, neighbor: LabeledDate): boolean {

@@ -38,6 +38,9 @@ describe('issue date', () => {
     'Vencimiento     Fecha\n07/10/2026      07/09/2026',
     'Fecha de firma: 08/09/2026 09:00\nFecha de emisión: 07/09/2026',
     'Periodo: 01/08/2026 al 31/08/2026\nFecha factura: 07/09/2026',
+    'Servicio 01/08/2026 al 31/08/2026\n07/09/2026',
+    'Fecha pedido    Fecha factura    Fecha entrega\n02.09.2026      07.09.2026       09.09.2026',
+    'RECIBIDO\nFecha: 11/09/2026\nFecha: 07/09/2026',
     'VALIDA PARA CREDITO FISCAL\n07/09/2026 10:58',
     'DIA   MES   AÑO\n07    09    2026',
     'Fecha: 07/09/2026\nFecha         Valor\n01/09/2026    900.00\n01/09/2026    450.00',
@@ -64,9 +67,12 @@ describe('issue date', () => {
     expect(parseText(text).fields.issueDate).toMatchObject({ value, needsReview: true });
   });
 
-  it.each(['Fecha: 1ro de agosto de 2026', 'Fecha: 1 de ag0st0 de 2026'])('reads %j', (text) => {
-    expect(parseText(text).values.issueDate).toBe('2026-08-01');
-  });
+  it.each(['Fecha: 1ro de agosto de 2026', 'Fecha: 1 de ag0st0 de 2026', 'Fecha: a90. 1 2026'])(
+    'reads %j',
+    (text) => {
+      expect(parseText(text).values.issueDate).toBe('2026-08-01');
+    },
+  );
 
   it('takes the earlier of two year ends', () => {
     expect(parseText('31/12/2027\n31/12/2026').values.issueDate).toBe('2026-12-31');

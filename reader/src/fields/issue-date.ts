@@ -10,6 +10,7 @@ import {
   isYearEnd,
   realignExpiryLabel,
   relabelNoteDates,
+  relabelRanges,
   type LabeledDate,
 } from './date-labels.ts';
 import { isDigitConfusion } from './digit-confusions.ts';
@@ -166,7 +167,9 @@ export function findDates(
   rows: Row[],
   options: DateOptions,
 ): Pick<Findings, 'issueDate' | 'modifiedIssueDate'> {
-  const labeledDates = realignExpiryLabel(labelDates(rows, options).slice(0, MAX_DATE_COUNT));
+  const labeledDates = realignExpiryLabel(
+    relabelRanges(labelDates(rows, options).slice(0, MAX_DATE_COUNT)),
+  );
   const dates =
     options.ncf && isNoteNcf(options.ncf) ? relabelNoteDates(labeledDates) : labeledDates;
   const ranking = rankByScore(dates.map((date) => scoreDate(date, dates, options)));

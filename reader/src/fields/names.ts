@@ -34,7 +34,8 @@ const LEGAL_FORM =
   /(S\.? ?R\.? ?[LI1]|[ ,]S[A-Z]L|,? SR|E\.?I\.?R\.?L|[ ,](S\.? ?A\.?(S| DE C\.?V)?|C\.? ?(POR|X) ?A|S\.?L\.?U?|INC|LLC|LTDA?|LIMITED|CORP(ORATION)?|GMBH|B\.?V))\.?$/;
 /** A label, and the customer number that may follow it. */
 const NAME_LABEL = /^([^:]{0,32}:|(NOMBRE|RAZON SOCIAL|CLIENTE|SENORES)\b\.?) *(\d+ ?- ?)?/;
-const CONTACT_DETAILS = /[\s|·,(-]+(R\.?N\.?C|TELS?)\W*\d.*$/;
+const CONTACT_DETAILS = /[\s|·•,(-]+(R\.?N\.?C|TELS?)\W*\d.*$|(?<=.{8}) ?[·•].*$/;
+const BRANCH_PHONE = /\d{3}-\d{4}$/;
 /** A line that ends like this continues on the next one. */
 const TRAILING_CONNECTIVE = / (DE|DEL|LA|LAS|LOS|Y|&)$/;
 
@@ -45,6 +46,7 @@ const WEIGHTS = {
   isFirst: 1.4,
   isTallest: 0.5,
   taxIdProximity: 2.5,
+  isLegalNameOfBranch: 2.5,
   textConfidence: 1,
 };
 const MIN_SCORE = 2.4;
@@ -59,7 +61,9 @@ function isPossibleName(span: Span): boolean {
   const text = getText(span);
   if (countLetters(text) < MIN_NAME_LETTER_COUNT || /[:@!]/.test(text)) return false;
   if (LEGAL_FORM.test(text)) return true;
-  return !/\d{2}|#/.test(text) && classifyLine(text) !== 'other' && !classifyHeading(text);
+  // "Suplidora" starts many names, and resembles the heading "Suplidor".
+  const isHeading = classifyHeading(text.replace(/^(SUPLI|PROVEE)DORA/, '')) !== undefined;
+  return !/\d{2}|#/.test(text) && classifyLine(text) !== 'other' && !isHeading;
 }
 
 function removeLabel(cell: Span): Span {
@@ -144,6 +148,16 @@ function getTaxIdProximity(name: Span, taxId: Span | undefined): number {
   return rowCount < 0 ? 0 : 1 / Math.sqrt(Math.max(1, rowCount));
 }
 
+/** A chain prints the branch and its phone number first, then the legal name over the tax id. */
+function isLegalNameOfBranch(rows: Row[], name: Span, taxId: Span | undefined): boolean {
+  const { index } = name.row;
+  return (
+    taxId?.row.index === index + 1 &&
+    /^[^,]+ [^,]+$/.test(getText(name)) &&
+    BRANCH_PHONE.test(rows[index - 1]?.text ?? '')
+  );
+}
+
 function continuesName(first: Span, second: Span): boolean {
   return (
     TRAILING_CONNECTIVE.test(getText(first)) &&
@@ -176,6 +190,7 @@ export function findIssuerName(rows: Row[], findings: Findings): Finding | undef
         isFirst: span.row.index === 0 && textConfidence,
         isTallest: getLineHeight(span) === maxHeight && textConfidence,
         taxIdProximity: getTaxIdProximity(span, findings.issuerTaxId?.span),
+        isLegalNameOfBranch: isLegalNameOfBranch(rows, span, findings.issuerTaxId?.span),
         textConfidence,
       });
       return { span, score };

@@ -38,6 +38,16 @@ const PRINTED_SHAPE =
   /^(\d{9}|\d{11}|\d-\d\d-\d{5}-\d|\d{3}-\d{5}-\d|\d{3}-\d{3}-?\d{3}|\d{3}-\d{7}-\d)$/;
 /** No other number is grouped like this, whatever words precede it. */
 const FORMATTED_RNC = /^\d-?\d\d-\d{5}-\d(?![\d-])/;
+/** What OCR reads for a slashed 0, a faint 7 and a faint 1. */
+const DIGITS_BY_SIGN: Partial<Record<string, string>> = {
+  E: '0',
+  '@': '0',
+  '/': '7',
+  ':': '1',
+  '·': '1',
+};
+/** Nine characters, of which one is such a sign. */
+const DAMAGED_RNC = /(?<![\d/-])(?=[\dE@/:·]{9}(?![\d/:-]))\d{1,7}[E@/:·]\d{1,7}/g;
 const UNFORMATTED_CEDULA = /^\d{11}$/;
 const PHONE_NUMBER = /(?<![\d-])(1[ -]?)?\(?8[024]9\)?[ .-]?\d{3}[ .-]?\d{4}(?!\d)/g;
 /** Companies start with 1, public and non-profit bodies with 4, and foreign persons with 5. */
@@ -78,7 +88,7 @@ function listPrefixes(span: Span): Span[] {
 function createCheckedCandidate(span: Span, isLabeled: boolean): TaxIdCandidate {
   const textConfidence = getLowestConfidence(span);
   // An invoice number after its prefix passes the check one time in ten.
-  const isJoinedToWord = !isLabeled && /[A-Z]/.test(span.row.text.charAt(span.start - 1));
+  const isJoinedToWord = !isLabeled && /[A-Z]-?$/.test(span.row.text.slice(0, span.start));
   const rating = applyVerdict(textConfidence, {
     // Two stray characters turn an RNC into a cédula, unless dashes confirm the length.
     isCorroborated: !UNFORMATTED_CEDULA.test(getNumberText(span)),
@@ -87,16 +97,19 @@ function createCheckedCandidate(span: Span, isLabeled: boolean): TaxIdCandidate 
   return { value: getDigits(span), span, isLabeled, ...rating };
 }
 
+function repairNumber(span: Span, isLabeled: boolean): TaxIdCandidate | undefined {
+  const value = isRecognized(span) && listRepairs(getDigits(span), span).find(isPlausibleTaxId);
+  return value ? { value, confidence: CONFIDENCE.uncertain, span, isLabeled } : undefined;
+}
+
 function readLabeledNumber(prefixes: Span[]): TaxIdCandidate | undefined {
   const checkedSpan = prefixes.find((span) => isPlausibleTaxId(getDigits(span)));
   if (checkedSpan) return createCheckedCandidate(checkedSpan, true);
 
   for (const span of prefixes) {
     const digits = getDigits(span);
-    const repairs = isRecognized(span) ? listRepairs(digits, span) : [];
-    const repairedValue = repairs.find(isPlausibleTaxId);
-    if (repairedValue)
-      return { value: repairedValue, confidence: CONFIDENCE.uncertain, span, isLabeled: true };
+    const repaired = repairNumber(span, true);
+    if (repaired) return repaired;
     const confidence = isRecognized(span)
       ? CONFIDENCE.ambiguous * getLowestConfidence(span)
       : CONFIDENCE.exact;
@@ -107,28 +120,50 @@ function readLabeledNumber(prefixes: Span[]): TaxIdCandidate | undefined {
 
 function readUnlabeledNumber(prefixes: Span[]): TaxIdCandidate | undefined {
   const span = prefixes.find((prefix) => PRINTED_SHAPE.test(getNumberText(prefix)));
-  if (!span || !isPlausibleTaxId(getDigits(span))) return undefined;
+  if (!span) return undefined;
+  if (!isPlausibleTaxId(getDigits(span))) {
+    // Without a label, only its dashes show that a number which fails the check is a tax id.
+    return getNumberText(span).includes('-') ? repairNumber(span, false) : undefined;
+  }
 
   const isProductCode =
     UNFORMATTED_CEDULA.test(getNumberText(span)) || hasDecimalAmount(span.row.text);
   return isProductCode ? undefined : createCheckedCandidate(span, false);
 }
 
+function findLabel(rows: Row[], span: Span): ReturnType<typeof classifyLabel> {
+  const labelText = getLabelText(rows, span);
+  return DAMAGED_RNC_LABEL.test(labelText) ? 'taxId' : classifyLabel(labelText);
+}
+
 function readCandidate(rows: Row[], span: Span): TaxIdCandidate | undefined {
   const prefixes = listPrefixes(span);
-  const labelText = getLabelText(rows, span);
-  const label = DAMAGED_RNC_LABEL.test(labelText) ? 'taxId' : classifyLabel(labelText);
+  const label = findLabel(rows, span);
   if (label === 'other' && !FORMATTED_RNC.test(getNumberText(span))) return undefined;
   return label === 'taxId' ? readLabeledNumber(prefixes) : readUnlabeledNumber(prefixes);
+}
+
+function readDamagedRncs(rows: Row[], row: Row): TaxIdCandidate[] {
+  if (row.page.source !== 'ocr') return [];
+  return matchSpans(row, DAMAGED_RNC, row.numericText).flatMap(({ span }) => {
+    const value = getNumberText(span).replace(/\D/, (sign) => DIGITS_BY_SIGN[sign] ?? sign);
+    const label = findLabel(rows, span);
+    if (label === 'other' || !isPlausibleTaxId(value)) return [];
+    return [{ value, confidence: CONFIDENCE.uncertain, span, isLabeled: label === 'taxId' }];
+  });
 }
 
 function maskPhoneNumbers(text: string): string {
   return text.replace(PHONE_NUMBER, (phoneNumber) => '#'.repeat(phoneNumber.length));
 }
 
-export function findTaxIdCandidates(rows: Row[]): TaxIdCandidate[] {
-  return rows
-    .flatMap((row) => matchSpans(row, DIGIT_GROUPS, maskPhoneNumbers(row.numericText)))
+function findRowCandidates(rows: Row[], row: Row): TaxIdCandidate[] {
+  const candidates = matchSpans(row, DIGIT_GROUPS, maskPhoneNumbers(row.numericText))
     .filter(({ span }) => getDigits(span).length >= 8)
     .flatMap(({ span }) => readCandidate(rows, span) ?? []);
+  return candidates.length > 0 ? candidates : readDamagedRncs(rows, row);
+}
+
+export function findTaxIdCandidates(rows: Row[]): TaxIdCandidate[] {
+  return rows.flatMap((row) => findRowCandidates(rows, row));
 }

@@ -29,6 +29,10 @@ describe('tax id text', () => {
     ['a confident 6 for a 5, beside an uncertain digit', 'RNC: 1309990{1}6'],
     ['a colon read as 1', 'RNC1130999015'],
     ['a 1 read as a colon', 'RNC :30999015'],
+    ['a slashed zero read as a letter', 'RNC 13e999015'],
+    ['an inner 1 read as a dot', 'RNC 1309990·5'],
+    ['dashes, no label and an uncertain digit', '130-99901-{6}'],
+    ['the prefix of a document number', 'FT-130999015'],
     ['an illegible label joined to it', 'PWQ130999015'],
   ])('recovers and flags a number with %s', (_, text) => {
     expect(parseText(text).fields.issuerTaxId).toMatchObject({ value: ISSUER, needsReview: true });
@@ -46,6 +50,7 @@ describe('tax id text', () => {
     'Factura No. 130999015',
     'Tel. 1-809-555-0142',
     '130999016',
+    'RNC 13e999016',
     '130999015  Clavos  45.00',
   ])('finds none in %j', (text) => {
     expect(parseText(text).values.issuerTaxId).toBeUndefined();
@@ -57,6 +62,7 @@ describe('issuer and buyer', () => {
   it.each([
     ['one label for both', `RNC ${ISSUER}\nNCF: B0100007315\nRNC ${BUYER}`],
     ['the buyer first', `RNC cliente: ${BUYER}\nRNC: ${ISSUER}`],
+    ["the buyer's block just above the letterhead", `Cliente: Taller Uno\nRNC: ${BUYER}\nMarea Alta\nRNC: ${ISSUER}`],
     ['two columns', `Facturar a\nRNC: ${BUYER}                    RNC: ${ISSUER}`],
     ['an unlabeled issuer', `${ISSUER}\nCliente: Taller Uno\nRNC: ${BUYER}`],
     ['the issuer in the footer', `Taller Uno\nRNC: ${BUYER}\nNCF B0100007315\nTotal   118.00\nRNC: ${ISSUER}`],
@@ -96,6 +102,11 @@ describe('issuer and buyer', () => {
     'Asesores Unidos',
   ])("does not take %j in the letterhead for the buyer's heading", (line) => {
     expect(parseText(`${line}\nRNC ${ISSUER}`).values.issuerTaxId).toBe(ISSUER);
+  });
+
+  it('flags two tax ids side by side under no heading', () => {
+    const text = `RNC ${ISSUER}              RNC ${BUYER}\nNCF B0100007315`;
+    expect(parseText(text).fields.issuerTaxId.needsReview).toBe(true);
   });
 
   it('flags a lone tax id on a tax-credit invoice', () => {

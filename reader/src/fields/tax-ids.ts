@@ -1,7 +1,13 @@
 import { getNcfKind, type NcfKind } from '@cuadre/core';
 import type { ReadOptions } from '../invoice-reader.ts';
 import type { Row } from '../layout/rows.ts';
-import { getCell, getColumnOverlap, getLabelText, type Span } from '../layout/spans.ts';
+import {
+  getCell,
+  getColumnOverlap,
+  getDistanceBelow,
+  getLabelText,
+  type Span,
+} from '../layout/spans.ts';
 import {
   applyVerdict,
   CONFIDENCE,
@@ -10,7 +16,12 @@ import {
   type Finding,
   type Findings,
 } from './finding.ts';
-import { classifyParty, extendOverLabel, findBlockHeading } from './party-labels.ts';
+import {
+  classifyParty,
+  extendOverLabel,
+  findBlockHeading,
+  isInBuyerBlock,
+} from './party-labels.ts';
 import type { TaxIdCandidate } from './tax-id-candidates.ts';
 
 interface TaxIdContext extends Pick<ReadOptions, 'form' | 'filerTaxId'> {
@@ -36,8 +47,11 @@ const ISSUER_WEIGHTS = {
   hasBuyerLabel: -3,
   isInIssuerBlock: 1.5,
   isInBuyerBlock: -3,
+  followsBuyerTaxId: 2.5,
   isUnderNameLabel: -1.5,
   isFirst: 1.5,
+  /** Of two blocks side by side, either may be the letterhead. */
+  isFirstBesideAnother: -0.9,
   isInLetterhead: 0.5,
   followsEmptyLabel: -1.5,
   precedesEmptyLabel: 1,
@@ -61,6 +75,11 @@ function isBelow(span: Span, landmark: Span | undefined): boolean {
   if (!landmark || landmark.row.pageIndex !== span.row.pageIndex) return false;
   const isInColumn = getColumnOverlap(span, getCell(landmark)) > -MAX_COLUMN_GAP;
   return isInColumn && span.row.index > landmark.row.index;
+}
+
+function isBeside(span: Span, other: Span | undefined): boolean {
+  if (!other || other.row.pageIndex !== span.row.pageIndex) return false;
+  return getColumnOverlap(span, other) < 0 && Math.abs(getDistanceBelow(span, other)) < 1;
 }
 
 /** Some letterheads are at the foot. A ticket that prints its NCF there puts the buyer there too. */
@@ -91,6 +110,17 @@ function getLabeledSpan({ span, isLabeled }: TaxIdCandidate): Span {
   return isLabeled ? extendOverLabel(span) : getCell(span);
 }
 
+/** The buyer's block usually ends with its first tax id. */
+function followsBuyerTaxId(
+  candidate: TaxIdCandidate,
+  candidates: TaxIdCandidate[],
+  rows: Row[],
+): boolean {
+  return candidates
+    .filter(({ isLabeled, span }) => isLabeled && isBelow(getLabeledSpan(candidate), span))
+    .some((other) => isInBuyerBlock(rows, getLabeledSpan(other)));
+}
+
 function scoreAsIssuer(
   candidate: TaxIdCandidate,
   candidates: TaxIdCandidate[],
@@ -114,8 +144,11 @@ function scoreAsIssuer(
     hasBuyerLabel: party === 'buyer',
     isInIssuerBlock: blockHeading === 'issuer',
     isInBuyerBlock: blockHeading === 'buyer',
+    followsBuyerTaxId:
+      blockHeading === 'buyer' && followsBuyerTaxId(firstOccurrence, candidates, rows),
     isUnderNameLabel: blockHeading === 'name',
     isFirst,
+    isFirstBesideAnother: isFirst && isBeside(span, candidates[1]?.span),
     // A tax-credit invoice prints both ids, so a lone one may be either.
     isInLetterhead:
       isFirst &&

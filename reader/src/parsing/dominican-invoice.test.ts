@@ -17,6 +17,16 @@ describe('names', () => {
     ],
     ['its RNC', 'Marea Alta SRL - RNC 130999015', 'Marea Alta SRL'],
     ['its second line', 'Montajes del\nNordeste SRL\nRNC 130999015', 'Montajes del Nordeste SRL'],
+    [
+      'its address on one line',
+      'Marea Alta SRL • Calle 12 • Azua\nRNC 130999015',
+      'Marea Alta SRL',
+    ],
+    [
+      'a branch',
+      'Supermercado La Ceiba\nAzua, Tel. 809-555-0142\nCentro Ceiba\nRNC 130999015',
+      'Centro Ceiba',
+    ],
     ['a title', 'FACTURA\nMarea Alta\nRNC 130999015', 'Marea Alta'],
     ['a label', 'Razón social: Marea Alta SRL\nRNC 130999015\nNCF B0200007315', 'Marea Alta SRL'],
   ])("finds the issuer's name beside %s", (_, text, expected) => {
@@ -32,6 +42,12 @@ describe('names', () => {
   ])("finds the buyer's name in %j", (buyerBlock) => {
     const text = `Marea Alta SRL\nRNC 130999015\nNCF B0100007315\n${buyerBlock}`;
     expect(parseText(text).values.buyerName).toBe('Taller Uno');
+  });
+
+  it('does not take a name that starts with "Suplidora" for a heading', () => {
+    expect(parseText('Suplidora Marea Alta\nRNC 130999015').values.issuerName).toBe(
+      'Suplidora Marea Alta',
+    );
   });
 
   it('flags a trade name that another name follows', () => {
@@ -87,6 +103,7 @@ describe('currency', () => {
   it.each([
     ['Total   $1,180.00', 'DOP'],
     ['Total   US$ 1,180.00', 'USD'],
+    ['Total   USS1,180.00', 'USD'],
     [`Moneda: Dólares\n${TOTALS}`, 'USD'],
     [`${TOTALS}\nTasa US$           59.00`, 'DOP'],
   ])('reads %j as %s', (text, expected) => {

@@ -109,6 +109,11 @@ describe('foreign invoices', () => {
     expect(readValues(text)).toMatchObject({ issuerName: 'Nimbus Lane, Inc.', country: '840' });
   });
 
+  it('does not take "Invoice no." for "Invoice to"', () => {
+    const text = 'Invoice no. 4417\nNimbus Lane, Inc.\nTotal    $75.00';
+    expect(readValues(text).issuerName).toBe('Nimbus Lane, Inc.');
+  });
+
   it('reads a point as the thousands separator of a currency without cents', () => {
     expect(readValues('Total COP    $ 285.000').total).toBe('285000.00');
   });
