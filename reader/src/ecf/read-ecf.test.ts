@@ -49,6 +49,10 @@ describe('fields', () => {
     });
   });
 
+  it('takes the ITBIS of a free invoice to cost', () => {
+    expect(readValues(replaceElement(createXml(), 'TipoPago', '3')).itbisUse).toBe('cost');
+  });
+
   it("keeps a cédula's leading zeros", () => {
     const xml = createXml({ buyer: { name: 'Taller Uno', taxId: '00199999012' } });
     expect(readValues(xml).buyerTaxId).toBe('00199999012');

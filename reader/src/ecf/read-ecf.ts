@@ -34,6 +34,8 @@ const MEANS_BY_PAYMENT_FORM: Record<number, Payment['means']> = {
   7: 'creditNote',
 };
 const CREDIT_PAYMENT_TYPE = 2;
+/** An invoice that is free of charge gives no tax credit. */
+const FREE_PAYMENT_TYPE = 3;
 /** `CodigoModificacion` of a receipt that replaces a paper receipt or a consumer invoice. */
 const REPLACEMENT_CODES = [4, 5];
 
@@ -108,6 +110,7 @@ export function readEcf(file: Uint8Array): ParsedInvoice {
     ...readAmounts(ecf),
     ...describePayments(listPayments(ecf), CONFIDENCE.exact),
   };
+  if (Number(IdDoc.TipoPago) === FREE_PAYMENT_TYPE) findings.itbisUse = createExactFinding('cost');
   if (isNoteNcf(ncf)) {
     findings.modifiedNcf = createIdentifier(normalizeNcf(reference.NCFModificado));
     findings.modifiedIssueDate = createExactFinding(parseDay(reference.FechaNCFModificado));
