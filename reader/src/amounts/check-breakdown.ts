@@ -12,6 +12,8 @@ export interface Checks extends ArithmeticFit {
   isTotalBelowItem: boolean;
   /** The total is a previous balance plus another labeled total. */
   includesPreviousBalance: boolean;
+  /** The parts add up to the total without its first digit, which is a misread "$". */
+  includesCurrencySign: boolean;
   /** The total is what remains to be paid after the withholdings. */
   isNetOfWithholdings: boolean;
   /** Less the withholdings, the total is printed as a total. */
@@ -50,6 +52,13 @@ function isTendered(figures: Figures, total: number): boolean {
   );
 }
 
+function includesCurrencySign({ printedNets }: Figures, breakdown: Breakdown): boolean {
+  const digits = String(breakdown.total);
+  if (!breakdown.itbis || !/^[358][1-9]/.test(digits)) return false;
+  const shortNet = getNetCents({ ...breakdown, total: Number(digits.slice(1)) });
+  return printedNets.includes(shortNet) && !printedNets.includes(getNetCents(breakdown));
+}
+
 function isNetOfWithholdings(figures: Figures, total: number): boolean {
   if (figures.withheld === 0) return false;
   const [printedItbis = 0] = figures.itbis.listValues(1);
@@ -80,6 +89,7 @@ export function checkBreakdown(figures: Figures, breakdown: Breakdown): Checks {
     includesPreviousBalance: figures.previousBalances.some(
       (balance) => balance < total && figures.total.getEvidence(total - balance).score > 1,
     ),
+    includesCurrencySign: includesCurrencySign(figures, breakdown),
     isNetOfWithholdings: isNetOfWithholdings(figures, total),
     isBeforeWithholdings:
       isNetOfWithholdings(figures, total - withheld) &&

@@ -13,6 +13,7 @@ describe("an insurer's share", () => {
     ['both shares below the total', SHARED_BILL],
     ['both shares above the total', 'Monto ARS|720.00; Copago|180.00; Total general|900.00'],
     ['the insurer among the payments', 'Total a pagar|900.00; Seguro|720.00; Efectivo|200.00; Cambio|20.00'],
+    ['a share that lost its last digit', 'Total|900.00; Cobertura ARS|720.0'],
     ['a total for each payer', 'Total ARS|720.00; Total paciente|180.00'],
     ['a column for each payer', 'Descripcion|Cobertura|Diferencia|Valor; Jarabe|400.00|100.00|500.00; Crema|320.00|80.00|400.00; Total|900.00'],
   ])('is deducted and flagged on a bill with %s', (_, table) => {

@@ -83,7 +83,7 @@ export function deductInsurerShare(
   const { total, subtotal } = findings;
   if (!total?.span || !rows.some(({ text }) => HEALTH_MARK.test(text))) return findings;
   const printedTotal = { cents: convertToCents(total.value), span: total.span };
-  const charges = amounts.filter(({ cents, decimalCount }) => cents > 0 && decimalCount === 2);
+  const charges = amounts.filter(({ cents, decimalCount }) => cents > 0 && decimalCount > 0);
   const patientShare = findPatientShare(rows, charges, printedTotal);
   if (!patientShare) return findings;
 

@@ -27,6 +27,7 @@ const CHECK_WEIGHTS: Record<keyof Checks, number> = {
   isVoluntaryTip: -2,
   isTotalBelowItem: -1.5,
   includesPreviousBalance: -2.5,
+  includesCurrencySign: -2.5,
   isNetOfWithholdings: -1.5,
   isBeforeWithholdings: 2,
 };

@@ -48,6 +48,7 @@ describe('total and ITBIS', () => {
     ['misread labels', 'SU8T0TAL|640.00; ITEIS|72.00; T0TA1|712.00', '712.00', '72.00'],
     ['a comma read as a point', 'ITBIS|1.080.00; Total|7.080.00', '7080.00', '1080.00'],
     ['a dollar sign read as 5', 'ITBIS|RD5360.00; Total|RD52,360.00', '2360.00', '360.00'],
+    ['a bare dollar sign read as 5 twice', 'Importe|5250.00; Neto|$211.86; ITBIS|$38.14; Entregado|5500.00; Devuelto|$250.00', '250.00', '38.14'],
     ['the sign of US$ read as 5', 'Total|US51,416.00', '1416.00', undefined],
     ['letters read for digits', 'ITBIS|18O.OO; Total|1,1B0.0O', '1180.00', '180.00'],
     ['a space after the point', 'ITBIS|90. 36; Total|592. 36', '592.36', '90.36'],

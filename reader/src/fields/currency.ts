@@ -47,11 +47,18 @@ function findTotalCurrency(rows: Row[], totalSpan: Span): string | undefined {
   );
 }
 
-/** The currency that is printed beside the total, or declared for the whole invoice. */
-export function findStatedCurrency(rows: Row[], totalSpan: Span | undefined): Finding | undefined {
+/** The currency that is printed beside the total, declared, or printed in one of `relatedSpans`. */
+export function findStatedCurrency(
+  rows: Row[],
+  totalSpan: Span | undefined,
+  relatedSpans: Span[] = [],
+): Finding | undefined {
   const value =
     (totalSpan && findTotalCurrency(rows, totalSpan)) ??
-    findOnlyCurrency(rows.map(({ text }) => text).filter((text) => CURRENCY_STATEMENT.test(text)));
+    findOnlyCurrency(
+      rows.map(({ text }) => text).filter((text) => CURRENCY_STATEMENT.test(text)),
+    ) ??
+    findOnlyCurrency(relatedSpans.map((span) => getText(getCell(span))));
   return value === undefined ? undefined : { value, confidence: CONFIDENCE.corroborated };
 }
 

@@ -6,8 +6,11 @@ const MIN_WORD_LENGTH = 3;
 const MIN_MEAN_CONFIDENCE = 0.8;
 /** A longer line is prose. If it does hold an uncertain field, the second pass reads it again. */
 const MAX_REREAD_LENGTH = 50;
+/** A draft may merge the two zeros that end an amount, and be confident of the rest. */
+const SINGLE_DECIMAL = /\d\.0$/;
 
 function hasUncertainFigure({ text, characterConfidences }: RecognizedText): boolean {
+  if (SINGLE_DECIMAL.test(text)) return true;
   const confidences = characterConfidences.filter((_, index) => /\d/.test(text.charAt(index)));
   return (
     confidences.length >= MIN_FIGURE_DIGIT_COUNT && Math.min(...confidences) < MIN_DRAFT_CONFIDENCE

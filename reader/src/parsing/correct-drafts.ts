@@ -9,8 +9,19 @@ import { createRereader, revisePass, type Pass } from './pass.ts';
 import { listUncertainFields, listUncertainSegments } from './uncertain-fields.ts';
 
 const BARE_AMOUNT = /^[\d,]{1,7}\.\d\d$/;
+const TRAILING_AMOUNT = /\d[.,]\d\d?$/;
+/** The payment and the change, which confirm a total, follow it within this many amounts. */
+const MAX_PAYMENT_COUNT = 4;
 
-/** The rows that the fields were read from, and the segments that may hide a missing field. */
+function listPaymentSegments({ findings: { total } }: Pass): TextSegment[] {
+  if (!total?.span) return [];
+  const totalY = listSegments(total.span)[0]?.corners[0].y ?? 0;
+  return total.span.row.page.segments
+    .filter(({ text, corners }) => corners[0].y > totalY && TRAILING_AMOUNT.test(text))
+    .slice(0, MAX_PAYMENT_COUNT);
+}
+
+/** The rows that the fields were read from, and the segments that may hide or confirm a field. */
 function listFieldSegments(pass: Pass, options: ReadOptions): TextSegment[] {
   const { findings } = pass;
   const names = listUncertainFields(pass, options);
@@ -18,7 +29,11 @@ function listFieldSegments(pass: Pass, options: ReadOptions): TextSegment[] {
   const rowSegments = Object.values(omitAbsent(findings))
     .flatMap(({ span }) => span?.row ?? [])
     .flatMap((row) => listSegments({ row, start: 0, end: row.text.length }));
-  return [...rowSegments, ...listUncertainSegments(pass, [...names, 'total'])];
+  return [
+    ...rowSegments,
+    ...listPaymentSegments(pass),
+    ...listUncertainSegments(pass, [...names, 'total']),
+  ];
 }
 
 /** Whether `draft`, which no field was read from, may still settle the uncertain field `name`. */
@@ -47,6 +62,7 @@ export async function correctDrafts(
 
   const knownSegments = new Set(previousPass?.texts.flatMap(({ segments }) => segments));
   const drafts = draftPass.texts
+    .filter(({ source }) => source === 'ocr')
     .flatMap(({ segments }) => segments)
     .filter((segment) => !knownSegments.has(segment) && isUncertainDraft(segment));
   const fieldSegments = new Set(listFieldSegments(draftPass, options));

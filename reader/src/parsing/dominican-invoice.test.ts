@@ -105,6 +105,8 @@ describe('currency', () => {
     ['Total   US$ 1,180.00', 'USD'],
     ['Total   USS1,180.00', 'USD'],
     [`Moneda: Dólares\n${TOTALS}`, 'USD'],
+    [`${TOTALS}\nSaldo       USD 1,180.00`, 'USD'],
+    [`Valor FOB      US$ 84.99\n${TOTALS}`, 'DOP'],
     [`${TOTALS}\nTasa US$           59.00`, 'DOP'],
   ])('reads %j as %s', (text, expected) => {
     expect(parseText(`NCF B0100007315\n${text}`).values.currency).toBe(expected);

@@ -24,14 +24,23 @@ import { findTaxIdCandidates } from '../fields/tax-id-candidates.ts';
 import { assignTaxIds } from '../fields/tax-ids.ts';
 import type { ReadOptions } from '../invoice-reader.ts';
 import type { Row } from '../layout/rows.ts';
+import type { Span } from '../layout/spans.ts';
 import { applyQrFindings } from './apply-qr-link.ts';
 
 const PESOS: Finding = { value: 'DOP', confidence: CONFIDENCE.trusted };
 
+/** Every place that prints the total or a part of it. Often only one of them names the currency. */
+function listOccurrences({ amounts }: Figures, { total, subtotal, itbis }: Findings): Span[] {
+  const values = [total, subtotal, itbis].map((part) => part && convertToCents(part.value));
+  return amounts.filter(({ cents }) => cents > 0 && values.includes(cents)).map(({ span }) => span);
+}
+
 /** The QR code's total is always in pesos, even where the invoice is printed in dollars. */
 function readAmounts(rows: Row[], figures: Figures, qrTotal: Finding | undefined): Findings {
   const printed = selectAmounts(figures);
-  const currency = printed.total && findStatedCurrency(rows, printed.total.span);
+  const currency =
+    printed.total &&
+    findStatedCurrency(rows, printed.total.span, listOccurrences(figures, printed));
   if (!qrTotal) return { ...printed, currency };
 
   const knownTotal = convertToCents(qrTotal.value);
