@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   addDays,
   countDaysBetween,
@@ -56,6 +56,16 @@ test.each([
 ])('%s plus %i months is %s', (period, monthCount, expected) => {
   expect(addMonths(period, monthCount)).toBe(expected);
 });
+
+test.each(['America/Santo_Domingo', 'America/New_York', 'Pacific/Auckland'])(
+  'computes days and months alike on a device in %s',
+  (timeZone) => {
+    vi.stubEnv('TZ', timeZone);
+    expect(addMonths('202612', 4)).toBe('202704');
+    expect(addDays('2027-03-01', 61)).toBe('2027-05-01');
+    expect(countDaysBetween('2027-03-01', '2027-05-01')).toBe(61);
+  },
+);
 
 test("formats an instant in Santo Domingo's time", () => {
   expect(formatTimestamp('2027-01-07T02:05:00.000Z')).toBe('06/01/2027 22:05');

@@ -1,7 +1,5 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
-import { differenceInDays } from 'date-fns/differenceInDays';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import * as z from 'zod';
 
 /** A calendar day with no time zone, such as "2027-01-07". Days sort as strings. */
@@ -9,6 +7,8 @@ export type Day = string;
 
 // The Dominican Republic observes no daylight saving time.
 const SANTO_DOMINGO_UTC_OFFSET_HOURS = -4;
+// A `Day` parses as midnight in UTC, where every day is this long.
+const HOURS_PER_DAY = 24;
 
 export const daySchema = z.iso.date().regex(/^(19|20)/, 'Expected a year from 1900 to 2099');
 
@@ -34,12 +34,12 @@ export function createDay(year: number, month: number, dayOfMonth: number): Day 
 }
 
 export function addDays(day: Day, dayCount: number): Day {
-  return getUtcDay(addDaysToDate(new UTCDateMini(day), dayCount));
+  return getUtcDay(addHours(new Date(day), dayCount * HOURS_PER_DAY));
 }
 
 /** The result is negative when `end` is before `start`. */
 export function countDaysBetween(start: Day, end: Day): number {
-  return differenceInDays(new UTCDateMini(end), new UTCDateMini(start));
+  return differenceInHours(new Date(end), new Date(start)) / HOURS_PER_DAY;
 }
 
 /** Formats "2027-01-07" as "07/01/2027". */

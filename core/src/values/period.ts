@@ -1,5 +1,3 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import * as z from 'zod';
 import type { Day } from './day.ts';
 
@@ -19,8 +17,9 @@ export function getFirstDay(period: Period): Day {
 }
 
 export function addMonths(period: Period, monthCount: number): Period {
-  const firstDay = new UTCDateMini(getFirstDay(period));
-  return getPeriod(addMonthsToDate(firstDay, monthCount).toISOString());
+  const firstDay = new Date(getFirstDay(period));
+  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+  return getPeriod(firstDay.toISOString());
 }
 
 /** The result is negative when `end` is before `start`. */
