@@ -45,11 +45,17 @@ interface TextProps extends Omit<NativeTextProps, 'style'> {
   isNumeric?: boolean;
 }
 
+/** Keeps a sentence from wrapping between "RD$" and its figure. */
+function joinCurrencySymbols(sentence: string): string {
+  return sentence.replace(/([$€]) (?=\d)/g, '$1\u00a0');
+}
+
 export function Text({
   variant = 'body',
   tone = 'primary',
   isNumeric = false,
   className,
+  children,
   ...textProps
 }: TextProps): ReactNode {
   return (
@@ -58,6 +64,8 @@ export function Text({
       style={isNumeric ? TABULAR_DIGITS : undefined}
       maxFontSizeMultiplier={2}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' && !isNumeric ? joinCurrencySymbols(children) : children}
+    </NativeText>
   );
 }
