@@ -36,10 +36,11 @@ export function ReviewScreen({ navigation, route: { params } }: ScreenProps<'Rev
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const receipt = useAppSelector((state) => selectReceipt(state, params.receiptId));
-  const [wasMissingOnMount] = useState(receipt === undefined);
+  const [hasShownReceipt, setHasShownReceipt] = useState(receipt !== undefined);
+  if (receipt && !hasShownReceipt) setHasShownReceipt(true);
   if (receipt) return <ReceiptReview key={receipt.id} receipt={receipt} params={params} />;
 
-  const manualForm = wasMissingOnMount && receiptFormSchema.safeParse(params.manualForm).data;
+  const manualForm = !hasShownReceipt && receiptFormSchema.safeParse(params.manualForm).data;
   return (
     <Screen title={t('review.savedTitle')}>
       {/* A discarded receipt's screen is still visible while it slides away. */}
