@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import en from './en.json';
 import es from './es.json';
+import { LOCALES } from './locales.ts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,7 +13,7 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  lng: 'es',
+  lng: LOCALES.es,
   fallbackLng: 'es',
   // `satisfies` fails the type check when English lacks a key.
   resources: { es: { translation: es }, en: { translation: en satisfies typeof es } },

@@ -26,6 +26,17 @@ interface OptionSheetProps<Value extends string> {
   footer?: ReactNode;
 }
 
+/** In a long list, the selected option would otherwise be out of view. */
+function moveSelectedFirst<Value extends string>(
+  options: readonly Option<Value>[],
+  selectedValue?: Value | null,
+): Option<Value>[] {
+  return [
+    ...options.filter(({ value }) => value === selectedValue),
+    ...options.filter(({ value }) => value !== selectedValue),
+  ];
+}
+
 export function OptionSheet<Value extends string>({
   title,
   options,
@@ -37,7 +48,9 @@ export function OptionSheet<Value extends string>({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const isMatch = createSearchMatcher(query);
-  const matchingOptions = options.filter(({ label, description = '' }) =>
+  const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+  const orderedOptions = isSearchable ? moveSelectedFirst(options, value) : options;
+  const matchingOptions = orderedOptions.filter(({ label, description = '' }) =>
     isMatch(`${label} ${description}`),
   );
 
@@ -55,7 +68,7 @@ export function OptionSheet<Value extends string>({
       title={title}
       onClose={onClose}
       header={
-        options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
+        isSearchable && (
           <SearchInput value={query} onChange={setQuery} onSubmit={selectFirstMatch} />
         )
       }

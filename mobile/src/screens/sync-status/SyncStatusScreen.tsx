@@ -1,8 +1,9 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { usePagination } from '../../components/PagedRows.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import {
   Button,
@@ -27,7 +28,7 @@ import {
 import { RefusedWriteCard } from './RefusedWriteCard.tsx';
 import { useSyncSummary } from './use-sync-summary.ts';
 
-const PAGE_SIZE = 20;
+const INITIAL_WRITE_COUNT = 20;
 
 function SummaryCard(): ReactNode {
   const { t } = useTranslation();
@@ -62,7 +63,7 @@ export function SyncStatusScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const refusedWrites = useAppSelector(selectRefusedWrites);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { visibleItems, moreButton } = usePagination(refusedWrites, INITIAL_WRITE_COUNT);
   const repair = useRepairStorage();
 
   const startSync = useAction(async () => {
@@ -87,16 +88,10 @@ export function SyncStatusScreen(): ReactNode {
       }
     >
       <SummaryCard />
-      {refusedWrites.slice(0, visibleCount).map((write) => (
+      {visibleItems.map((write) => (
         <RefusedWriteCard key={write.id} write={write} />
       ))}
-      {refusedWrites.length > visibleCount && (
-        <Button
-          variant="ghost"
-          label={t('syncStatus.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      {moreButton}
       <RowGroup title={t('repair.section')}>
         <Row
           icon={Wrench}
