@@ -11,7 +11,13 @@ import { createPurchaseToken } from '../billing/purchase-token.ts';
 declare global {
   /** Set it in the JavaScript console to choose how purchases end. By default they succeed. */
   var purchaseOutcome:
-    'canceled' | 'failed' | 'pending' | 'subscribedElsewhere' | 'unavailable' | undefined;
+    | 'canceled'
+    | 'failed'
+    | 'pending'
+    | 'subscribedElsewhere'
+    | 'unavailable'
+    | 'unresponsive'
+    | undefined;
 }
 
 const OFFERS: PlanOffer[] = [
@@ -34,7 +40,10 @@ async function verifyToken(token: string, account: BillingAccount): Promise<Bill
 export function createLocalBilling(storage: KeyValueStorage): Billing {
   return {
     storeId: 'google',
-    getPlans: async () => (globalThis.purchaseOutcome === 'unavailable' ? [] : OFFERS),
+    async getPlans() {
+      if (globalThis.purchaseOutcome === 'unresponsive') return new Promise(() => undefined);
+      return globalThis.purchaseOutcome === 'unavailable' ? [] : OFFERS;
+    },
     async purchase(planId, account) {
       const outcome = globalThis.purchaseOutcome;
       if (outcome === 'canceled') return { status: 'canceled' };

@@ -1,16 +1,19 @@
+import { buildReceipt } from '@cuadre/core';
+import { buildReceiptInput } from '../api/support/api-client.ts';
+import { insertReceipts } from '../api/support/insert-receipts.ts';
 import { getButton, getText, navigateToPath, waitForDownload } from '../browser/support/actions.ts';
 import { LARGE_AMOUNTS, LONG_NAME } from '../browser/support/layout.ts';
 import {
   createImportedTotal,
   expect,
   LARGE_CONSUMER_TOTAL,
-  pauseRequests,
   seedRecords,
   SPREADSHEETS_CHUNK,
   SYNC_REQUEST,
   test,
 } from './support/month.ts';
 import { failStorageWrites } from './support/receipts.ts';
+import { suspendRequests } from './support/requests.ts';
 
 const getExportPath = (form: string) => `/formularios/${form}/exportar`;
 
@@ -46,7 +49,7 @@ test('a 606 is exported, filed and then changed', async ({ page, t, openMonth, c
   await expect(getButton(page, t('export.action'))).toBeEnabled();
   await captureState('606-ready');
 
-  const resumeSync = await pauseRequests(page, SYNC_REQUEST);
+  const resumeSync = await suspendRequests(page, SYNC_REQUEST);
   await getButton(page, t('export.action')).click();
   await expect(getButton(page, t('export.action'))).toHaveAttribute('aria-busy', 'true');
   await captureState('606-busy');
@@ -105,7 +108,7 @@ test('a 606 with warnings and left-out receipts', async ({ page, t, openMonth, c
 test('a warning arrives during an export', async ({ page, t, openMonth, captureState }) => {
   const account = await openMonth(getExportPath('606'), { receipts: [{}] });
   await expect(getButton(page, t('export.action'))).toBeEnabled();
-  const resumeSync = await pauseRequests(page, SYNC_REQUEST);
+  const resumeSync = await suspendRequests(page, SYNC_REQUEST);
   await seedRecords(account, { receipts: [CONSUMER_PURCHASE] });
 
   await getButton(page, t('export.action')).click();
@@ -162,6 +165,32 @@ test('a 607 with a consumer summary', async ({ page, context, t, openMonth, capt
   await getButton(page, t('copy.label', { label: t('consumerTotal.fields.amount') })).click();
   await expect(getText(page, t('copy.done', { value: '98766432.10' }))).toBeVisible();
   await captureState('607-copied');
+});
+
+test('a figure that cannot be copied', async ({ page, t, openMonth, captureStateWithText }) => {
+  await openMonth(getExportPath('607'), { consumerTotals: [LARGE_CONSUMER_TOTAL] });
+  await page.evaluate(() => {
+    navigator.clipboard.writeText = () => Promise.reject(new Error('Permission denied'));
+    document.execCommand = () => {
+      throw new Error('Permission denied');
+    };
+  });
+
+  await getButton(page, t('copy.label', { label: t('consumerTotal.fields.amount') })).click();
+
+  await captureStateWithText('607-copy-failed', t('copy.failed'));
+});
+
+test('a 606 above the row limit', async ({ page, server, t, openMonth, captureStateWithText }) => {
+  const { user, businessId } = await openMonth(getExportPath('606'));
+  const receipts = Array.from({ length: 10_001 }, () =>
+    buildReceipt(buildReceiptInput(businessId)),
+  );
+  await insertReceipts(server, user.id, receipts);
+
+  await page.reload();
+
+  await captureStateWithText('606-too-many-rows', t('export.tooManyRows', { limit: 10_000 }));
 });
 
 test('a 607 of electronic sales', async ({ page, t, openMonth, captureState }) => {

@@ -1,11 +1,13 @@
 import { LIMITS } from '@cuadre/core';
+import { zipSync } from 'fflate';
 import writeXlsxFile from 'write-excel-file/node';
 import { getButton, getText } from '../browser/support/actions.ts';
 import { pickFiles } from '../browser/support/capture.ts';
 import { LONG_NAME } from '../browser/support/layout.ts';
 import { createCsv } from '../spreadsheets/support.ts';
-import { expect, pauseRequests, SPREADSHEETS_CHUNK, test as base } from './support/month.ts';
+import { expect, SPREADSHEETS_CHUNK, test as base } from './support/month.ts';
 import { failStorageWrites } from './support/receipts.ts';
+import { suspendRequests } from './support/requests.ts';
 import { holdStorageLock } from './support/storage.ts';
 
 const LONG_FILE_NAME = 'Reporte de ventas por sucursal diciembre 2026 (versión final).csv';
@@ -33,6 +35,7 @@ const REFUSALS = [
   { code: 'legacyWorkbook', content: Buffer.from([0xd0, 0xcf, 0x11, 0xe0]) },
   { code: 'corruptWorkbook', content: 'PK\x03\x04' },
   { code: 'unbalancedQuotes', content: createCsv([{ NCF: '"B01' }]), params: { rowNumber: 2 } },
+  { code: 'tooLarge', content: Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(51e6) })) },
   { code: 'headerMissing', content: 'Llamar al banco' },
   { code: 'noRows', content: 'NCF,Fecha,Monto' },
   { code: 'tooManyRows', content: '\n'.repeat(LIMITS.rowsPerImport * 11) },
@@ -49,7 +52,7 @@ test('a clean file is imported', async ({ page, t, openMonth, selectFiles, captu
   await expect(getButton(page, t('import.pickFile'))).toBeVisible();
   await captureState('picker');
 
-  const resumeLoading = await pauseRequests(page, SPREADSHEETS_CHUNK);
+  const resumeLoading = await suspendRequests(page, SPREADSHEETS_CHUNK);
   await selectFiles({ [LONG_FILE_NAME]: createCsv([LARGE_SALE, {}, { NCF: 'B0200000001' }]) });
   await expect(getText(page, t('import.reading'))).toBeVisible();
   await captureState('reading');
@@ -222,6 +225,14 @@ test("another business's files", async ({ page, t, openMonth, selectFiles, captu
   });
   await expect(getButton(page, t('import.switchBusiness', { name }))).toBeVisible();
   await captureState('other-business-workbook');
+
+  for (const setting of ['business', 'sheet', 'month']) {
+    const label = t(`import.settings.${setting}`, { number: 1, total: 2 });
+    await captureState(`${setting}-options`, async () => {
+      await getButton(page, new RegExp(`^${label}:`)).click();
+      await expect(page.getByRole('dialog').getByRole('radio', { checked: true })).toBeVisible();
+    });
+  }
 
   await getButton(page, t('import.skipFile')).click();
   await expect(getText(page, '1-30-99901-5')).toBeVisible();

@@ -1,6 +1,7 @@
 import { getButton, getText, navigateToPath, waitForDownload } from '../browser/support/actions.ts';
 import { createPdfFile, dropFiles } from '../browser/support/capture.ts';
-import { expect, pauseRequests, SPREADSHEETS_CHUNK, test } from './support/month.ts';
+import { expect, SPREADSHEETS_CHUNK, test } from './support/month.ts';
+import { suspendRequests } from './support/requests.ts';
 
 test('the package of an empty month', async ({ page, t, openMonth, captureState }) => {
   await openMonth('/paquete');
@@ -18,7 +19,7 @@ test('a package with an invoice is downloaded', async ({ page, t, openMonth, cap
   await expect(getText(page, t('monthPackage.fileCount', { count: 1 }))).toBeVisible();
   await captureState('ready');
 
-  const resumeLoading = await pauseRequests(page, SPREADSHEETS_CHUNK);
+  const resumeLoading = await suspendRequests(page, SPREADSHEETS_CHUNK);
   await getButton(page, t('monthPackage.download')).click();
   await expect(page.locator('[aria-busy="true"]')).toBeVisible();
   await captureState('busy');

@@ -92,6 +92,15 @@ test('leaving a paid plan', async ({ page, server, t, openApp, captureStateWithT
   await captureStateWithText('scheduled', t('paywall.result.scheduled', { plan: t('plans.pro') }));
 });
 
+test('a store that has not answered yet', async ({ page, server, openApp, captureState }) => {
+  await openApp(await createAccount(server));
+  await page.evaluate(() => (globalThis.purchaseOutcome = 'unresponsive'));
+  await navigateToPath(page, '/planes');
+
+  await expect(page.locator('[aria-busy="true"]')).toBeVisible();
+  await captureState('loading-prices');
+});
+
 test('a store that gives no prices', async ({ page, server, t, openApp, captureStateWithText }) => {
   await openApp(await createAccount(server));
   await page.evaluate(() => (globalThis.purchaseOutcome = 'unavailable'));

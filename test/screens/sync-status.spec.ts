@@ -2,7 +2,7 @@ import { getButton, getTextbox, navigateToPath, seedReceipts } from '../browser/
 import { createPdfFile, pickFiles } from '../browser/support/capture.ts';
 import { LARGE_AMOUNTS } from '../browser/support/layout.ts';
 import { createLongNamedAccount, renameBusiness } from './support/accounts.ts';
-import { test } from './support/fixtures.ts';
+import { expect, test } from './support/fixtures.ts';
 import { failRequests, suspendRequests } from './support/requests.ts';
 
 test('everything synchronized', async ({ page, server, t, openApp, captureStateWithText }) => {
@@ -85,4 +85,27 @@ test('refused writes', async ({ page, server, t, openApp, captureStateWithText }
 
   await getButton(page, t('syncStatus.discard')).first().click();
   await captureStateWithText('discard', t('syncStatus.discardMessage'));
+});
+
+test('more refused writes than one page shows', async ({
+  page,
+  server,
+  t,
+  openApp,
+  captureState,
+}) => {
+  await openApp(await createLongNamedAccount(server), '/anulados');
+  await failRequests(page, '**/voided-ncfs', 'invalid_request');
+  await getButton(page, t('voidedNcfs.add')).click();
+  await getTextbox(page, t('voidedNcfs.ncf')).fill('B0100000001');
+  await getTextbox(page, t('voidedNcfs.lastNcf')).fill('B0100000023');
+  await getTextbox(page, t('voidedNcfs.issueDate')).fill('11/12/2026');
+  await getButton(page, t('voidedNcfs.saveRange', { count: 23 })).click();
+  await getButton(page, t('syncStrip.refused', { count: 23 })).click();
+
+  await captureState('refused-many', async () => {
+    const showMoreButton = getButton(page, t('pagedRows.showMore', { count: 3 }));
+    await showMoreButton.scrollIntoViewIfNeeded();
+    await expect(showMoreButton).toBeInViewport();
+  });
 });

@@ -4,6 +4,7 @@ import type { Language } from '@cuadre/core';
 import { createInstance } from 'i18next';
 import en from '../../../mobile/src/i18n/en.json' with { type: 'json' };
 import es from '../../../mobile/src/i18n/es.json' with { type: 'json' };
+import { LOCALES } from '../../../mobile/src/i18n/locales.ts';
 import {
   expectNoSeriousViolations,
   getText,
@@ -12,7 +13,7 @@ import {
 } from '../../browser/support/actions.ts';
 import { expect, test as base } from '../../browser/support/fixtures.ts';
 import { expectNoOverflowingText } from '../../browser/support/layout.ts';
-import { saveScreenshots } from './screenshots.ts';
+import { resizeViewport, saveScreenshots } from './screenshots.ts';
 import { setLanguage } from './storage.ts';
 
 export { expect };
@@ -32,8 +33,11 @@ export type Translate = (key: string, values?: Record<string, unknown>) => strin
 interface ScreenFixtures {
   /** The app's own strings, in the project's language. */
   t: Translate;
-  /** Checks the page's current state at both sizes, and saves its screenshots under `stateName`. */
-  captureState: (stateName: string) => Promise<void>;
+  /**
+   * Checks the page's current state at both sizes, and saves its screenshots under `stateName`.
+   * `enterState` runs at each size, for a state that a change of layout ends.
+   */
+  captureState: (stateName: string, enterState?: () => Promise<void>) => Promise<void>;
   /** Waits until `expectedText` is visible, and then calls `captureState`. */
   captureStateWithText: (stateName: string, expectedText: string | RegExp) => Promise<void>;
   /** Signs in, and opens `path` in the project's language. */
@@ -49,7 +53,7 @@ export const test = base.extend<ScreenOptions & ScreenFixtures>({
   t: async ({ language }, use) => {
     const i18n = createInstance();
     await i18n.init({
-      lng: language,
+      lng: LOCALES[language],
       resources: { es: { translation: es }, en: { translation: en } },
       interpolation: { escapeValue: false },
       parseMissingKeyHandler: (key) => {
@@ -61,7 +65,7 @@ export const test = base.extend<ScreenOptions & ScreenFixtures>({
 
   captureState: async ({ page, language, phoneScheme, desktopScheme }, use, testInfo) => {
     const directory = `${OUTPUT_DIRECTORY}/${basename(testInfo.file, '.spec.ts')}`;
-    await use(async (stateName) => {
+    await use(async (stateName, enterState) => {
       // The pointer would otherwise hover over whatever each layout puts under it.
       await page.mouse.move(0, 0);
       for (const [size, colorScheme] of [
@@ -70,6 +74,8 @@ export const test = base.extend<ScreenOptions & ScreenFixtures>({
       ] as const) {
         await base.step(`${stateName} at ${size.width}`, async () => {
           await page.emulateMedia({ colorScheme });
+          await resizeViewport(page, size);
+          await enterState?.();
           await saveScreenshots(page, size, `${directory}/${stateName}.${size.width}.${language}`);
           await expectNoOverflowingText(page);
           await expectNoSeriousViolations(page);

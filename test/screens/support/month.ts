@@ -1,5 +1,4 @@
 import { COLLECTIONS, ZERO_PAYMENT_SPLIT, type PlanId } from '@cuadre/core';
-import type { Page } from '@playwright/test';
 import type { TestAccount } from '../../api/support/api-client.ts';
 import { RECORD_EXAMPLES } from '../../api/support/records.ts';
 import { createLongNamedAccount } from './accounts.ts';
@@ -37,14 +36,6 @@ export async function seedRecords({ client, businessId }: TestAccount, records: 
       expect(response.status, JSON.stringify(response.body)).toBe(201);
     }
   }
-}
-
-/** Delays the requests that match `url` until the returned function is called. */
-export async function pauseRequests(page: Page, url: string) {
-  let resume = () => {};
-  const resumed = new Promise<void>((resolve) => (resume = resolve));
-  await page.route(url, (route) => resumed.then(() => route.continue()));
-  return resume;
 }
 
 export const test = base.extend<{

@@ -1,9 +1,12 @@
 import { ERROR_STATUS, type ErrorCode } from '@cuadre/core';
 import type { Page } from '@playwright/test';
 
-/** Leaves the matching requests unanswered. */
+/** Leaves the matching requests unanswered until the returned function is called. */
 export async function suspendRequests(page: Page, urlPattern: string) {
-  await page.route(urlPattern, () => undefined);
+  let resume = () => {};
+  const resumed = new Promise<void>((resolve) => (resume = resolve));
+  await page.route(urlPattern, (route) => resumed.then(() => route.continue()));
+  return resume;
 }
 
 /** Answers the matching requests with the API's error `code`. */

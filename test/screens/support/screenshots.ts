@@ -2,7 +2,7 @@ import type { Page, ViewportSize } from '@playwright/test';
 
 const MAX_SCREENSHOT_HEIGHT = 2400;
 
-async function resizeViewport(page: Page, size: ViewportSize) {
+export async function resizeViewport(page: Page, size: ViewportSize) {
   await page.setViewportSize(size);
   // React renders the new size in one frame, and the components that measure themselves in the next.
   await page.evaluate(
@@ -22,7 +22,6 @@ function measureScrollRange() {
 
 /** Saves the viewport and, when the content scrolls, a taller `.full.png` that shows the rest. */
 export async function saveScreenshots(page: Page, size: ViewportSize, pathPrefix: string) {
-  await resizeViewport(page, size);
   await page.screenshot({ path: `${pathPrefix}.png` });
 
   const scrollRange = await page.evaluate(measureScrollRange);

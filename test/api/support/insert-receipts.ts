@@ -1,6 +1,6 @@
 import type { Receipt } from '@cuadre/core';
 import type { DevServer } from '@cuadre/dev';
-import { queryDatabase } from '../../test/api/support/database.ts';
+import { queryDatabase } from './database.ts';
 
 const INSERT_RECEIPTS = `
   with account as (
@@ -10,7 +10,7 @@ const INSERT_RECEIPTS = `
   select (fields ->> 'id')::uuid, $1, fields, account.revision + 1 - row_number, now()
   from account, jsonb_array_elements($2) with ordinality as history (fields, row_number)`;
 
-/** Bypasses the API, because a benchmark's receipts exceed the monthly quota. */
+/** Bypasses the API, to store more receipts than the monthly quota allows. */
 export async function insertReceipts(
   server: DevServer,
   userId: string,
