@@ -1,8 +1,9 @@
 import { RECORD_EXAMPLES } from '../api/support/records.ts';
 import { getButton, seedReceipts } from '../browser/support/actions.ts';
+import { holdStorageLock } from '../browser/support/capture.ts';
 import { createAccountant, fileZeroReturn } from './support/accounts.ts';
 import { expect, test } from './support/fixtures.ts';
-import { failRangeReads, holdStorageLock } from './support/storage.ts';
+import { failRangeReads } from './support/storage.ts';
 
 test('the board without clients', async ({ server, t, openApp, captureStateWithText }) => {
   await openApp(await createAccountant(server, 0), '/tablero');
@@ -50,7 +51,7 @@ test('the board after a downgrade', async ({ server, t, openApp, captureStateWit
 
 test('the board while it loads', async ({ page, server, t, openApp, captureState }) => {
   await openApp(await createAccountant(server, 1));
-  await page.evaluate(holdStorageLock);
+  await holdStorageLock(page);
   await getButton(page, t('home.board')).click();
 
   await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();

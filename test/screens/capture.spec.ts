@@ -109,6 +109,33 @@ test('too many photos for one receipt', async ({ page, t, openPath, captureState
   await captureStateWithText('too-many-photos', t('capture.tooManyPhotos', { limit }));
 });
 
+test('too many files in one batch', async ({ t, openPath, uploadFiles, captureStateWithText }) => {
+  const limit = LIMITS.filesPerBatch;
+  await openPath('/capturar');
+  await uploadFiles(...Array(limit + 1).fill(TEXT_FILE));
+
+  await captureStateWithText('too-many-files', t('capture.tooManyFiles', { limit }));
+});
+
+test('files stored after leaving Capture', async ({
+  page,
+  t,
+  openPath,
+  uploadFiles,
+  captureStateWithText,
+}) => {
+  await openPath('/capturar');
+  const releaseLock = await holdStorageLock(page);
+  await uploadFiles(TEXT_FILE, await createPdfFile());
+  await getButton(page, t('common.back')).click();
+  await releaseLock();
+
+  await captureStateWithText(
+    'stored-after-leaving',
+    t('capture.storedCount', { stored: 1, total: 2 }),
+  );
+});
+
 test('Capture with no quota left', async ({ t, openPath, captureStateWithText }) => {
   await openPath('/capturar', { plan: 'free', receipts: Array(5).fill({}) });
 

@@ -2,13 +2,12 @@ import { LIMITS } from '@cuadre/core';
 import { zipSync } from 'fflate';
 import writeXlsxFile from 'write-excel-file/node';
 import { getButton, getText } from '../browser/support/actions.ts';
-import { pickFiles } from '../browser/support/capture.ts';
+import { holdStorageLock, pickFiles } from '../browser/support/capture.ts';
 import { LONG_NAME } from '../browser/support/layout.ts';
 import { createCsv } from '../spreadsheets/support.ts';
 import { expect, SPREADSHEETS_CHUNK, test as base } from './support/month.ts';
 import { failStorageWrites } from './support/receipts.ts';
 import { suspendRequests } from './support/requests.ts';
-import { holdStorageLock } from './support/storage.ts';
 
 const LONG_FILE_NAME = 'Reporte de ventas por sucursal diciembre 2026 (versión final).csv';
 const LARGE_SALE = { Cliente: LONG_NAME, Subtotal: '98765432.10', ITBIS: '17777777.78' };
@@ -74,7 +73,7 @@ test.describe('a confirmed import', () => {
   });
 
   test('is being stored', async ({ page, t, captureState }) => {
-    await page.evaluate(holdStorageLock);
+    await holdStorageLock(page);
 
     await getButton(page, t('import.confirm', { count: 1 })).click();
 

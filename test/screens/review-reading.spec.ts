@@ -229,6 +229,19 @@ test("a captured purchase of an accountant's client", async ({
   );
 });
 
+test('a move to a client with no quota', async ({
+  t,
+  openReceipt,
+  pressButton,
+  captureStateWithText,
+}) => {
+  await openReceipt({ printedFilerTaxId: CLIENT.taxId }, { clientReceipts: Array(100).fill({}) });
+
+  await pressButton('review.move.toBusiness', { business: CLIENT.name });
+
+  await captureStateWithText('move-refused', t('errors.quota_exceeded'));
+});
+
 test('a captured payment abroad', async ({ page, t, openPath, uploadFiles, captureState }) => {
   const issuer = { name: 'Harbor Lane Hosting LLC', taxId: '93-1234567' };
   await openPath('/capturar?form=609');

@@ -3,11 +3,13 @@ import { createAccount } from '../api/support/api-client.ts';
 import { getButton } from '../browser/support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { failRequests, suspendRequests } from './support/requests.ts';
-import { failRangeReads, holdStorageLock, writeStorageValue } from './support/storage.ts';
+import { failRangeReads, writeStorageValue } from './support/storage.ts';
 
 test('loading', async ({ page, server, t, openApp, captureState }) => {
   await openApp(await createAccount(server));
-  await page.addInitScript(holdStorageLock);
+  await page.addInitScript(() => {
+    void navigator.locks.request('storage', () => new Promise(() => undefined));
+  });
   await page.reload();
 
   await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();

@@ -6,6 +6,9 @@ export const languageSchema = z.enum(['es', 'en']);
 export type Language = z.infer<typeof languageSchema>;
 export type LocalizedText = Record<Language, string>;
 
+/** The region selects the number format: Dominicans write 10,000 where Spain writes 10.000. */
+export const LOCALES: Record<Language, string> = { es: 'es-DO', en: 'en' };
+
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE_CHARACTERS = /[\u0000\uD800-\uDFFF]/gu;

@@ -1,8 +1,8 @@
+import { LOCALES } from '@cuadre/core';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 import { i18n } from '../i18n/index.ts';
-import { LOCALES } from '../i18n/locales.ts';
 import { selectPreferences, useAppSelector } from '../store/index.ts';
 
 export function LanguageProvider({ children }: { children: ReactNode }): ReactNode {

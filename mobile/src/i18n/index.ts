@@ -1,8 +1,8 @@
+import { LOCALES } from '@cuadre/core';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import en from './en.json';
 import es from './es.json';
-import { LOCALES } from './locales.ts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,10 +1,9 @@
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import type { Language } from '@cuadre/core';
+import { LOCALES, type Language } from '@cuadre/core';
 import { createInstance } from 'i18next';
 import en from '../../../mobile/src/i18n/en.json' with { type: 'json' };
 import es from '../../../mobile/src/i18n/es.json' with { type: 'json' };
-import { LOCALES } from '../../../mobile/src/i18n/locales.ts';
 import {
   expectNoSeriousViolations,
   getText,

@@ -31,8 +31,3 @@ export function failRangeReads() {
     throw new DOMException('Injected fault', 'UnknownError');
   };
 }
-
-/** Runs in the page. Whatever loads from the storage then waits forever. */
-export function holdStorageLock() {
-  void navigator.locks.request('storage', () => new Promise(() => undefined));
-}
