@@ -56,6 +56,30 @@ it.each(['page', 'status', 'selection', 'scopes', 'files', 'lastPurge'])(
   },
 );
 
+it('keeps a receipt that the server has lost', async () => {
+  const setup = await createUsedDevice();
+  const expectedContents = await readContents(setup);
+  setup.account.rows.delete(setup.archivedId);
+
+  await setup.device.dispatch(repairStorage(acceptLoss));
+
+  expect(await readContents(setup)).toEqual(expectedContents);
+});
+
+it('replaces a page that is JSON of another shape', async () => {
+  const setup = await createUsedDevice();
+  const expectedContents = await readContents(setup);
+  const { values } = setup.device.disk;
+  values.set(
+    [...values.keys()].find((key) => key.includes('/receipts.')),
+    '[{}]',
+  );
+
+  await setup.device.dispatch(repairStorage(acceptLoss));
+
+  expect(await readContents(setup)).toEqual(expectedContents);
+});
+
 it('repairs a business that is not the active one', async () => {
   const { environment, device, account } = await createSignedInDevice('accountant');
   const clientId = environment.addBusiness();

@@ -16,6 +16,7 @@ import { restoreSession } from '../session/sign-in.ts';
 import type { AppThunk } from '../state.ts';
 import { storeChanges } from '../sync/pull.ts';
 import { runWithSyncLock } from '../sync/synchronize.ts';
+import { prunePages } from './prune-pages.ts';
 import { rebuildFileIndex } from './rebuild-file-index.ts';
 import { hasCorruptDeviceSettings, hasCorruptFileIndex, scanAccount } from './scan-storage.ts';
 
@@ -55,7 +56,7 @@ async function replaceRecords(context: AccountContext, changePages: Changes[]): 
   // The cursor is deleted first, so that the next start completes an interrupted repair.
   await writeDocuments(context, [{ kind: 'status', name: SINGLETON, value: null }]);
   const unrecoverable = scan.corrupt.filter(({ kind }) => kind !== 'files');
-  await writeDocuments(context, [...scan.replica, ...unrecoverable]);
+  await writeDocuments(context, [...prunePages(scan.pages, changePages), ...unrecoverable]);
   for (const changes of changePages) await storeChanges(context, changes);
 }
 

@@ -12,12 +12,13 @@ import {
 } from '../data/documents.ts';
 import { readCredentials, readPreferences } from '../session/device-settings.ts';
 
-/** The documents of `corrupt` and `replica` have a null value, so writing them deletes them. */
 export interface StorageScan {
+  /** The readable pages of records. */
+  pages: StoredDocument<'page'>[];
+  /** The other readable documents. */
   readable: StoredDocument[];
+  /** Each has a null value, so writing it deletes it. */
   corrupt: StoredDocument[];
-  /** The copy of the server's records, which is replaced without being read. */
-  replica: StoredDocument[];
 }
 
 /** Resolves to null for a corrupt value. Any other failure may be temporary, so it rejects. */
@@ -42,16 +43,12 @@ export async function scanAccount(storage: KeyValueStorage, userId: string): Pro
   const keys = await runWithErrorCode('storage_read_failed', () =>
     storage.listKeys(getAccountPrefix(userId)),
   );
-  const scan: StorageScan = { readable: [], corrupt: [], replica: [] };
+  const scan: StorageScan = { pages: [], readable: [], corrupt: [] };
   for (const key of keys) {
-    const deletion = parseDocument(key, undefined);
-    if (deletion.kind === 'page') {
-      scan.replica.push(deletion);
-      continue;
-    }
-    const documents = await readUnlessCorrupt(readDocumentsByKey(storage, [key]));
-    if (documents) scan.readable.push(...documents);
-    else scan.corrupt.push(deletion);
+    const [document] = (await readUnlessCorrupt(readDocumentsByKey(storage, [key]))) ?? [];
+    if (!document) scan.corrupt.push(parseDocument(key, undefined));
+    else if (document.kind === 'page') scan.pages.push(document);
+    else scan.readable.push(document);
   }
   return scan;
 }
