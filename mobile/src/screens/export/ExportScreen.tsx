@@ -38,7 +38,7 @@ interface FilingProps {
 function ExportStateBanner({ filing, jobs }: FilingProps): ReactNode {
   const { t } = useTranslation();
   const [latestJob] = jobs;
-  const isOutdated = latestJob && latestJob.recordCount > 0 && latestJob.content !== filing.content;
+  const isOutdated = latestJob && latestJob.recordCount > 0 && !isExportCurrent(latestJob, filing);
   const state = getExportState(filing, jobs) ?? (isOutdated ? 'outdated' : null);
   return (
     state && (
