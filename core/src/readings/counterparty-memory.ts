@@ -1,4 +1,4 @@
-import { getStatedAmounts, type InvoiceAmounts } from '../receipts/amounts.ts';
+import { getStatedAmounts, NET_AMOUNT_FIELDS, type InvoiceAmounts } from '../receipts/amounts.ts';
 import { isNote } from '../receipts/classification.ts';
 import { isPaidInLaterPeriod } from '../receipts/payment.ts';
 import type { InvoiceField, Receipt, ReceiptPatch } from '../receipts/receipt.ts';
@@ -105,9 +105,7 @@ export function recallCounterparty(
     )
     .filter((field) => recalled[field] !== null)
     .map((field) => [field, recalled[field]] as const);
-  const isAmountTyped = ['amountGoods', 'amountServices', 'foreignAmounts'].some((field) =>
-    typedFields.includes(field),
-  );
+  const isAmountTyped = NET_AMOUNT_FIELDS.some((field) => typedFields.includes(field));
   return {
     ...Object.fromEntries(entries),
     ...(!isAmountTyped && recallAmountField(receipt, last)),

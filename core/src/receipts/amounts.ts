@@ -13,6 +13,9 @@ export const invoiceAmountsSchema = z.object({
 export type InvoiceAmounts = z.infer<typeof invoiceAmountsSchema>;
 export const INVOICE_AMOUNT_FIELDS = invoiceAmountsSchema.keyof().options;
 
+/** The fields that divide the net amount between goods and services. */
+export const NET_AMOUNT_FIELDS = ['amountGoods', 'amountServices', 'foreignAmounts'];
+
 export const ZERO_INVOICE_AMOUNTS: InvoiceAmounts = {
   amountGoods: ZERO,
   amountServices: ZERO,

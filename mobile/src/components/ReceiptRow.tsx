@@ -19,7 +19,6 @@ import { useIsWideLayout } from '../theme/hooks.ts';
 import { formatPesos } from './format-pesos.ts';
 import { ReceiptStatusBadge } from './ReceiptStatusBadge.tsx';
 import { CheckboxIndicator, Text } from './ui/index.ts';
-import { preventAmountBreaks } from './ui/line-breaks.ts';
 
 interface ReceiptRowProps extends Pick<
   PressableProps,
@@ -65,7 +64,7 @@ function ReceiptNote({ receipt, note }: Pick<ReceiptRowProps, 'receipt' | 'note'
   if (!issue || receipt.awaiting === 'extraction') return null;
   return (
     <Text variant="caption" tone={issue.severity} numberOfLines={2}>
-      {preventAmountBreaks(describeIssue(issue, language))}
+      {describeIssue(issue, language)}
     </Text>
   );
 }

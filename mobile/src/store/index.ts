@@ -20,7 +20,7 @@ export {
   selectExportJobs,
   selectVoidedNcfs,
 } from './records/record-selectors.ts';
-export { addRecords, deleteRecord, updateRecord } from './records/record-thunks.ts';
+export { addRecords, deleteRecords, updateRecord } from './records/record-thunks.ts';
 export * from './repair/repair-storage.ts';
 export * from './session/account-thunks.ts';
 export { updatePreferences } from './session/device-settings.ts';

@@ -1,5 +1,6 @@
 import {
   getTotalAmount,
+  NET_AMOUNT_FIELDS,
   PAYMENT_COLUMNS,
   ZERO_PAYMENT_SPLIT,
   type InvoiceAmounts,
@@ -22,9 +23,6 @@ import { readInvoiceAmounts } from './read-amounts.ts';
 import { readCounterparty } from './read-counterparty.ts';
 import { readAmount, readDay, type RowContext } from './read-values.ts';
 import type { RowReader } from './row-reader.ts';
-
-/** The fields that divide an amount between goods and services. */
-const SPLIT_FIELDS = ['amountGoods', 'amountServices', 'foreignAmounts'];
 
 function readPayment(context: RowContext, amounts: InvoiceAmounts): ReceiptPatch {
   const paymentSplit = { ...ZERO_PAYMENT_SPLIT };
@@ -131,5 +129,5 @@ export function listStatedFields({ fields, isSplitStated }: RowFields): string[]
   return Object.entries(fields)
     .filter(([, value]) => value !== undefined)
     .map(([name]) => name)
-    .filter((name) => isSplitStated || !SPLIT_FIELDS.includes(name));
+    .filter((name) => isSplitStated || !NET_AMOUNT_FIELDS.includes(name));
 }

@@ -2,7 +2,6 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon.tsx';
-import { preventAmountBreaks } from './line-breaks.ts';
 import { STATUS_STYLES } from './status-styles.ts';
 import { Text } from './Text.tsx';
 
@@ -43,7 +42,7 @@ export function FieldMessageLine({ severity, text }: FieldMessage): ReactNode {
         <Icon icon={STATUS_STYLES[severity].icon} tone={severity} size={16} />
       </View>
       <Text variant="small" tone={severity} className="flex-1">
-        {preventAmountBreaks(text)}
+        {text}
       </Text>
     </View>
   );

@@ -18,7 +18,7 @@ import { Button, IconButton, Text, useConfirm, useToast } from '../../components
 import { useAction } from '../../hooks/use-action.ts';
 import { useActiveMonth } from '../../hooks/use-active-month.ts';
 import { useCloseForm } from '../../hooks/use-close-form.ts';
-import { addRecords, deleteRecord, updateRecord, useAppDispatch } from '../../store/index.ts';
+import { addRecords, deleteRecords, updateRecord, useAppDispatch } from '../../store/index.ts';
 import { ConsumerTotalFields } from './ConsumerTotalFields.tsx';
 import { ImportedTotals } from './ImportedTotals.tsx';
 
@@ -76,8 +76,7 @@ export function ConsumerTotalScreen(): ReactNode {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed)
-      await Promise.all(ids.map((id) => dispatch(deleteRecord('consumerTotals', id))));
+    if (isConfirmed) await dispatch(deleteRecords('consumerTotals', [...ids]));
     return isConfirmed;
   };
   const deleteImportAction = useAction((id: string) => deleteTotals([id]));

@@ -11,7 +11,6 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReceiptRow } from '../../components/ReceiptRow.tsx';
 import { Badge, Text } from '../../components/ui/index.ts';
-import { preventAmountBreaks } from '../../components/ui/line-breaks.ts';
 import { useActiveBusiness } from '../../hooks/use-active-month.ts';
 import { useErrorMessage } from '../../hooks/use-error-message.ts';
 import { useFieldLabel } from '../../hooks/use-field-label.ts';
@@ -44,7 +43,7 @@ function useUncertainFieldsText(draft: ValidatedReceipt): string | null {
   const [notice] = listActiveNotices(draft);
   if (notice) return t(`review.notices.${notice}`);
   const [issue] = draft.issues;
-  if (issue) return preventAmountBreaks(describeIssue(issue, language));
+  if (issue) return describeIssue(issue, language);
   const labels = listUncertainFields(draft).map((field) => getLabel(field, draft));
   return labels.length > 0 ? t('review.summary.check', { labels: labels.join(', ') }) : null;
 }

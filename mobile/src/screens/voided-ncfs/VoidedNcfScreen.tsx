@@ -23,7 +23,7 @@ import { useActiveMonth } from '../../hooks/use-active-month.ts';
 import { useCloseForm } from '../../hooks/use-close-form.ts';
 import { useLanguage } from '../../i18n/hooks.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { addRecords, deleteRecord, updateRecord, useAppDispatch } from '../../store/index.ts';
+import { addRecords, deleteRecords, updateRecord, useAppDispatch } from '../../store/index.ts';
 import { useVoidedNcfForm } from './use-voided-ncf-form.ts';
 
 const VALIDATED_FIELDS = ['ncf', 'lastNcf', 'issueDate'] as const;
@@ -59,9 +59,7 @@ export function VoidedNcfScreen({ route }: ScreenProps<'VoidedNcf'>): ReactNode 
     !isDateParsable ||
     VALIDATED_FIELDS.flatMap(getMessages).some(({ severity }) => severity === 'error');
 
-  const undoAction = useAction((ids: string[]) =>
-    Promise.all(ids.map((id) => dispatch(deleteRecord('voidedNcfs', id)))),
-  );
+  const undoAction = useAction((ids: string[]) => dispatch(deleteRecords('voidedNcfs', ids)));
   const addNcfs = async (fields: Pick<VoidedNcf, 'issueDate' | 'reason'>): Promise<void> => {
     const sharedFields = { ...fields, businessId: month.business.id, period: month.period };
     const records = ncfs.map((rangeNcf) => ({ ...sharedFields, ncf: rangeNcf }));
@@ -94,7 +92,7 @@ export function VoidedNcfScreen({ route }: ScreenProps<'VoidedNcf'>): ReactNode 
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await dispatch(deleteRecord('voidedNcfs', id));
+    await dispatch(deleteRecords('voidedNcfs', [id]));
     closeForm();
   });
 

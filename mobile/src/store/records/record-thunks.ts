@@ -81,8 +81,8 @@ export function updateRecord<Name extends Exclude<CollectionName, 'receipts'>>(
   });
 }
 
-export function deleteRecord(collection: PeriodCollection, id: string): AppThunk {
+export function deleteRecords(collection: PeriodCollection, ids: string[]): AppThunk {
   return createWriteThunk(async (context) => {
-    await queueDeletions(context, collection, [id]);
+    await queueDeletions(context, collection, ids);
   });
 }

@@ -1,6 +1,5 @@
 import {
   annexA,
-  filingFormSchema,
   prepareMonthFilings,
   type Business,
   type Filing,
@@ -12,7 +11,7 @@ import { getFileName, MIME_TYPES } from '../../services/index.ts';
 import { findArchivedFiles } from '../archive/receipt-files.ts';
 import { selectBusinesses } from '../businesses/business-selectors.ts';
 import { loadAllBusinesses } from '../businesses/business-thunks.ts';
-import { getLedgerInput, prepareStoredFiling, recordExport } from '../filings/export-thunks.ts';
+import { getLedgerInput, recordExport } from '../filings/export-thunks.ts';
 import { selectMonthOverview } from '../filings/overview-selectors.ts';
 import { selectReceipts } from '../receipts/receipt-selectors.ts';
 import type { AppThunk, RootState } from '../state.ts';
@@ -108,10 +107,9 @@ export function shareMonthPackage({
 
 function prepareReadyReport(state: RootState, business: Business, period: Period): BusinessReport {
   const { forms } = selectMonthOverview(state, business, period);
-  const filings = filingFormSchema.options
-    .filter((form) => forms[form].state === 'ready')
-    .map((form) => prepareStoredFiling(state, business.id, { form, period }))
-    .filter(({ isBlocked }) => !isBlocked);
+  const filings = prepareMonthFilings({ ...getLedgerInput(state, business.id), period }).filter(
+    ({ form, isBlocked }) => forms[form].state === 'ready' && !isBlocked,
+  );
   return { business, period, filings };
 }
 
