@@ -190,7 +190,10 @@ test('a 606 above the row limit', async ({ page, server, t, openMonth, captureSt
 
   await page.reload();
 
-  await captureStateWithText('606-too-many-rows', t('export.tooManyRows', { limit: 10_000 }));
+  const message = t('export.tooManyRows', { limit: 10_000 });
+  // The screen validates the month again after each of the 34 pages that it downloads.
+  await getText(page, message).waitFor({ timeout: 180_000 });
+  await captureStateWithText('606-too-many-rows', message);
 });
 
 test('a 607 of electronic sales', async ({ page, t, openMonth, captureState }) => {
