@@ -7,7 +7,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
-  '@date-fns',
   'ensure-string',
   'immer',
   'react-redux',
